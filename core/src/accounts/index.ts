@@ -1,0 +1,3 @@
+export * from './endpoints';
+export * from './member';
+export * from './trustTier';

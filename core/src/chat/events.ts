@@ -1,0 +1,3 @@
+export interface ChatServerEvents {
+  'thread.update': { threadId: string };
+}

@@ -1,0 +1,44 @@
+import { describe, expect, it } from 'vitest';
+import {
+  calendarDateSchema,
+  countDays,
+  formatDateRange,
+  formatDateTime,
+  getCalendarDate,
+  getEndOfDate,
+} from './dates';
+
+const TIME_ZONE = 'America/Toronto';
+
+describe('calendar dates', () => {
+  it('uses the campus date while UTC is already on the next day', () => {
+    expect(getCalendarDate(new Date('2027-03-06T02:30Z'), TIME_ZONE)).toBe('2027-03-05');
+  });
+
+  it.each([
+    ['2027-03-13', '2027-03-15'],
+    ['2027-11-06', '2027-11-08'],
+  ])('counts 3 days from %s to %s, across a daylight saving change', (startDate, endDate) => {
+    expect(countDays({ startDate, endDate })).toBe(3);
+  });
+
+  it('ends a date at campus midnight after a daylight saving change', () => {
+    expect(getEndOfDate('2027-03-14', TIME_ZONE).toISOString()).toBe('2027-03-15T04:00:00.000Z');
+  });
+
+  it.each(['2027-02-30', '0000-01-01', '5 March'])('rejects the date %j', (text) => {
+    expect(calendarDateSchema.safeParse(text).success).toBe(false);
+  });
+
+  it.each([
+    ['2027-03-12', '2027-03-14', 'Fri 12 – Sun 14 March'],
+    ['2027-03-31', '2027-04-01', 'Wed 31 March – Thu 1 April'],
+    ['2027-03-12', '2027-03-12', 'Fri 12 March'],
+  ])('formats %s to %s as %j', (startDate, endDate, expected) => {
+    expect(formatDateRange({ startDate, endDate })).toBe(expected);
+  });
+
+  it('formats an instant in the campus time zone', () => {
+    expect(formatDateTime(new Date('2027-03-06T02:30Z'), TIME_ZONE)).toBe('Fri 5 March, 9:30 pm');
+  });
+});

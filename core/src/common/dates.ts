@@ -1,0 +1,99 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { z } from 'zod';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const CALENDAR_DATE_FORMAT = 'yyyy-MM-dd';
+
+/** A `YYYY-MM-DD` date in the campus time zone. Lexical order equals chronological order. */
+export type CalendarDate = string;
+
+/** A range of calendar dates that includes both ends. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+export const calendarDateSchema = z.iso
+  .date('Choose a date.')
+  .regex(/^20/, 'Choose a date between 2000 and 2099.');
+
+/** An instant as an ISO 8601 string in UTC. */
+export const timestampSchema = z.iso
+  .datetime('Choose a date and time.')
+  .regex(/^20/, 'Choose a date between 2000 and 2099.');
+
+/** Returns the calendar date that `instant` falls on in `timeZone`. */
+export function getCalendarDate(instant: Date, timeZone: string): CalendarDate {
+  return format(new TZDate(instant, timeZone), CALENDAR_DATE_FORMAT);
+}
+
+/** Returns the instant at which clocks in `timeZone` read `hour`:`minute` on `date`. */
+export function getZonedInstant(date: CalendarDate, timeZone: string, hour = 0, minute = 0): Date {
+  const day = parseISO(date);
+  const zoned = new TZDate(
+    day.getFullYear(),
+    day.getMonth(),
+    day.getDate(),
+    hour,
+    minute,
+    timeZone,
+  );
+  return new Date(zoned.getTime());
+}
+
+/** Returns the first instant after `date` in `timeZone`. */
+export function getEndOfDate(date: CalendarDate, timeZone: string): Date {
+  return getZonedInstant(addCalendarDays(date, 1), timeZone);
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return format(addDays(parseISO(date), dayCount), CALENDAR_DATE_FORMAT);
+}
+
+export function countDays({ startDate, endDate }: DateRange): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
+}
+
+export function listDates(range: DateRange): CalendarDate[] {
+  return Array.from({ length: countDays(range) }, (_value, index) =>
+    addCalendarDays(range.startDate, index),
+  );
+}
+
+/** Formats `date` with a date-fns `pattern`. The default gives "Fri 12 March". */
+export function formatCalendarDate(date: CalendarDate, pattern = 'EEE d MMMM'): string {
+  return format(parseISO(date), pattern);
+}
+
+/** Formats a range as "Fri 12 – Sun 14 March". */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  if (startDate === endDate) return formatCalendarDate(startDate);
+  const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+  const start = formatCalendarDate(startDate, isSameMonth ? 'EEE d' : undefined);
+  return `${start} – ${formatCalendarDate(endDate)}`;
+}
+
+/** Formats the time of `instant` in `timeZone` as "4:30 pm". */
+export function formatTime(instant: Date, timeZone: string): string {
+  return format(new TZDate(instant, timeZone), 'h:mm aaa');
+}
+
+/** Formats `instant` in `timeZone` as "Fri 12 March, 4:30 pm". */
+export function formatDateTime(instant: Date, timeZone: string): string {
+  return `${formatCalendarDate(getCalendarDate(instant, timeZone))}, ${formatTime(instant, timeZone)}`;
+}
+
+/** Formats `date` as "Today", "Tomorrow" or "Yesterday", and otherwise as "Fri 12 March". */
+export function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
+  if (date === today) return 'Today';
+  if (date === addCalendarDays(today, 1)) return 'Tomorrow';
+  if (date === addCalendarDays(today, -1)) return 'Yesterday';
+  return formatCalendarDate(date);
+}

@@ -1,0 +1,3 @@
+export * from './events';
+export * from './pricing';
+export * from './status';
