@@ -1,0 +1,243 @@
+CREATE TYPE "public"."trust_tier" AS ENUM('new', 'verified', 'trusted', 'top');--> statement-breakpoint
+CREATE TYPE "public"."user_role" AS ENUM('member', 'moderator');--> statement-breakpoint
+CREATE TYPE "public"."housing_kind" AS ENUM('sublet', 'lease_takeover', 'roommate');--> statement-breakpoint
+CREATE TYPE "public"."housing_status" AS ENUM('active', 'taken', 'hidden', 'deleted');--> statement-breakpoint
+CREATE TYPE "public"."listing_category" AS ENUM('textbooks', 'furniture', 'electronics', 'kitchen', 'clothing', 'bikes', 'sports', 'music', 'games', 'tools', 'supplies', 'other');--> statement-breakpoint
+CREATE TYPE "public"."listing_condition" AS ENUM('new', 'like_new', 'good', 'fair');--> statement-breakpoint
+CREATE TYPE "public"."listing_status" AS ENUM('draft', 'active', 'reserved', 'sold', 'hidden', 'deleted');--> statement-breakpoint
+CREATE TYPE "public"."listing_type" AS ENUM('sale', 'rental');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('message', 'offer', 'order', 'reminder', 'alert', 'account');--> statement-breakpoint
+CREATE TYPE "public"."order_status" AS ENUM('pending_payment', 'paid', 'picked_up', 'returned', 'completed', 'cancelled', 'disputed', 'refunded');--> statement-breakpoint
+CREATE TYPE "public"."request_status" AS ENUM('open', 'closed', 'hidden', 'deleted');--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"campus_id" uuid NOT NULL,
+	"identity_hash" text,
+	"email" text,
+	"display_name" text NOT NULL,
+	"photo" jsonb,
+	"programme" text,
+	"role" "user_role" DEFAULT 'member' NOT NULL,
+	"trust_tier" "trust_tier" DEFAULT 'new' NOT NULL,
+	"rating_avg" double precision DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"completed_trades" integer DEFAULT 0 NOT NULL,
+	"upheld_report_count" integer DEFAULT 0 NOT NULL,
+	"payout_account_id" text,
+	"payouts_enabled" boolean DEFAULT false NOT NULL,
+	"suspended" boolean DEFAULT false NOT NULL,
+	"rules_accepted_at" timestamp (3) with time zone,
+	"unsubscribe_token" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_identity_hash_unique" UNIQUE("identity_hash"),
+	CONSTRAINT "users_unsubscribe_token_unique" UNIQUE("unsubscribe_token")
+);
+--> statement-breakpoint
+CREATE TABLE "campuses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"slug" text NOT NULL,
+	"name" text NOT NULL,
+	"city" text NOT NULL,
+	"email_domains" text[] NOT NULL,
+	"sso_provider" jsonb,
+	"center_lat" double precision NOT NULL,
+	"center_lng" double precision NOT NULL,
+	"radius_km" double precision NOT NULL,
+	"currency" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"meet_spots" jsonb NOT NULL,
+	"active" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "campuses_slug_unique" UNIQUE("slug")
+);
+--> statement-breakpoint
+CREATE TABLE "housing_listings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"campus_id" uuid NOT NULL,
+	"kind" "housing_kind" NOT NULL,
+	"status" "housing_status" NOT NULL,
+	"address" text NOT NULL,
+	"place_id" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"rent_cents" integer NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"bedrooms" integer NOT NULL,
+	"furnished" boolean NOT NULL,
+	"description" text NOT NULL,
+	"photos" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocked_dates" (
+	"listing_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "blocked_dates_listing_id_date_pk" PRIMARY KEY("listing_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"campus_id" uuid NOT NULL,
+	"type" "listing_type" NOT NULL,
+	"status" "listing_status" NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"category" "listing_category",
+	"condition" "listing_condition",
+	"course_code" text,
+	"isbn" text,
+	"unit_price_cents" integer,
+	"deposit_cents" integer,
+	"min_days" integer,
+	"max_days" integer,
+	"photos" jsonb NOT NULL,
+	"meet_lat" double precision,
+	"meet_lng" double precision,
+	"meet_label" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"published_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "photo_attachments" (
+	"record_id" uuid NOT NULL,
+	"photo_id" uuid NOT NULL,
+	"viewer_ids" uuid[] NOT NULL,
+	"is_visible_to_moderators" boolean NOT NULL,
+	CONSTRAINT "photo_attachments_record_id_photo_id_pk" PRIMARY KEY("record_id","photo_id")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"campus_id" uuid NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"thumbhash" text NOT NULL,
+	"is_private" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"cleanup_due_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "notification_settings" (
+	"user_id" uuid NOT NULL,
+	"kind" "notification_kind" NOT NULL,
+	"push" boolean DEFAULT true NOT NULL,
+	"email" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "notification_settings_user_id_kind_pk" PRIMARY KEY("user_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" "notification_kind" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"target" jsonb,
+	"collapse_key" text,
+	"is_read" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"campus_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"kind" "listing_type" NOT NULL,
+	"status" "order_status" NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"photos" jsonb NOT NULL,
+	"meet_spot" jsonb NOT NULL,
+	"start_date" date,
+	"end_date" date,
+	"item_cents" integer NOT NULL,
+	"deposit_cents" integer NOT NULL,
+	"fee_cents" integer NOT NULL,
+	"total_cents" integer NOT NULL,
+	"payment_intent_id" text,
+	"pickup_code" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"picked_up_at" timestamp (3) with time zone,
+	"returned_at" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "job_worker_heartbeats" (
+	"pool_id" text PRIMARY KEY NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"campus_id" uuid NOT NULL,
+	"status" "request_status" NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"max_budget_cents" integer,
+	"wanted_by" date,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "housing_listings" ADD CONSTRAINT "housing_listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "housing_listings" ADD CONSTRAINT "housing_listings_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocked_dates" ADD CONSTRAINT "blocked_dates_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_attachments" ADD CONSTRAINT "photo_attachments_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "housing_listings_owner_id_index" ON "housing_listings" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "listings_owner_id_status_created_at_index" ON "listings" USING btree ("owner_id","status","created_at");--> statement-breakpoint
+CREATE INDEX "photo_attachments_photo_id_index" ON "photo_attachments" USING btree ("photo_id");--> statement-breakpoint
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "photos_cleanup_due_at_index" ON "photos" USING btree ("cleanup_due_at");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_user_id_collapse_key_index" ON "notifications" USING btree ("user_id","collapse_key");--> statement-breakpoint
+CREATE INDEX "orders_listing_id_index" ON "orders" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_created_at_index" ON "orders" USING btree ("buyer_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_seller_id_created_at_index" ON "orders" USING btree ("seller_id","created_at");--> statement-breakpoint
+CREATE INDEX "requests_owner_id_index" ON "requests" USING btree ("owner_id");

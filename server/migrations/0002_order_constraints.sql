@@ -1,0 +1,1 @@
+-- Order and ledger constraints that the table definitions cannot express.

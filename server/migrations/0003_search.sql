@@ -1,0 +1,1 @@
+-- Feed and search indexes, and the triggers that maintain them.

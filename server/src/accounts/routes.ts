@@ -1,0 +1,11 @@
+import { accountEndpoints } from '@quadside/core/accounts';
+import type { Context } from '../context';
+import type { Registry } from '../registry';
+import { deleteExpiredSessions, revokeSession } from './sessions';
+import { getAccount } from './users';
+
+export function registerAccounts(registry: Registry, context: Context): void {
+  registry.addRoute(accountEndpoints.getAccount, ({ user }) => getAccount(context, user.id));
+  registry.addRoute(accountEndpoints.signOut, ({ user }) => revokeSession(context, user.sessionId));
+  registry.addSweep('delete_expired_sessions', () => deleteExpiredSessions(context));
+}

@@ -1,0 +1,31 @@
+import type { Payments } from './payments/payments';
+import type { Clock } from './platform/clock';
+import type { Database } from './platform/database';
+import type { Logger } from './platform/logger';
+import { createBufferedRealtime, type Realtime } from './platform/realtime';
+import type { Settings } from './platform/settings';
+
+/** The dependencies of an operation, passed as its first argument. */
+export interface Context {
+  settings: Settings;
+  db: Database;
+  clock: Clock;
+  logger: Logger;
+  realtime: Realtime;
+  /** Undefined when the entry point supplied no implementation, which disables paying. */
+  payments: Payments | undefined;
+}
+
+/**
+ * Runs `operation` with a context whose `db` is one transaction. Socket events emitted through
+ * that context are sent after the commit and discarded on rollback. A nested call is a savepoint.
+ */
+export async function runTransaction<Result>(
+  context: Context,
+  operation: (transaction: Context) => Promise<Result>,
+): Promise<Result> {
+  const realtime = createBufferedRealtime(context.realtime);
+  const result = await context.db.transaction((db) => operation({ ...context, db, realtime }));
+  realtime.flush();
+  return result;
+}

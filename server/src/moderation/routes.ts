@@ -1,0 +1,4 @@
+import type { Context } from '../context';
+import type { Registry } from '../registry';
+
+export function registerModeration(_registry: Registry, _context: Context): void {}

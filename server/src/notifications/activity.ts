@@ -1,0 +1,67 @@
+import { DAY_MS, type Page, PAGE_SIZE } from '@quadside/core/common';
+import type { Notification } from '@quadside/core/notifications';
+import { and, desc, eq, lt, lte, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { buildBeforeCursorCondition, buildPage } from '../platform/cursor';
+import { notifications } from './tables';
+
+const RETENTION_MS = 90 * DAY_MS;
+
+export function toNotification(row: typeof notifications.$inferSelect): Notification {
+  const { id, kind, title, body, target, isRead } = row;
+  return { id, kind, title, body, target, isRead, createdAt: row.createdAt.toISOString() };
+}
+
+export async function listNotifications(
+  { db }: Context,
+  userId: string,
+  cursor: string | undefined,
+): Promise<Page<Notification>> {
+  const rows = await db
+    .select()
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        buildBeforeCursorCondition(cursor, notifications.createdAt, notifications.id),
+      ),
+    )
+    .orderBy(desc(notifications.createdAt), desc(notifications.id))
+    .limit(PAGE_SIZE + 1);
+  return buildPage(rows, toNotification, (row) => [row.createdAt, row.id]);
+}
+
+/** Excludes notifications that target a thread, because the Inbox badge counts those. */
+export function countUnreadNotifications({ db }: Context, userId: string): Promise<number> {
+  return db.$count(
+    notifications,
+    and(
+      eq(notifications.userId, userId),
+      eq(notifications.isRead, false),
+      sql`${notifications.target} ->> 'type' is distinct from 'thread'`,
+    ),
+  );
+}
+
+export async function markNotificationsRead(
+  { db }: Context,
+  userId: string,
+  until: Date,
+): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ isRead: true })
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        eq(notifications.isRead, false),
+        lte(notifications.createdAt, until),
+      ),
+    );
+}
+
+export async function deleteOldNotifications({ db, clock }: Context): Promise<void> {
+  await db
+    .delete(notifications)
+    .where(lt(notifications.createdAt, new Date(clock.now().getTime() - RETENTION_MS)));
+}

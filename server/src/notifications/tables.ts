@@ -1,0 +1,47 @@
+import { NOTIFICATION_KINDS, type NotificationTarget } from '@quadside/core/notifications';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
+import { createUserIdColumn } from '../accounts/tables';
+import { createIdColumn, createTimestampColumn } from '../platform/columns';
+
+export const notificationKind = pgEnum('notification_kind', NOTIFICATION_KINDS);
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: createIdColumn(),
+    userId: createUserIdColumn(),
+    kind: notificationKind().notNull(),
+    title: text().notNull(),
+    body: text().notNull(),
+    target: jsonb().$type<NotificationTarget>(),
+    collapseKey: text(),
+    isRead: boolean().notNull(),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  (table) => [
+    index().on(table.userId, table.createdAt, table.id),
+    index().on(table.createdAt),
+    uniqueIndex().on(table.userId, table.collapseKey),
+  ],
+);
+
+/** A kind without a row has both channels enabled. */
+export const notificationSettings = pgTable(
+  'notification_settings',
+  {
+    userId: createUserIdColumn(),
+    kind: notificationKind().notNull(),
+    push: boolean().notNull().default(true),
+    email: boolean().notNull().default(true),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.kind] })],
+);

@@ -1,0 +1,55 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from './logger';
+
+/** The connection pool, or one transaction on it. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+const CONNECTION_TIMEOUT_MS = 20_000;
+
+export function createPool(databaseUrl: string, maxConnections: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: maxConnections,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // A dropped connection emits `error`, which terminates the process unless it has a listener.
+  const logError = (error: Error) => logger.warn({ err: error }, 'PostgreSQL connection error');
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+/** Returns the name of the constraint that `error` violated, if it is a constraint violation. */
+export function getViolatedConstraint(error: unknown): string | undefined {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return cause instanceof pg.DatabaseError ? cause.constraint : undefined;
+}
+
+/** Returns the first row of a query that always yields one, such as `INSERT … RETURNING`. */
+export function getFirstRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('Expected at least 1 row, received 0');
+  return row;
+}
+
+/** Memoizes a prepared statement per `Database`, so its SQL is built once. */
+export function definePreparedQuery<Query>(
+  prepare: (db: Database) => Query,
+): (db: Database) => Query {
+  const queryByDatabase = new WeakMap<Database, Query>();
+  return (db) => {
+    let query = queryByDatabase.get(db);
+    if (!query) {
+      query = prepare(db);
+      queryByDatabase.set(db, query);
+    }
+    return query;
+  };
+}

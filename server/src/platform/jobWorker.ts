@@ -1,0 +1,75 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { Logger as WorkerLogger, runTaskList, type TaskList } from 'graphile-worker';
+import type pg from 'pg';
+import { createPool } from './database';
+import { startInterval, type Stoppable } from './interval';
+import type { Logger } from './logger';
+
+export type JobHandlers = Map<string, (payload: unknown) => Promise<void>>;
+
+const CONCURRENT_JOB_COUNT = 5;
+const WORKER_POOL_SIZE = 3;
+const HEARTBEAT_INTERVAL_MS = 5_000;
+const HEARTBEAT_TIMEOUT = '30 seconds';
+
+export function createWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level, message) => {
+    if (level === 'error') logger.error(message);
+  });
+}
+
+/**
+ * graphile-worker keeps the jobs of a killed process locked for 4 hours. Each process records a
+ * heartbeat and unlocks the jobs of any process whose heartbeat exceeded HEARTBEAT_TIMEOUT.
+ */
+async function recordHeartbeat(pool: pg.Pool, poolId: string): Promise<void> {
+  await pool.query(
+    `insert into job_worker_heartbeats (pool_id, updated_at) values ($1, now())
+     on conflict (pool_id) do update set updated_at = now()`,
+    [poolId],
+  );
+  await pool.query(
+    `with expired as (
+       delete from job_worker_heartbeats where updated_at < now() - $1::interval returning pool_id
+     )
+     select graphile_worker.force_unlock_workers(array[pool_id]) from expired`,
+    [HEARTBEAT_TIMEOUT],
+  );
+}
+
+export function startJobWorker(
+  databaseUrl: string,
+  handlers: JobHandlers,
+  logger: Logger,
+): Stoppable {
+  const taskList: TaskList = {};
+  for (const [name, handler] of handlers) {
+    // The worker logs and stores error messages, and a DrizzleQueryError lists query parameters.
+    taskList[name] = (payload) =>
+      handler(payload).catch((error: unknown) => {
+        throw error instanceof DrizzleQueryError ? error.cause : error;
+      });
+  }
+
+  const pool = createPool(databaseUrl, WORKER_POOL_SIZE, logger);
+  const workerPool = runTaskList(
+    {
+      concurrency: CONCURRENT_JOB_COUNT,
+      noHandleSignals: true,
+      logger: createWorkerLogger(logger),
+    },
+    taskList,
+    pool,
+  );
+  const heartbeat = startInterval(HEARTBEAT_INTERVAL_MS, logger, () =>
+    recordHeartbeat(pool, workerPool.id),
+  );
+
+  return {
+    async stop() {
+      await workerPool.gracefulShutdown();
+      await heartbeat.stop();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { sql } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { Database } from './database';
+
+/** A background job. Delivery is at least once, so its handler must be idempotent. */
+export interface JobType<Payload> {
+  name: string;
+  payload: z.ZodType<Payload>;
+}
+
+export function defineJob<Payload>(name: string, payload: z.ZodType<Payload>): JobType<Payload> {
+  return { name, payload };
+}
+
+/** Enqueues a job. When `db` is a transaction, the job runs only if that transaction commits. */
+export async function enqueueJob<Payload>(
+  db: Database,
+  jobType: JobType<Payload>,
+  payload: NoInfer<Payload>,
+): Promise<void> {
+  await db.execute(
+    sql`select 1 from graphile_worker.add_job(${jobType.name}, ${JSON.stringify(payload)}::json)`,
+  );
+}

@@ -1,0 +1,94 @@
+import cors from '@fastify/cors';
+import formbody from '@fastify/formbody';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { MINUTE_MS, SERVER_TIME_HEADER } from '@quadside/core/common';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  LogController,
+} from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import type { Context } from '../context';
+import { createNotFoundError, createRateLimitError } from '../platform/errors';
+import { parseInput, toApiError } from './errorMapping';
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+function sendError(reply: FastifyReply, error: unknown): FastifyReply {
+  const apiError = toApiError(error, reply.log.child({ route: reply.request.routeOptions.url }));
+  return reply.code(apiError.status).type('application/json').send(apiError.toBody());
+}
+
+/** Creates the Fastify instance with its plugins and error handling, and without routes. */
+export async function createHttpServer({
+  settings,
+  logger,
+  clock,
+}: Context): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = logger;
+  const app = Fastify({
+    loggerInstance,
+    // URLs contain sign-in codes and search text, so they are not logged.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: (error, _request, reply) => sendError(reply, error),
+  });
+
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => ({
+    value: parseInput(schema, input),
+  }));
+  // Parsing strips every property that the response schema does not declare.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
+  app.setErrorHandler((error, _request, reply) => sendError(reply, error));
+  app.setNotFoundHandler((_request, reply) => sendError(reply, createNotFoundError('page')));
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header(SERVER_TIME_HEADER, clock.now().getTime());
+    done();
+  });
+
+  await app.register(helmet, {
+    // `same-origin` would detach the sign-in pop-up from its opener.
+    crossOriginOpenerPolicy: false,
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: "'none'",
+        styleSrc: "'unsafe-inline'",
+        imgSrc: 'data:',
+        frameAncestors: "'none'",
+      },
+    },
+  });
+  if (settings.webOrigins.length > 0) {
+    await app.register(cors, {
+      origin: settings.webOrigins,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: [SERVER_TIME_HEADER],
+      maxAge: 7200,
+    });
+  }
+  await app.register(rateLimit, {
+    global: false,
+    timeWindow: MINUTE_MS,
+    keyGenerator: (request) => request.user?.id ?? request.ip,
+    errorResponseBuilder: createRateLimitError,
+  });
+  await app.register(formbody);
+  await app.register(multipart);
+  await app.register(swagger, {
+    openapi: { openapi: '3.1.0', info: { title: 'Quadside API', version: '1' } },
+    transform: jsonSchemaTransform,
+  });
+  return app;
+}
