@@ -1,0 +1,73 @@
+import type { Photo } from '@quadside/core/media';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, radius, spacing } from '../../theme';
+import { BackButton, Column, FocusedStatusBar, OfflineBar, Row, ScrollBody } from '../ui';
+import { PhotoCarousel } from './PhotoCarousel';
+
+const PHOTO_HEIGHT_RATIO = 0.4;
+
+interface PhotoDetailScreenProps {
+  photos: Photo[];
+  /** `IconButton`s shown over the photo, opposite the back button. */
+  headerActions?: ReactNode;
+  footer?: ReactNode;
+  offlineDetail?: string;
+  onRefresh?(): unknown;
+  children: ReactNode;
+}
+
+/** The frame of a listing or housing detail screen: photos on top and content below them. */
+export function PhotoDetailScreen({
+  photos,
+  headerActions,
+  footer,
+  offlineDetail,
+  onRefresh,
+  children,
+}: PhotoDetailScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return (
+    <Column grow style={{ paddingTop: insets.top }}>
+      <FocusedStatusBar barStyle="auto" />
+      <Row gap="sm" style={[styles.controls, { top: insets.top + spacing.md }]}>
+        <BackButton />
+        <Row gap="sm" style={styles.actions}>
+          {headerActions}
+        </Row>
+      </Row>
+      <ScrollBody footer={footer} onRefresh={onRefresh} contentStyle={styles.scrollContent}>
+        <PhotoCarousel photos={photos} height={Math.round(height * PHOTO_HEIGHT_RATIO)} />
+        <View style={styles.panel}>
+          <OfflineBar detail={offlineDetail} />
+          <Column gap="md" style={styles.content}>
+            {children}
+          </Column>
+        </View>
+      </ScrollBody>
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  controls: {
+    position: 'absolute',
+    zIndex: 1,
+    left: spacing.lg,
+    right: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  actions: { marginLeft: 'auto' },
+  scrollContent: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
+  panel: {
+    marginTop: -radius.header,
+    paddingTop: spacing.sm,
+    borderTopLeftRadius: radius.header,
+    borderTopRightRadius: radius.header,
+    backgroundColor: colors.page,
+  },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+}));

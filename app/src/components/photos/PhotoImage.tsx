@@ -1,0 +1,59 @@
+import { getPhotoPath, type Photo, type PhotoSize } from '@quadside/core/media';
+import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
+import type { StyleProp } from 'react-native';
+import { useStoreSelector } from '../../redux/hooks';
+import { useAppServices } from '../../services/appServices';
+import { IconTile, type IconName } from '../ui';
+
+interface PhotoImageProps {
+  photo: Photo;
+  size: PhotoSize;
+  style: StyleProp<ImageStyle>;
+  contentFit?: ImageContentFit;
+  /** The accessible label. Omit it when adjacent text already names the subject. */
+  label?: string;
+}
+
+export function PhotoImage({
+  photo,
+  size,
+  style,
+  contentFit = 'cover',
+  label = '',
+}: PhotoImageProps) {
+  const { apiUrl } = useAppServices();
+  const token = useStoreSelector((state) => state.session.token);
+  const headers = photo.isPrivate ? { Authorization: `Bearer ${token}` } : undefined;
+  return (
+    <Image
+      source={{ uri: apiUrl + getPhotoPath(photo, size), headers }}
+      placeholder={{ thumbhash: photo.thumbhash }}
+      placeholderContentFit={contentFit}
+      contentFit={contentFit}
+      recyclingKey={photo.id}
+      cachePolicy="memory-disk"
+      accessible={label !== ''}
+      accessibilityLabel={label}
+      style={style}
+    />
+  );
+}
+
+interface ThumbnailProps {
+  photo: Photo | null | undefined;
+  size?: number;
+  /** Shown when there is no photo. */
+  fallbackIcon?: IconName;
+}
+
+/** A square photo for a row or a card. */
+export function Thumbnail({ photo, size = 56, fallbackIcon = 'image-outline' }: ThumbnailProps) {
+  if (!photo) return <IconTile name={fallbackIcon} size={size} />;
+  return (
+    <PhotoImage
+      photo={photo}
+      size="thumbnail"
+      style={{ width: size, height: size, borderRadius: 14 }}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+export * from './PhotoDetailScreen';
+export * from './PhotoField';
+export * from './PhotoImage';
+export * from './PhotoSourceSheet';
+export * from './PhotoStrip';
+export * from './PhotoViewer';

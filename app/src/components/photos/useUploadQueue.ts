@@ -1,0 +1,57 @@
+import type { Photo, PhotoVisibility } from '@quadside/core/media';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
+import { usePhotoUpload } from '../../hooks/usePhotoUpload';
+import { getErrorMessage } from '../../services/requestError';
+
+export interface PendingUpload {
+  id: string;
+  uri: string;
+  progress: number;
+  errorMessage?: string;
+}
+
+/** Tracks the uploads of one field that are running or have failed. */
+export function useUploadQueue(visibility: PhotoVisibility, onUploaded: (photo: Photo) => void) {
+  const { mutateAsync: uploadPhoto } = usePhotoUpload();
+  const [uploads, setUploads] = useState<PendingUpload[]>([]);
+
+  // An upload outlives the render that started it, and must append to the latest field value.
+  const latestOnUploaded = useRef(onUploaded);
+  useEffect(() => {
+    latestOnUploaded.current = onUploaded;
+  });
+
+  function updateUpload(id: string, changes: Partial<PendingUpload>) {
+    setUploads((current) =>
+      current.map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)),
+    );
+  }
+
+  function removeUpload(id: string) {
+    setUploads((current) => current.filter((upload) => upload.id !== id));
+  }
+
+  async function startUpload({ id, uri }: PendingUpload) {
+    updateUpload(id, { progress: 0, errorMessage: undefined });
+    try {
+      const photo = await uploadPhoto({
+        uri,
+        visibility,
+        onProgress: (progress) => updateUpload(id, { progress }),
+      });
+      latestOnUploaded.current(photo);
+      removeUpload(id);
+    } catch (error) {
+      updateUpload(id, { errorMessage: getErrorMessage(error) });
+    }
+  }
+
+  function addUploads(uris: string[]) {
+    const newUploads = uris.map((uri) => ({ id: randomUUID(), uri, progress: 0 }));
+    setUploads((current) => [...current, ...newUploads]);
+    newUploads.forEach(startUpload);
+  }
+
+  return { uploads, addUploads, retryUpload: startUpload, removeUpload };
+}

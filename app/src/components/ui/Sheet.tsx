@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, radius, spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const SLIDE_ANIMATION = {
+  animationName: {
+    from: { transform: [{ translateY: 64 }] },
+    to: { transform: [{ translateY: 0 }] },
+  },
+  animationDuration: 200,
+  animationTimingFunction: 'ease-out',
+} as const;
+
+interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  onClose(): void;
+  /** Called on iOS once the closing animation has finished. */
+  onDismiss?(): void;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+  /** Mounted only while the sheet is open. */
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that stays above the keyboard. */
+export function Sheet({ isOpen, title, onClose, onDismiss, footer, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      aria-label={title}
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View
+          style={[
+            styles.sheet,
+            { paddingBottom: insets.bottom },
+            !isMotionReduced && SLIDE_ANIMATION,
+          ]}
+        >
+          <Row gap="md" justify="space-between" style={styles.header}>
+            <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.header,
+    borderTopRightRadius: radius.header,
+    backgroundColor: colors.card,
+  },
+  header: { paddingHorizontal: 20, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  content: { gap: spacing.lg, paddingHorizontal: 20, paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+}));

@@ -1,0 +1,33 @@
+import { StyleSheet, Switch, View } from 'react-native';
+import { MIN_TOUCH_SIZE, useTheme } from '../../theme';
+
+interface ToggleProps {
+  /** The accessible label. */
+  label: string;
+  value: boolean;
+  onChange(value: boolean): void;
+  disabled?: boolean;
+}
+
+export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
+  const { colors } = useTheme();
+  // react-native-web reads `activeThumbColor` for the on state. Native switches ignore it.
+  const thumbColors = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };
+  return (
+    <View style={styles.touchArea}>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={{ false: colors.outline, true: colors.brandFill }}
+        ios_backgroundColor={colors.outline}
+        {...thumbColors}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

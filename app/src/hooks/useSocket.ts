@@ -1,0 +1,36 @@
+import type { ServerEventName, ServerEvents } from '@quadside/core/realtime';
+import { useCallback, useContext, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import type { Socket } from 'socket.io-client';
+import { SocketContext } from '../services/socket';
+
+export function useSocket(): Socket {
+  const socket = useContext(SocketContext);
+  if (!socket) throw new Error('useSocket() was called outside SocketContext');
+  return socket;
+}
+
+/** Calls `handler` for each `name` event while the component is mounted. */
+export function useServerEvent<Name extends ServerEventName>(
+  name: Name,
+  handler: (payload: ServerEvents[Name]) => void,
+): void {
+  const socket = useSocket();
+  const handleEvent = useEffectEvent(handler);
+  useEffect(() => {
+    const listener = (payload: ServerEvents[Name]) => handleEvent(payload);
+    socket.on<string>(name, listener);
+    return () => void socket.off<string>(name, listener);
+  }, [socket, name]);
+}
+
+export function useIsSocketConnected(): boolean {
+  const socket = useSocket();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      socket.on('connect', onChange).on('disconnect', onChange);
+      return () => void socket.off('connect', onChange).off('disconnect', onChange);
+    },
+    [socket],
+  );
+  return useSyncExternalStore(subscribe, () => socket.connected);
+}

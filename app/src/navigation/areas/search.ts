@@ -1,0 +1,9 @@
+import type { Area } from '../types';
+
+export type SearchParams = {
+  Favourites: undefined;
+  SavedSearches: undefined;
+  SavedSearch: { savedSearchId: string };
+};
+
+export const searchArea: Area = { screens: {} };

@@ -1,0 +1,28 @@
+import {
+  combineSlices,
+  configureStore,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { QueryClient } from '@tanstack/react-query';
+import type { TokenStore } from '../services/appServices';
+import { sessionSlice } from './sessionSlice';
+
+interface ThunkDependencies {
+  tokenStore: TokenStore;
+  queryClient: QueryClient;
+}
+
+const rootReducer = combineSlices(sessionSlice);
+
+export function createAppStore(dependencies: ThunkDependencies) {
+  return configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: dependencies } }),
+  });
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
+export type StoreState = ReturnType<typeof rootReducer>;
+export type AppThunk = ThunkAction<Promise<void>, StoreState, ThunkDependencies, UnknownAction>;

@@ -1,0 +1,6 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export type SpacingName = keyof typeof spacing;
+
+export const radius = { tile: 12, control: 16, card: 20, header: 28, round: 999 } as const;
+
+export const MIN_TOUCH_SIZE = 44;
