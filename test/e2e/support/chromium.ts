@@ -1,0 +1,18 @@
+import { SetupError } from '@quadside/server/platform/settings';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium() {
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => join(directory, name)));
+  const executablePath = candidates.find((candidate) => existsSync(candidate));
+  if (!executablePath)
+    throw new SetupError(
+      'Chromium was not found. Install it, or set CHROMIUM_PATH in .env to its executable.',
+    );
+  return executablePath;
+}

@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{core,server,dev/server,test}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'test/app/**'],
+    globalSetup: 'test/support/globalSetup.ts',
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 15_000, interval: 25 } },
+  },
+});
