@@ -1,3 +1,4 @@
 export * from './endpoints';
 export * from './member';
+export * from './profile';
 export * from './trustTier';

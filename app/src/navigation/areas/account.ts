@@ -1,3 +1,5 @@
+import { DeleteAccountScreen } from '../../screens/account/DeleteAccountScreen';
+import { MeScreen } from '../../screens/account/MeScreen';
 import type { Area, ScreenMap } from '../types';
 
 export type AccountParams = {
@@ -7,7 +9,10 @@ export type AccountParams = {
   CommunityRules: undefined;
 };
 
-export const accountArea: Area = { screens: {} };
+export const accountArea: Area = {
+  tabs: { Me: MeScreen },
+  screens: { DeleteAccount: DeleteAccountScreen },
+};
 
 export const visitorScreens: ScreenMap = {};
 

@@ -1,0 +1,124 @@
+import { type Account, TRUST_TIER_LABELS } from '@quadside/core/accounts';
+import { formatCount } from '@quadside/core/common';
+import { MenuRow, MenuSection } from '../../components/account/MenuSection';
+import { Avatar } from '../../components/members';
+import { Pill, RowGroup, ScrollBody, StatRow, TabScreen } from '../../components/ui';
+import { useSignOut } from '../../hooks/account/useSignOut';
+import { useAccount } from '../../hooks/useAccount';
+import { useInvalidate } from '../../hooks/useInvalidate';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+
+function buildStats({ ratingAvg, ratingCount, completedTrades, trustTier }: Account) {
+  return [
+    {
+      value: ratingCount > 0 ? `★ ${ratingAvg.toFixed(1)}` : '–',
+      label: ratingCount > 0 ? formatCount(ratingCount, 'review') : 'No reviews',
+    },
+    { value: String(completedTrades), label: completedTrades === 1 ? 'Trade' : 'Trades' },
+    { value: TRUST_TIER_LABELS[trustTier], label: 'Trust tier' },
+  ];
+}
+
+export function MeScreen() {
+  const account = useAccount();
+  const { navigate } = useAppNavigation();
+  const refreshAccount = useInvalidate('account');
+  const signOut = useSignOut();
+
+  return (
+    <TabScreen
+      overline={account.programme ?? account.campus.name}
+      title={account.displayName}
+      leading={<Avatar member={account} size={52} />}
+      headerContent={<StatRow stats={buildStats(account)} />}
+    >
+      <ScrollBody onRefresh={refreshAccount}>
+        {account.role === 'moderator' && (
+          <RowGroup>
+            <MenuRow
+              icon="shield-half-outline"
+              tone="accent"
+              title="Moderator console"
+              subtitle="Reports and disputes on your campus"
+              onPress={() => navigate('ModeratorConsole')}
+            />
+          </RowGroup>
+        )}
+        <MenuSection title="Buying and selling">
+          <MenuRow icon="receipt-outline" title="Orders" onPress={() => navigate('Orders')} />
+          <MenuRow
+            icon="pricetags-outline"
+            title="My listings"
+            onPress={() => navigate('MyListings')}
+          />
+          <MenuRow icon="heart-outline" title="Favourites" onPress={() => navigate('Favourites')} />
+          <MenuRow
+            icon="bookmark-outline"
+            title="Saved searches"
+            onPress={() => navigate('SavedSearches')}
+          />
+        </MenuSection>
+        <MenuSection title="Payments">
+          <MenuRow
+            icon="wallet-outline"
+            tone="good"
+            title="Money"
+            onPress={() => navigate('Money')}
+          />
+          <MenuRow
+            icon="card-outline"
+            tone="good"
+            title="Cards"
+            onPress={() => navigate('Cards')}
+          />
+          <MenuRow
+            icon="business-outline"
+            tone="good"
+            title="Payout setup"
+            trailing={
+              account.payoutsEnabled ? (
+                <Pill tone="good" label="Ready" />
+              ) : (
+                <Pill tone="muted" label="Not set up" />
+              )
+            }
+            onPress={() => navigate('PayoutSetup')}
+          />
+        </MenuSection>
+        <MenuSection title="Account">
+          <MenuRow
+            icon="person-circle-outline"
+            title="Public profile"
+            onPress={() => navigate('MemberProfile', { memberId: account.id })}
+          />
+          <MenuRow
+            icon="notifications-outline"
+            title="Notifications"
+            onPress={() => navigate('NotificationChannels')}
+          />
+          <MenuRow
+            icon="ban-outline"
+            title="Blocked users"
+            onPress={() => navigate('BlockedUsers')}
+          />
+        </MenuSection>
+        <RowGroup>
+          <MenuRow
+            icon="log-out-outline"
+            tone="muted"
+            title="Sign out"
+            subtitle={account.email}
+            hasChevron={false}
+            onPress={signOut}
+          />
+          <MenuRow
+            icon="trash-outline"
+            tone="danger"
+            title="Delete account"
+            onPress={() => navigate('DeleteAccount')}
+          />
+        </RowGroup>
+      </ScrollBody>
+    </TabScreen>
+  );
+}
