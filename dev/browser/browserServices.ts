@@ -1,6 +1,7 @@
 import type { AppServices, TextFile, TokenStore } from '@quadside/app/src/services/appServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserNotifier } from './browserNotifier';
+import { LeafletMapView } from './map/LeafletMapView';
 
 declare global {
   interface Window {
@@ -35,6 +36,7 @@ export const browserServices: AppServices = {
   apiUrl: window.QUADSIDE_API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? '',
   tokenStore,
   DateTimePicker: BrowserDateTimePicker,
+  MapView: LeafletMapView,
   openSettings: async () =>
     window.alert('Change permissions with the icon beside the address bar.'),
   createJpegFormPart: async (uri) => (await fetch(uri)).blob(),

@@ -2,6 +2,7 @@ import type { AppServices } from '@quadside/app/src/services/appServices';
 import { parseISO } from 'date-fns/parseISO';
 import { TextInput } from 'react-native';
 import { createMemoryNotifier } from './memoryNotifier';
+import { TestMapView } from './TestMapView';
 
 /** A test picks a value by changing this input's text to a local ISO date or date-time. */
 function TextDateTimePicker({ mode, onConfirm }) {
@@ -24,6 +25,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}) {
     apiUrl: 'http://api.test',
     tokenStore: createMemoryTokenStore(),
     DateTimePicker: TextDateTimePicker,
+    MapView: TestMapView,
     openSettings: jest.fn(),
     createJpegFormPart: jest.fn(),
     shareFile: jest.fn(),

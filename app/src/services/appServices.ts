@@ -1,4 +1,5 @@
 import { type ComponentType, createContext, useContext } from 'react';
+import type { MapViewProps } from './mapView';
 import type { Notifier } from './notifier';
 
 export interface TokenStore {
@@ -29,6 +30,7 @@ export interface AppServices {
   apiUrl: string;
   tokenStore: TokenStore;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  MapView: ComponentType<MapViewProps>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
   /** Returns the `FormData` value that uploads the local JPEG file at `uri`. */

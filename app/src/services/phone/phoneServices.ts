@@ -5,6 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
 import { getConfiguredApiUrl } from '../../config/apiUrl';
 import type { AppServices, TextFile, TokenStore } from '../appServices';
+import { GoogleMapView } from './GoogleMapView';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 
 const TOKEN_KEY = 'sessionToken';
@@ -36,6 +37,7 @@ export const phoneServices: AppServices = {
   apiUrl: getConfiguredApiUrl(),
   tokenStore: secureTokenStore,
   DateTimePicker: NativeDateTimePicker,
+  MapView: GoogleMapView,
   openSettings: () => Linking.openSettings(),
   createJpegFormPart,
   shareFile,

@@ -1,0 +1,3 @@
+export * from './CampusMap';
+export * from './MapPointPicker';
+export * from './MapPreview';
