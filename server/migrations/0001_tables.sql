@@ -1,5 +1,9 @@
 CREATE TYPE "public"."trust_tier" AS ENUM('new', 'verified', 'trusted', 'top');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('member', 'moderator');--> statement-breakpoint
+CREATE TYPE "public"."meetup_purpose" AS ENUM('pickup', 'return', 'viewing');--> statement-breakpoint
+CREATE TYPE "public"."meetup_status" AS ENUM('proposed', 'agreed', 'replaced', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."message_kind" AS ENUM('text', 'photo', 'listing', 'offer', 'meetup', 'notice');--> statement-breakpoint
+CREATE TYPE "public"."offer_status" AS ENUM('pending', 'accepted', 'declined', 'replaced');--> statement-breakpoint
 CREATE TYPE "public"."housing_kind" AS ENUM('sublet', 'lease_takeover', 'roommate');--> statement-breakpoint
 CREATE TYPE "public"."housing_status" AS ENUM('active', 'taken', 'hidden', 'deleted');--> statement-breakpoint
 CREATE TYPE "public"."listing_category" AS ENUM('textbooks', 'furniture', 'electronics', 'kitchen', 'clothing', 'bikes', 'sports', 'music', 'games', 'tools', 'supplies', 'other');--> statement-breakpoint
@@ -64,6 +68,68 @@ CREATE TABLE "campuses" (
 	"meet_spots" jsonb NOT NULL,
 	"active" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "campuses_slug_unique" UNIQUE("slug")
+);
+--> statement-breakpoint
+CREATE TABLE "meetups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"order_id" uuid,
+	"proposer_id" uuid NOT NULL,
+	"purpose" "meetup_purpose" NOT NULL,
+	"status" "meetup_status" NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"spot" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"reminder_due_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"local_id" uuid,
+	"kind" "message_kind" NOT NULL,
+	"body" text NOT NULL,
+	"photo" jsonb,
+	"listing_id" uuid,
+	"offer_id" uuid,
+	"meetup_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"is_counter" boolean NOT NULL,
+	"status" "offer_status" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "thread_members" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"other_user_id" uuid NOT NULL,
+	"read_sequence" integer DEFAULT 0 NOT NULL,
+	"unread_count" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	"email_due_at" timestamp (3) with time zone,
+	CONSTRAINT "thread_members_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"listing_id" uuid,
+	"housing_id" uuid,
+	"request_id" uuid,
+	"owner_id" uuid NOT NULL,
+	"inquirer_id" uuid NOT NULL,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "threads_one_post" CHECK (num_nonnulls(listing_id, housing_id, request_id) = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "housing_listings" (
@@ -210,6 +276,24 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meetups" ADD CONSTRAINT "meetups_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meetups" ADD CONSTRAINT "meetups_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meetups" ADD CONSTRAINT "meetups_proposer_id_users_id_fk" FOREIGN KEY ("proposer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_meetup_id_meetups_id_fk" FOREIGN KEY ("meetup_id") REFERENCES "public"."meetups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_other_user_id_users_id_fk" FOREIGN KEY ("other_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_housing_id_housing_listings_id_fk" FOREIGN KEY ("housing_id") REFERENCES "public"."housing_listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_inquirer_id_users_id_fk" FOREIGN KEY ("inquirer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "housing_listings" ADD CONSTRAINT "housing_listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "housing_listings" ADD CONSTRAINT "housing_listings_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_dates" ADD CONSTRAINT "blocked_dates_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -229,6 +313,16 @@ ALTER TABLE "requests" ADD CONSTRAINT "requests_campus_id_campuses_id_fk" FOREIG
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "meetups_thread_id_status_index" ON "meetups" USING btree ("thread_id","status");--> statement-breakpoint
+CREATE INDEX "meetups_reminder_due_at_index" ON "meetups" USING btree ("reminder_due_at") WHERE reminder_due_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_thread_id_sequence_index" ON "messages" USING btree ("thread_id","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sender_id_thread_id_local_id_index" ON "messages" USING btree ("sender_id","thread_id","local_id");--> statement-breakpoint
+CREATE INDEX "offers_thread_id_status_index" ON "offers" USING btree ("thread_id","status");--> statement-breakpoint
+CREATE INDEX "thread_members_user_id_last_message_at_thread_id_index" ON "thread_members" USING btree ("user_id","last_message_at","thread_id");--> statement-breakpoint
+CREATE INDEX "thread_members_email_due_at_index" ON "thread_members" USING btree ("email_due_at") WHERE email_due_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "threads_listing_id_inquirer_id_index" ON "threads" USING btree ("listing_id","inquirer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "threads_housing_id_inquirer_id_index" ON "threads" USING btree ("housing_id","inquirer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "threads_request_id_inquirer_id_index" ON "threads" USING btree ("request_id","inquirer_id");--> statement-breakpoint
 CREATE INDEX "housing_listings_owner_id_index" ON "housing_listings" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "listings_owner_id_status_created_at_index" ON "listings" USING btree ("owner_id","status","created_at");--> statement-breakpoint
 CREATE INDEX "photo_attachments_photo_id_index" ON "photo_attachments" USING btree ("photo_id");--> statement-breakpoint

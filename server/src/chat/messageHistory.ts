@@ -1,0 +1,104 @@
+import { type Meetup, type Message, type Offer, sequenceSchema } from '@quadside/core/chat';
+import { type Page, PAGE_SIZE } from '@quadside/core/common';
+import type { ListingCard } from '@quadside/core/listings';
+import { and, desc, eq, inArray, lt } from 'drizzle-orm';
+import { z } from 'zod';
+import { users } from '../accounts/tables';
+import type { Context } from '../context';
+import { listingCardColumns } from '../listings/listingCard';
+import { listings } from '../listings/tables';
+import { buildPage, decodeCursor } from '../platform/cursor';
+import {
+  type MeetupRow,
+  meetups,
+  type MessageRow,
+  messages,
+  type OfferRow,
+  offers,
+  threads,
+} from './tables';
+
+const cursorSchema = z.tuple([sequenceSchema]);
+
+export type MessageCards = Partial<Pick<Message, 'listing' | 'offer' | 'meetup'>>;
+
+export function toOffer(row: OfferRow): Offer {
+  const { id, senderId, amountCents, isCounter, status } = row;
+  const expiresAt = row.expiresAt?.toISOString() ?? null;
+  return { id, senderId, amountCents, isCounter, status, expiresAt };
+}
+
+export function toMeetup(row: MeetupRow): Meetup {
+  const { id, proposerId, purpose, status, spot } = row;
+  return { id, proposerId, purpose, status, spot, startsAt: row.startsAt.toISOString() };
+}
+
+export function toMessage(
+  { listingId, offerId, meetupId, sentAt, ...fields }: MessageRow,
+  { listing = null, offer = null, meetup = null }: MessageCards,
+): Message {
+  return { ...fields, listing, offer, meetup, sentAt: sentAt.toISOString() };
+}
+
+/** Returns the cards of those `listingIds` that are still published. */
+export async function listPublishedCards(
+  { db }: Context,
+  listingIds: string[],
+): Promise<ListingCard[]> {
+  if (listingIds.length === 0) return [];
+  return db
+    .select(listingCardColumns)
+    .from(listings)
+    .innerJoin(users, eq(users.id, listings.ownerId))
+    .where(
+      and(
+        inArray(listings.id, listingIds),
+        inArray(listings.status, ['active', 'reserved', 'sold']),
+      ),
+    );
+}
+
+/** Lists the messages of `threadId`, newest first. The caller authorizes the read. */
+export async function listThreadMessages(
+  context: Context,
+  threadId: string,
+  cursor: string | undefined,
+): Promise<Page<Message>> {
+  const isBeforeCursor =
+    cursor === undefined ? undefined : lt(messages.sequence, decodeCursor(cursor, cursorSchema)[0]);
+  const rows = await context.db
+    .select({ message: messages, offer: offers, meetup: meetups })
+    .from(messages)
+    .leftJoin(offers, eq(offers.id, messages.offerId))
+    .leftJoin(meetups, eq(meetups.id, messages.meetupId))
+    .where(and(eq(messages.threadId, threadId), isBeforeCursor))
+    .orderBy(desc(messages.sequence))
+    .limit(PAGE_SIZE + 1);
+  const listingCards = await listPublishedCards(
+    context,
+    rows.flatMap(({ message }) => message.listingId ?? []),
+  );
+  return buildPage(
+    rows,
+    ({ message, offer, meetup }) =>
+      toMessage(message, {
+        listing: listingCards.find((card) => card.id === message.listingId),
+        offer: offer && toOffer(offer),
+        meetup: meetup && toMeetup(meetup),
+      }),
+    ({ message }) => [message.sequence],
+  );
+}
+
+/** Lists the chat between the parties of `order`, newest first. The caller authorizes the read. */
+export async function listOrderMessages(
+  context: Context,
+  order: { listingId: string; buyerId: string },
+  cursor?: string,
+): Promise<Page<Message>> {
+  const [thread] = await context.db
+    .select({ id: threads.id })
+    .from(threads)
+    .where(and(eq(threads.listingId, order.listingId), eq(threads.inquirerId, order.buyerId)));
+  return thread ? listThreadMessages(context, thread.id, cursor) : { items: [], nextCursor: null };
+}
