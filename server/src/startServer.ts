@@ -11,6 +11,7 @@ import { migrateDatabase } from './platform/migrations';
 import { createRealtime } from './platform/realtime';
 import type { Settings } from './platform/settings';
 import type { Registry } from './registry';
+import { registerHealthRoutes } from './transport/healthRoutes';
 import { createHttpServer } from './transport/httpServer';
 import { createRouter } from './transport/router';
 import { createClientEventRouter, createSocketServer } from './transport/socketServer';
@@ -65,6 +66,7 @@ export async function startServer(options: ServerOptions) {
     addSweep: (name, sweep) => sweeps.set(name, sweep),
   };
   registry.addJob(sendEmailJob, mailer.sendEmail);
+  registerHealthRoutes(registry, context);
   registerFeatures(registry, context);
 
   /** Runs every sweep once. Returns the errors, because one failure must not skip the rest. */

@@ -41,10 +41,6 @@ jest.mock('expo-crypto', () => {
 
 configure({ asyncUtilTimeout: 15_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
-// FlashList sets state in an animation frame.
-globalThis.requestAnimationFrame = (callback) =>
-  setTimeout(() => act(() => void callback(Date.now())), 0);
-
 // react-query's garbage collection timers would otherwise keep the Jest worker alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
@@ -54,6 +50,9 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(async () => {
+  // FlashList sets state in an animation frame. Worklets replaces this global when it is imported.
+  globalThis.requestAnimationFrame = (callback) =>
+    setTimeout(() => act(() => void callback(Date.now())), 0);
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

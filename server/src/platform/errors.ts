@@ -46,3 +46,7 @@ export function createSuspendedError(): ApiError {
     'Your account is suspended. You can still view your orders.',
   );
 }
+
+export function createUnavailableError(): ApiError {
+  return new ApiError(503, 'unavailable', 'Quadside is busy right now. Try again in a moment.');
+}
