@@ -10,6 +10,9 @@ CREATE TYPE "public"."listing_category" AS ENUM('textbooks', 'furniture', 'elect
 CREATE TYPE "public"."listing_condition" AS ENUM('new', 'like_new', 'good', 'fair');--> statement-breakpoint
 CREATE TYPE "public"."listing_status" AS ENUM('draft', 'active', 'reserved', 'sold', 'hidden', 'deleted');--> statement-breakpoint
 CREATE TYPE "public"."listing_type" AS ENUM('sale', 'rental');--> statement-breakpoint
+CREATE TYPE "public"."report_reason" AS ENUM('scam', 'prohibited_item', 'harassment', 'unsafe', 'other');--> statement-breakpoint
+CREATE TYPE "public"."report_status" AS ENUM('open', 'actioned', 'dismissed');--> statement-breakpoint
+CREATE TYPE "public"."report_target_type" AS ENUM('user', 'listing', 'housing', 'request', 'message');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('message', 'offer', 'order', 'reminder', 'alert', 'account');--> statement-breakpoint
 CREATE TYPE "public"."order_status" AS ENUM('pending_payment', 'paid', 'picked_up', 'returned', 'completed', 'cancelled', 'disputed', 'refunded');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('open', 'closed', 'hidden', 'deleted');--> statement-breakpoint
@@ -202,6 +205,20 @@ CREATE TABLE "photos" (
 	"cleanup_due_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"campus_id" uuid NOT NULL,
+	"reporter_id" uuid,
+	"target_type" "report_target_type" NOT NULL,
+	"target_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"reason" "report_reason" NOT NULL,
+	"note" text NOT NULL,
+	"snapshot" jsonb NOT NULL,
+	"status" "report_status" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notification_settings" (
 	"user_id" uuid NOT NULL,
 	"kind" "notification_kind" NOT NULL,
@@ -272,6 +289,19 @@ CREATE TABLE "requests" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"author_id" uuid,
+	"subject_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"publish_due_at" timestamp (3) with time zone NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	CONSTRAINT "reviews_stars_range" CHECK ("reviews"."stars" between 1 and 5)
+);
+--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -302,6 +332,9 @@ ALTER TABLE "listings" ADD CONSTRAINT "listings_campus_id_campuses_id_fk" FOREIG
 ALTER TABLE "photo_attachments" ADD CONSTRAINT "photo_attachments_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -310,6 +343,9 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
@@ -328,10 +364,18 @@ CREATE INDEX "listings_owner_id_status_created_at_index" ON "listings" USING btr
 CREATE INDEX "photo_attachments_photo_id_index" ON "photo_attachments" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_cleanup_due_at_index" ON "photos" USING btree ("cleanup_due_at");--> statement-breakpoint
+CREATE INDEX "reports_campus_id_index" ON "reports" USING btree ("campus_id") WHERE "reports"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "reports_subject_id_index" ON "reports" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_collapse_key_index" ON "notifications" USING btree ("user_id","collapse_key");--> statement-breakpoint
 CREATE INDEX "orders_listing_id_index" ON "orders" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "orders_buyer_id_created_at_index" ON "orders" USING btree ("buyer_id","created_at");--> statement-breakpoint
 CREATE INDEX "orders_seller_id_created_at_index" ON "orders" USING btree ("seller_id","created_at");--> statement-breakpoint
-CREATE INDEX "requests_owner_id_index" ON "requests" USING btree ("owner_id");
+CREATE INDEX "requests_owner_id_index" ON "requests" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_order_id_subject_id_index" ON "reviews" USING btree ("order_id","subject_id");--> statement-breakpoint
+CREATE INDEX "reviews_subject_id_created_at_id_index" ON "reviews" USING btree ("subject_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_author_id_index" ON "reviews" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "reviews_publish_due_at_index" ON "reviews" USING btree ("publish_due_at") WHERE "reviews"."published_at" is null;

@@ -1,0 +1,7 @@
+import type { ReportInput } from '@quadside/core/moderation';
+import { useMutation } from '@tanstack/react-query';
+import { safetyApi } from '../../services/safetyApi';
+
+export function useCreateReport() {
+  return useMutation({ mutationFn: (body: ReportInput) => safetyApi.createReport({ body }) });
+}

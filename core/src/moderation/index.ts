@@ -1,0 +1,3 @@
+export * from './prohibitedItems';
+export * from './report';
+export * from './safetyEndpoints';
