@@ -1,3 +1,4 @@
+import { MarketplaceScreen, RentalsScreen } from '../../screens/search/FeedScreen';
 import type { Area } from '../types';
 
 export type SearchParams = {
@@ -6,4 +7,7 @@ export type SearchParams = {
   SavedSearch: { savedSearchId: string };
 };
 
-export const searchArea: Area = { screens: {} };
+export const searchArea: Area = {
+  tabs: { Marketplace: MarketplaceScreen, Rentals: RentalsScreen },
+  screens: {},
+};

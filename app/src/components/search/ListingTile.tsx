@@ -1,0 +1,126 @@
+import { TRUST_TIER_LABELS } from '@quadside/core/accounts';
+import { CONDITION_LABELS, type ListingCard, type ListingStatus } from '@quadside/core/listings';
+import { computeOrderAmounts } from '@quadside/core/orders';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useDistanceBand } from '../../hooks/search/useDistanceBand';
+import { useCampusFormat } from '../../hooks/useCampusFormat';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { createStyles, radius, spacing } from '../../theme';
+import { TierPill } from '../members';
+import { PhotoImage } from '../photos';
+import { Column, Pill, type PillProps, Row, Text, Touchable } from '../ui';
+import { FavouriteButton } from './FavouriteButton';
+
+export const TILE_PHOTO_ASPECT_RATIO = 1.1;
+
+const STATUS_PILLS: Partial<Record<ListingStatus, PillProps>> = {
+  reserved: { label: 'Reserved', tone: 'warning' },
+  sold: { label: 'Sold', tone: 'muted' },
+};
+
+interface ListingTileProps {
+  card: ListingCard;
+  /** Called when the tile opens its listing. */
+  onOpen?(): void;
+}
+
+function formatHeadline({ title, courseCode }: ListingCard): string {
+  return courseCode && !title.toUpperCase().includes(courseCode)
+    ? `${courseCode} · ${title}`
+    : title;
+}
+
+export const ListingTile = memo(function ListingTile({ card, onOpen }: ListingTileProps) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { formatPrice } = useCampusFormat();
+  const getBand = useDistanceBand();
+
+  const { unitPriceCents } = card;
+  const isFree = unitPriceCents === 0;
+  const price = isFree ? 'Free' : formatPrice(unitPriceCents);
+  const priceUnit = card.type === 'rental' && !isFree ? '/day' : '';
+  const { totalCents } = computeOrderAmounts({ unitPriceCents });
+  const feeNote = isFree ? undefined : `${formatPrice(totalCents)} with fee`;
+  const headline = formatHeadline(card);
+  const condition = CONDITION_LABELS[card.condition];
+  const band = getBand({ lat: card.meetLat, lng: card.meetLng });
+  const statusPill = STATUS_PILLS[card.status];
+  const labelParts = [
+    headline,
+    statusPill?.label,
+    price + priceUnit,
+    feeNote,
+    condition,
+    band?.label,
+    `${TRUST_TIER_LABELS[card.ownerTrustTier]} member`,
+  ];
+
+  function openListing() {
+    onOpen?.();
+    navigation.push('ListingDetail', { listingId: card.id, card });
+  }
+
+  return (
+    <View testID="listing-tile" style={styles.tile}>
+      <Touchable
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        onPress={openListing}
+        style={styles.link}
+      >
+        <PhotoImage
+          photo={card.coverPhoto}
+          size="thumbnail"
+          style={[styles.photo, statusPill && styles.unavailablePhoto]}
+        />
+        <Column style={styles.details}>
+          <Row wrap align="baseline" style={styles.priceRow}>
+            <Text variant="heading">
+              {price}
+              <Text variant="smallLabel">{priceUnit}</Text>
+            </Text>
+            <Text variant="caption" color="muted">
+              {feeNote}
+            </Text>
+          </Row>
+          <Text variant="smallMedium" numberOfLines={2}>
+            {headline}
+          </Text>
+          <Row wrap justify="space-between" style={styles.footer}>
+            <Text variant="caption" color="muted" style={styles.footerText}>
+              {band ? `${condition} · ${band.shortLabel}` : condition}
+            </Text>
+            <TierPill tier={card.ownerTrustTier} />
+          </Row>
+        </Column>
+        {statusPill && (
+          <Row style={styles.status}>
+            <Pill {...statusPill} />
+          </Row>
+        )}
+      </Touchable>
+      <View style={styles.favourite}>
+        <FavouriteButton listingId={card.id} isCompact />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  tile: {
+    flexGrow: 1,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  link: { flexGrow: 1, borderRadius: radius.card, overflow: 'hidden' },
+  photo: { width: '100%', aspectRatio: TILE_PHOTO_ASPECT_RATIO },
+  unavailablePhoto: { opacity: 0.45 },
+  details: { flexGrow: 1, gap: 2, padding: 10 },
+  priceRow: { columnGap: spacing.xs },
+  footer: { marginTop: 'auto', paddingTop: 2, gap: 2 },
+  footerText: { fontSize: 11 },
+  status: { position: 'absolute', top: spacing.md, left: 10 },
+  favourite: { position: 'absolute', top: 2, right: 2 },
+}));

@@ -1,0 +1,3 @@
+export * from './criteria';
+export * from './distanceBand';
+export * from './endpoints';
