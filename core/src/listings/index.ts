@@ -1,2 +1,6 @@
 export * from './attributes';
+export * from './endpoints';
+export * from './listing';
 export * from './listingCard';
+export * from './listingInput';
+export * from './textbook';
