@@ -14,7 +14,12 @@ CREATE TYPE "public"."report_reason" AS ENUM('scam', 'prohibited_item', 'harassm
 CREATE TYPE "public"."report_status" AS ENUM('open', 'actioned', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."report_target_type" AS ENUM('user', 'listing', 'housing', 'request', 'message');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('message', 'offer', 'order', 'reminder', 'alert', 'account');--> statement-breakpoint
+CREATE TYPE "public"."dispute_outcome" AS ENUM('withdrawn', 'dismissed', 'returned', 'accepted', 'split', 'refunded');--> statement-breakpoint
+CREATE TYPE "public"."dispute_reason" AS ENUM('not_as_described', 'not_received', 'no_show', 'not_returned', 'other', 'damage', 'overdue', 'suspension');--> statement-breakpoint
+CREATE TYPE "public"."order_actor" AS ENUM('buyer', 'seller', 'moderator', 'timer', 'system');--> statement-breakpoint
+CREATE TYPE "public"."order_role" AS ENUM('buyer', 'seller');--> statement-breakpoint
 CREATE TYPE "public"."order_status" AS ENUM('pending_payment', 'paid', 'picked_up', 'returned', 'completed', 'cancelled', 'disputed', 'refunded');--> statement-breakpoint
+CREATE TYPE "public"."transfer_kind" AS ENUM('refund', 'payout');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('open', 'closed', 'hidden', 'deleted');--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
@@ -239,8 +244,36 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "disputes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"reason" "dispute_reason" NOT NULL,
+	"opened_by" "order_role",
+	"previous_status" "order_status" NOT NULL,
+	"previous_deadline_at" timestamp (3) with time zone NOT NULL,
+	"claim_cents" integer,
+	"statements" jsonb NOT NULL,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	"outcome" "dispute_outcome",
+	"decision_note" text
+);
+--> statement-breakpoint
+CREATE TABLE "order_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "order_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"actor" "order_actor" NOT NULL,
+	"from_status" "order_status" NOT NULL,
+	"to_status" "order_status" NOT NULL,
+	"condition_photos" jsonb,
+	"receipt" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "orders_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 100001 CACHE 1),
 	"campus_id" uuid NOT NULL,
 	"listing_id" uuid NOT NULL,
 	"buyer_id" uuid NOT NULL,
@@ -258,12 +291,48 @@ CREATE TABLE "orders" (
 	"fee_cents" integer NOT NULL,
 	"total_cents" integer NOT NULL,
 	"payment_intent_id" text,
+	"is_payment_processing" boolean DEFAULT false NOT NULL,
+	"payment_check_at" timestamp (3) with time zone,
+	"decline_message" text,
+	"card" jsonb,
 	"pickup_code" text,
+	"failed_pickup_attempts" integer DEFAULT 0 NOT NULL,
+	"deadline_at" timestamp (3) with time zone,
+	"reminder_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"paid_at" timestamp (3) with time zone,
 	"picked_up_at" timestamp (3) with time zone,
+	"return_claimed_at" timestamp (3) with time zone,
 	"returned_at" timestamp (3) with time zone,
-	"completed_at" timestamp (3) with time zone
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_total" CHECK (total_cents = item_cents + deposit_cents + fee_cents)
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"charged_cents" integer NOT NULL,
+	"held_cents" integer NOT NULL,
+	"refunded_cents" integer NOT NULL,
+	"seller_cents" integer NOT NULL,
+	"fee_cents" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_balanced" CHECK (charged_cents = held_cents + refunded_cents + seller_cents + fee_cents),
+	CONSTRAINT "ledger_entries_irreversible" CHECK (charged_cents >= 0 and refunded_cents >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"kind" "transfer_kind" NOT NULL,
+	"cents" integer NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone NOT NULL,
+	"processor_transfer_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "transfers_positive" CHECK (cents > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "job_worker_heartbeats" (
@@ -344,10 +413,15 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "reports" ADD CONSTRAINT "reports_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -380,9 +454,20 @@ CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id"
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_collapse_key_index" ON "notifications" USING btree ("user_id","collapse_key");--> statement-breakpoint
+CREATE INDEX "disputes_order_id_opened_at_index" ON "disputes" USING btree ("order_id","opened_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "disputes_open_index" ON "disputes" USING btree ("order_id") WHERE outcome is null;--> statement-breakpoint
+CREATE INDEX "order_events_order_id_sequence_index" ON "order_events" USING btree ("order_id","sequence");--> statement-breakpoint
 CREATE INDEX "orders_listing_id_index" ON "orders" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "orders_buyer_id_created_at_index" ON "orders" USING btree ("buyer_id","created_at");--> statement-breakpoint
 CREATE INDEX "orders_seller_id_created_at_index" ON "orders" USING btree ("seller_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_holds_index" ON "orders" USING btree ("buyer_id") WHERE status = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "orders_deadline_at_index" ON "orders" USING btree ("deadline_at") WHERE status <> 'completed';--> statement-breakpoint
+CREATE INDEX "orders_reminder_at_index" ON "orders" USING btree ("reminder_at") WHERE reminder_at is not null;--> statement-breakpoint
+CREATE INDEX "orders_payment_check_at_index" ON "orders" USING btree ("payment_check_at") WHERE payment_check_at is not null;--> statement-breakpoint
+CREATE INDEX "ledger_entries_order_id_index" ON "ledger_entries" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "transfers_order_id_index" ON "transfers" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "transfers_recipient_id_index" ON "transfers" USING btree ("recipient_id");--> statement-breakpoint
+CREATE INDEX "transfers_next_attempt_at_index" ON "transfers" USING btree ("next_attempt_at") WHERE completed_at is null;--> statement-breakpoint
 CREATE INDEX "requests_owner_id_index" ON "requests" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_order_id_subject_id_index" ON "reviews" USING btree ("order_id","subject_id");--> statement-breakpoint
 CREATE INDEX "reviews_subject_id_created_at_id_index" ON "reviews" USING btree ("subject_id","created_at","id");--> statement-breakpoint

@@ -1,9 +1,6 @@
-export interface SavedCard {
-  /** The processor's token for the card. */
-  id: string;
-  brand: string;
-  last4: string;
-}
+import type { SavedCard } from '@quadside/core/payments';
+
+export type { SavedCard };
 
 export interface PaymentIntent {
   id: string;
@@ -42,7 +39,10 @@ export interface Payments {
     orderId: string,
     details: Idempotent & { buyerId: string; cents: number; currency: string },
   ): Promise<PaymentIntent>;
-  /** Charges `cardId`. An intent is charged at most once, and never after `cancelIntent`. */
+  /**
+   * Charges `cardId`, or declines it if it is not a saved card of the intent's buyer. An intent is
+   * charged at most once, and never after `cancelIntent`.
+   */
   confirm(intentId: string, details: Idempotent & { cardId: string }): Promise<PaymentIntent>;
   refund(
     orderId: string,
