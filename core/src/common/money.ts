@@ -17,8 +17,9 @@ export function formatPrice(cents: number, currency: string): string {
   return formatMoney(cents, currency).replace(/\.00$/, '');
 }
 
-/** Formats `cents` as the initial text of a price input: "40", "10.50". */
-export function formatPriceInput(cents: number): string {
+/** Formats `cents` as the initial text of a price input: "40", "10.50", or "" for no amount. */
+export function formatPriceInput(cents: number | null | undefined): string {
+  if (cents === null || cents === undefined) return '';
   return (cents / 100).toFixed(2).replace(/\.00$/, '');
 }
 
@@ -58,3 +59,9 @@ export const priceTextSchema = z.string().transform((text, context) => {
   const [, integerDigits = '', decimalDigits = ''] = match;
   return Number(integerDigits.replace(/\D/g, '') + decimalDigits.padEnd(2, '0'));
 });
+
+/** As `priceTextSchema`, and blank text parses to null. */
+export const optionalPriceTextSchema = z
+  .string()
+  .transform((text) => text.trim() || null)
+  .pipe(priceTextSchema.nullable());
