@@ -5,6 +5,9 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import prettyPrint from 'pino-pretty';
 import { startControlPage } from './controlPage';
+import { linkIdentityProvider } from './identityProvider/linkIdentityProvider';
+import { startIdentityProvider } from './identityProvider/startIdentityProvider';
+import { TEST_LOGINS } from './identityProvider/testLogins';
 import { PersistentClock } from './persistentClock';
 import { startLocalProcessor } from './processor/startLocalProcessor';
 import { seedOnce } from './seed/seedOnce';
@@ -46,10 +49,16 @@ export async function startDevStack({
   const processor = await startLocalProcessor(addresses.processor, databaseUrl);
   const server = await startServer({ settings, clock, logger, payments: processor.payments });
   await seedOnce(server.context, processor);
+  const identityProvider = await startIdentityProvider({
+    address: addresses.identityProvider,
+    apiUrl: settings.publicUrl,
+    logins: TEST_LOGINS,
+  });
+  await linkIdentityProvider(server.context, identityProvider.ssoProvider);
   const controlPage = await startControlPage(addresses.controlPage, { clock, server, processor });
 
   async function stop(): Promise<void> {
-    for (const service of [controlPage, server, processor]) await service.stop();
+    for (const service of [controlPage, identityProvider, server, processor]) await service.stop();
   }
 
   return { server, clock, processor, stop };

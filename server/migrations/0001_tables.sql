@@ -378,6 +378,46 @@ CREATE TABLE "favourites" (
 	CONSTRAINT "favourites_user_id_listing_id_pk" PRIMARY KEY("user_id","listing_id")
 );
 --> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"pending_identity_id" uuid,
+	"identity_hash" text NOT NULL,
+	"email" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_identities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"campus_id" uuid NOT NULL,
+	"identity_hash" text NOT NULL,
+	"email" text,
+	"is_email_verified" boolean NOT NULL,
+	"suggested_name" text NOT NULL,
+	"code_challenge" text NOT NULL,
+	"return_code_hash" text,
+	"ticket_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "pending_identities_return_code_hash_unique" UNIQUE("return_code_hash"),
+	CONSTRAINT "pending_identities_ticket_hash_unique" UNIQUE("ticket_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "saml_cache_entries" (
+	"key" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"campus_id" uuid NOT NULL,
+	"return_url" text NOT NULL,
+	"code_challenge" text NOT NULL,
+	"request_token" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -429,6 +469,9 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_pending_identity_id_pending_identities_id_fk" FOREIGN KEY ("pending_identity_id") REFERENCES "public"."pending_identities"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_identities" ADD CONSTRAINT "pending_identities_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_attempts" ADD CONSTRAINT "sign_in_attempts_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
@@ -473,4 +516,11 @@ CREATE UNIQUE INDEX "reviews_order_id_subject_id_index" ON "reviews" USING btree
 CREATE INDEX "reviews_subject_id_created_at_id_index" ON "reviews" USING btree ("subject_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_author_id_index" ON "reviews" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "reviews_publish_due_at_index" ON "reviews" USING btree ("publish_due_at") WHERE "reviews"."published_at" is null;--> statement-breakpoint
-CREATE INDEX "favourites_listing_id_index" ON "favourites" USING btree ("listing_id");
+CREATE INDEX "favourites_listing_id_index" ON "favourites" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "email_codes_pending_identity_id_index" ON "email_codes" USING btree ("pending_identity_id");--> statement-breakpoint
+CREATE INDEX "email_codes_identity_hash_index" ON "email_codes" USING btree ("identity_hash");--> statement-breakpoint
+CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "email_codes_created_at_index" ON "email_codes" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "pending_identities_expires_at_index" ON "pending_identities" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "saml_cache_entries_expires_at_index" ON "saml_cache_entries" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sign_in_attempts_expires_at_index" ON "sign_in_attempts" USING btree ("expires_at");

@@ -8,7 +8,7 @@ import { uploadPicture } from './pictures';
 import { MAIN_CAMPUS_DOMAIN } from './testDomains';
 
 /** Fictional members, keyed by the local part of their email address. */
-const MEMBER_PROFILES = {
+export const MEMBER_PROFILES = {
   buyer: { displayName: 'Priya Nair', programme: 'Life Sciences', icon: 'sunflower' },
   seller: { displayName: 'Marcus Osei', programme: 'Engineering', icon: 'fox' },
   moderator: { displayName: 'Dana Whitfield', programme: 'Law', icon: 'owl' },
@@ -24,12 +24,16 @@ const MEMBER_PROFILES = {
 export type MemberKey = keyof typeof MEMBER_PROFILES;
 export type SeedMembers = Record<MemberKey, UserRow>;
 
+export function getMemberEmail(localPart: string): string {
+  return `${localPart}@${MAIN_CAMPUS_DOMAIN}`;
+}
+
 export async function seedMembers(context: Context, campusId: string): Promise<SeedMembers> {
   const members: Record<string, UserRow> = {};
   const createdAt = context.clock.now();
   for (const [index, [key, { icon, ...profile }]] of Object.entries(MEMBER_PROFILES).entries()) {
     const role = key === 'moderator' ? 'moderator' : 'member';
-    const email = `${key}@${MAIN_CAMPUS_DOMAIN}`;
+    const email = getMemberEmail(key);
     const user = getFirstRow(
       await context.db
         .insert(users)

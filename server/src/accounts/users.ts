@@ -1,8 +1,9 @@
 import type { Account, MemberSummary } from '@quadside/core/accounts';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { getCampus } from '../campuses/campuses';
 import type { Context } from '../context';
 import { getFirstRow } from '../platform/database';
+import { createNotFoundError } from '../platform/errors';
 import { type UserRow, users } from './tables';
 
 type MemberSummaryKey = keyof MemberSummary;
@@ -18,6 +19,17 @@ export function getMemberSummaryColumns<Table extends Record<MemberSummaryKey, u
 /** Reads a user by a trusted id. It applies no visibility rules. */
 export async function getUser({ db }: Context, userId: string): Promise<UserRow> {
   return getFirstRow(await db.select().from(users).where(eq(users.id, userId)));
+}
+
+/** Locks the row of `userId` until the transaction ends. Throws if the account is deleted. */
+export async function lockActiveUser({ db }: Context, userId: string): Promise<UserRow> {
+  const [user] = await db
+    .select()
+    .from(users)
+    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
+    .for('update');
+  if (!user) throw createNotFoundError('account');
+  return user;
 }
 
 export async function getAccount(context: Context, userId: string): Promise<Account> {

@@ -22,4 +22,6 @@ export const ssoProviderSchema = z.discriminatedUnion('protocol', [
   samlProviderSchema,
 ]);
 
+export type OidcProvider = z.infer<typeof oidcProviderSchema>;
+export type SamlProvider = z.infer<typeof samlProviderSchema>;
 export type SsoProvider = z.infer<typeof ssoProviderSchema>;

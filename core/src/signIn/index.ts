@@ -1,0 +1,3 @@
+export * from './emailCode';
+export * from './endpoints';
+export * from './refusals';
