@@ -1,0 +1,4 @@
+export type { DayState } from './CalendarDay';
+export * from './DateRangeCalendar';
+export * from './MonthCalendar';
+export * from './containsDate';
