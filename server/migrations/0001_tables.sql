@@ -346,6 +346,12 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "request_matches" (
+	"request_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	CONSTRAINT "request_matches_request_id_listing_id_pk" PRIMARY KEY("request_id","listing_id")
+);
+--> statement-breakpoint
 CREATE TABLE "requests" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -355,6 +361,7 @@ CREATE TABLE "requests" (
 	"description" text NOT NULL,
 	"max_budget_cents" integer,
 	"wanted_by" date,
+	"match_query" "tsquery",
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -462,6 +469,8 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_matches" ADD CONSTRAINT "request_matches_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_matches" ADD CONSTRAINT "request_matches_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -512,6 +521,7 @@ CREATE INDEX "transfers_order_id_index" ON "transfers" USING btree ("order_id");
 CREATE INDEX "transfers_recipient_id_index" ON "transfers" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "transfers_next_attempt_at_index" ON "transfers" USING btree ("next_attempt_at") WHERE completed_at is null;--> statement-breakpoint
 CREATE INDEX "requests_owner_id_index" ON "requests" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "requests_campus_id_status_created_at_id_index" ON "requests" USING btree ("campus_id","status","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_order_id_subject_id_index" ON "reviews" USING btree ("order_id","subject_id");--> statement-breakpoint
 CREATE INDEX "reviews_subject_id_created_at_id_index" ON "reviews" USING btree ("subject_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_author_id_index" ON "reviews" USING btree ("author_id");--> statement-breakpoint

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import type { Socket } from 'socket.io-client';
 import { useAppServices } from '../services/appServices';
 import { createSocket } from '../services/socket';
@@ -13,24 +13,27 @@ export function useSocketConnection(token: string): Socket {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const socket = useMemo(() => createSocket(apiUrl, token), [apiUrl, token]);
+  const hasMissedEvents = useRef(false);
 
   useEffect(() => {
-    if (!isOnline) return;
+    if (!isOnline) {
+      hasMissedEvents.current = true;
+      return;
+    }
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
-    let hasMissedEvents = false;
     const refetchAccount = () => void queryClient.invalidateQueries({ queryKey: ['account'] });
 
     function handleConnect() {
       // The server does not replay the events that were sent while the socket was disconnected.
-      if (hasMissedEvents) void queryClient.invalidateQueries();
+      if (hasMissedEvents.current) void queryClient.invalidateQueries();
     }
     function handleDisconnect(reason: Socket.DisconnectReason) {
-      hasMissedEvents = true;
+      hasMissedEvents.current = true;
       // socket.io does not reconnect after the server closes a socket, as a suspension does.
       if (reason === 'io server disconnect') socket.connect();
     }
     function handleConnectError() {
-      hasMissedEvents = true;
+      hasMissedEvents.current = true;
       if (socket.active) return;
       // The server rejected the handshake. If the session was revoked, this refetch signs out.
       refetchAccount();

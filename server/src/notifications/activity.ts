@@ -60,6 +60,17 @@ export async function markNotificationsRead(
     );
 }
 
+export async function markCollapsedNotificationRead(
+  { db }: Context,
+  userId: string,
+  collapseKey: string,
+): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ isRead: true })
+    .where(and(eq(notifications.userId, userId), eq(notifications.collapseKey, collapseKey)));
+}
+
 export async function deleteOldNotifications({ db, clock }: Context): Promise<void> {
   await db
     .delete(notifications)
