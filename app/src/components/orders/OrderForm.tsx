@@ -1,0 +1,122 @@
+import { MAX_STATEMENT_LENGTH, type Order, type StatementInput } from '@quadside/core/orders';
+import type { Photo } from '@quadside/core/media';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import {
+  type FieldValues,
+  FormProvider,
+  useController,
+  useFormContext,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsUploadingPhotos } from '../../hooks/usePhotoUpload';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { applyServerErrors, type FieldProps, FormTextField, useDiscardGuard } from '../form';
+import { PhotoField } from '../photos';
+import {
+  Banner,
+  type BannerProps,
+  Button,
+  Card,
+  Column,
+  ErrorBanner,
+  Screen,
+  ScrollBody,
+} from '../ui';
+
+interface OrderFormProps<Values extends FieldValues, Input> {
+  title: string;
+  notice: BannerProps;
+  submitLabel: string;
+  form: UseFormReturn<Values, unknown, Input>;
+  mutation: UseMutationResult<Order, Error, Input>;
+  children: ReactNode;
+}
+
+/** The frame of a screen that submits one form about an order, then goes back to it. */
+export function OrderForm<Values extends FieldValues, Input>({
+  title,
+  notice,
+  submitLabel,
+  form,
+  mutation,
+  children,
+}: OrderFormProps<Values, Input>) {
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const isUploading = useIsUploadingPhotos();
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+
+  const submitForm = form.handleSubmit((input) =>
+    mutation.mutate(input, {
+      onSuccess() {
+        markSaved();
+        navigation.goBack();
+      },
+      onError: (error) => applyServerErrors(error, form.setError),
+    }),
+  );
+
+  const footer = (
+    <>
+      <ErrorBanner error={mutation.error} />
+      <Button
+        label={isUploading ? 'Uploading photos' : submitLabel}
+        isLoading={mutation.isPending || isUploading}
+        disabled={!isOnline}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={title} offlineDetail="Reconnect to send this">
+      <ScrollBody footer={footer}>
+        <Banner {...notice} />
+        <Card>
+          <Column gap="lg">
+            <FormProvider {...form}>{children}</FormProvider>
+          </Column>
+        </Card>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+/** The `text` field of an `OrderForm`. */
+export function StatementField({ placeholder }: { placeholder: string }) {
+  const { control } = useFormContext<StatementInput>();
+  return (
+    <FormTextField
+      control={control}
+      name="text"
+      label="What happened?"
+      hint={`The other person and a moderator read this. Up to ${MAX_STATEMENT_LENGTH} characters.`}
+      placeholder={placeholder}
+      multiline
+    />
+  );
+}
+
+/** The `photoIds` field of an `OrderForm`. */
+export function EvidencePhotoField(props: FieldProps) {
+  const { field, fieldState } = useController<StatementInput, 'photoIds'>({ name: 'photoIds' });
+  const [photos, setPhotos] = useState<Photo[]>([]);
+
+  function handleChange(newPhotos: Photo[]) {
+    setPhotos(newPhotos);
+    field.onChange(newPhotos.map(({ id }) => id));
+  }
+
+  return (
+    <PhotoField
+      visibility="private"
+      hint="Only the two of you and moderators can see them."
+      photos={photos}
+      onChange={handleChange}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

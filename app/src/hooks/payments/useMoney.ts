@@ -1,0 +1,18 @@
+import type { MoneyLineKind } from '@quadside/core/payments';
+import { useQuery } from '@tanstack/react-query';
+import { paymentsApi } from '../../services/paymentsApi';
+import { usePagedQuery } from '../usePagedQuery';
+
+export function useMoneySummary() {
+  return useQuery({
+    queryKey: ['orders', 'moneySummary'],
+    queryFn: () => paymentsApi.getMoneySummary(),
+  });
+}
+
+export function useMoneyLines(kind: MoneyLineKind | undefined) {
+  return usePagedQuery({
+    queryKey: ['orders', 'moneyLines', { kind }],
+    fetchPage: (cursor) => paymentsApi.listMoneyLines({ query: { kind, cursor } }),
+  });
+}

@@ -1,0 +1,71 @@
+import type { Order } from '@quadside/core/orders';
+import { useState } from 'react';
+import { CardStackSkeleton } from '../../components/orders/CardStackSkeleton';
+import { ConfirmPickupSheet } from '../../components/orders/ConfirmPickupSheet';
+import { OrderDetails } from '../../components/orders/OrderDetails';
+import { getRoleVerb } from '../../components/orders/wording/orderFacts';
+import { Button, QueryView, Row, Screen, ScrollBody } from '../../components/ui';
+import { useOpenThread } from '../../hooks/chat/useOpenThread';
+import { useOrder } from '../../hooks/orders/useOrder';
+import { useOrderButtons } from '../../hooks/orders/useOrderButtons';
+import { usePickupFeedback } from '../../hooks/orders/usePickupFeedback';
+import { useAccount } from '../../hooks/useAccount';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { ScreenProps } from '../../navigation/types';
+
+export function OrderScreen({ route }: ScreenProps<'Order'>) {
+  const orderQuery = useOrder(route.params.orderId);
+  return (
+    <Screen
+      title="Order"
+      subtitle={orderQuery.data && `You are ${getRoleVerb(orderQuery.data).toLowerCase()}`}
+      offlineDetail="Reconnect to update this order"
+    >
+      <QueryView query={orderQuery} skeleton={<CardStackSkeleton heights={[164, 88, 72, 172]} />}>
+        {(order) => <OrderBody key={order.id} order={order} onRefresh={orderQuery.refetch} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function OrderBody({ order, onRefresh }: { order: Order; onRefresh(): unknown }) {
+  const { suspended } = useAccount();
+  const isOnline = useIsOnline();
+  const openThread = useOpenThread();
+  const [isEnteringCode, setIsEnteringCode] = useState(false);
+  const listButtons = useOrderButtons(order, () => setIsEnteringCode(true));
+  usePickupFeedback(order);
+
+  const [mainButton] = listButtons(
+    'confirm_pickup',
+    'mark_returned',
+    'claim_return',
+    'release_deposit',
+    'accept_claim',
+  );
+  const footer = (
+    <Row gap="sm">
+      <Button
+        variant={mainButton ? 'secondary' : 'primary'}
+        grow={!mainButton}
+        label="Message"
+        isLoading={openThread.isPending}
+        disabled={!isOnline}
+        onPress={() => openThread.mutate({ orderId: order.id })}
+      />
+      {mainButton && <Button grow {...mainButton} />}
+    </Row>
+  );
+
+  return (
+    <>
+      {/* The key scrolls back to the status card when the status changes. */}
+      <ScrollBody key={order.status} onRefresh={onRefresh} footer={!suspended && footer}>
+        <OrderDetails order={order} listButtons={listButtons} />
+      </ScrollBody>
+      {isEnteringCode && (
+        <ConfirmPickupSheet order={order} onClose={() => setIsEnteringCode(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { type Receipt, RECEIPT_KIND_LABELS } from '@quadside/core/orders';
+import { useMutation } from '@tanstack/react-query';
+import { Fragment } from 'react';
+import { CardStackSkeleton } from '../../components/orders/CardStackSkeleton';
+import {
+  Button,
+  Card,
+  Column,
+  Divider,
+  ErrorBanner,
+  IconTile,
+  QueryView,
+  Screen,
+  ScrollBody,
+  Text,
+  ValueRow,
+} from '../../components/ui';
+import { useReceipt } from '../../hooks/orders/useOrder';
+import type { ScreenProps } from '../../navigation/types';
+import { useAppServices } from '../../services/appServices';
+
+export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
+  const receiptQuery = useReceipt(route.params.orderId, route.params.receiptId);
+  const { data } = receiptQuery;
+  return (
+    <Screen title={data ? RECEIPT_KIND_LABELS[data.kind] : 'Receipt'} subtitle={data?.orderNumber}>
+      <QueryView query={receiptQuery} skeleton={<CardStackSkeleton heights={[480]} />}>
+        {(receipt) => <ReceiptBody receipt={receipt} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ReceiptBody({ receipt }: { receipt: Receipt }) {
+  const { sharePdf } = useAppServices();
+  const sharing = useMutation({ mutationFn: () => sharePdf(receipt.html) });
+
+  const footer = (
+    <>
+      <ErrorBanner error={sharing.error} />
+      <Button
+        icon="share-outline"
+        label="Share as PDF"
+        isLoading={sharing.isPending}
+        onPress={() => sharing.mutate()}
+      />
+    </>
+  );
+
+  return (
+    <ScrollBody footer={footer}>
+      <Card>
+        <Column align="center" gap="sm">
+          <IconTile name="receipt-outline" size={56} isRound />
+          <Text role="heading" variant="title" align="center">
+            {receipt.heading}
+          </Text>
+          {receipt.paragraphs.map((paragraph) => (
+            <Text key={paragraph} variant="small" color="muted" align="center">
+              {paragraph}
+            </Text>
+          ))}
+        </Column>
+        {receipt.tables.map((rows, tableIndex) => (
+          <Fragment key={tableIndex}>
+            <Divider />
+            {rows.map((row, rowIndex) => (
+              <ValueRow key={rowIndex} {...row} />
+            ))}
+          </Fragment>
+        ))}
+      </Card>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,79 @@
+import { MONEY_LINE_KINDS, type MoneyLineKind } from '@quadside/core/payments';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardStackSkeleton } from '../../components/orders/CardStackSkeleton';
+import { MONEY_LINE_APPEARANCE, MoneyLineCard } from '../../components/payments/MoneyLineCard';
+import { MoneyOverview } from '../../components/payments/MoneyOverview';
+import {
+  Chip,
+  ChipRow,
+  Column,
+  PagedList,
+  QueryView,
+  Screen,
+  StateMessage,
+} from '../../components/ui';
+import { useMoneyLines, useMoneySummary } from '../../hooks/payments/useMoney';
+import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+
+export function MoneyScreen({ navigation }: ScreenProps<'Money'>) {
+  const [kind, setKind] = useState<MoneyLineKind>();
+  const summaryQuery = useMoneySummary();
+  const lines = useMoneyLines(kind);
+
+  const emptyState = (
+    <StateMessage
+      icon="wallet-outline"
+      title={kind ? 'Nothing of this kind' : 'No money has moved yet'}
+      message="Every payment, refund and payout shows up here, with its order."
+      action={
+        kind
+          ? { label: 'Show everything', onPress: () => setKind(undefined) }
+          : {
+              label: 'Browse Marketplace',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Marketplace' }),
+            }
+      }
+    />
+  );
+
+  const filters = (
+    <ChipRow>
+      {[undefined, ...MONEY_LINE_KINDS].map((option) => (
+        <Chip
+          key={option ?? 'all'}
+          label={option ? MONEY_LINE_APPEARANCE[option].label : 'All'}
+          isSelected={option === kind}
+          onPress={() => setKind(option)}
+        />
+      ))}
+    </ChipRow>
+  );
+
+  return (
+    <Screen title="Money">
+      <QueryView query={summaryQuery} skeleton={<CardStackSkeleton heights={[200, 44, 76, 76]} />}>
+        {(summary) => (
+          <PagedList
+            query={lines}
+            header={
+              <Column gap="md">
+                <View style={styles.overview}>
+                  <MoneyOverview summary={summary} />
+                </View>
+                {filters}
+              </Column>
+            }
+            renderItem={(line) => <MoneyLineCard line={line} />}
+            emptyState={emptyState}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { paddingHorizontal: spacing.lg },
+});
