@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, DAY_MS, idSchema, timestampSchema } from '../common';
+import { calendarDateSchema, createTextSchema, DAY_MS, idSchema, timestampSchema } from '../common';
 
 export const MEETUP_SPOT_MAX_LENGTH = 80;
 /** Covers the return of the longest rental that starts on the last bookable day. */
@@ -41,6 +41,8 @@ export const meetupPlanSchema = z.object({
   /** It stays agreed until `proposed` is accepted. */
   agreed: meetupSchema.nullable(),
   proposed: meetupSchema.nullable(),
+  /** The first or the last day of a rental. */
+  suggestedDate: calendarDateSchema.nullable(),
   /** The post's own spot, then the campus's. */
   suggestedSpots: z.array(z.string()),
   /** False across a block, where free text would be a way to send messages. */

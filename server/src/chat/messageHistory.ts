@@ -1,13 +1,15 @@
 import { type Meetup, type Message, type Offer, sequenceSchema } from '@quadside/core/chat';
 import { type Page, PAGE_SIZE } from '@quadside/core/common';
 import type { ListingCard } from '@quadside/core/listings';
-import { and, desc, eq, inArray, lt } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { listingCardColumns } from '../listings/listingCard';
 import { listings } from '../listings/tables';
 import { buildPage, decodeCursor } from '../platform/cursor';
+import { getVisibleMembership } from './membership';
 import {
   type MeetupRow,
   meetups,
@@ -17,6 +19,7 @@ import {
   offers,
   threads,
 } from './tables';
+import { isThreadOfOrder } from './threadOrders';
 
 const cursorSchema = z.tuple([sequenceSchema]);
 
@@ -41,10 +44,7 @@ export function toMessage(
 }
 
 /** Returns the cards of those `listingIds` that are still published. */
-export async function listPublishedCards(
-  { db }: Context,
-  listingIds: string[],
-): Promise<ListingCard[]> {
+async function listPublishedCards({ db }: Context, listingIds: string[]): Promise<ListingCard[]> {
   if (listingIds.length === 0) return [];
   return db
     .select(listingCardColumns)
@@ -58,36 +58,55 @@ export async function listPublishedCards(
     );
 }
 
-/** Lists the messages of `threadId`, newest first. The caller authorizes the read. */
-export async function listThreadMessages(
+/** Returns the newest `PAGE_SIZE + 1` messages of `threadId` that meet `condition`. */
+export async function selectMessages(
   context: Context,
   threadId: string,
-  cursor: string | undefined,
-): Promise<Page<Message>> {
-  const isBeforeCursor =
-    cursor === undefined ? undefined : lt(messages.sequence, decodeCursor(cursor, cursorSchema)[0]);
+  condition: SQL | undefined,
+): Promise<Message[]> {
   const rows = await context.db
     .select({ message: messages, offer: offers, meetup: meetups })
     .from(messages)
     .leftJoin(offers, eq(offers.id, messages.offerId))
     .leftJoin(meetups, eq(meetups.id, messages.meetupId))
-    .where(and(eq(messages.threadId, threadId), isBeforeCursor))
+    .where(and(eq(messages.threadId, threadId), condition))
     .orderBy(desc(messages.sequence))
     .limit(PAGE_SIZE + 1);
   const listingCards = await listPublishedCards(
     context,
     rows.flatMap(({ message }) => message.listingId ?? []),
   );
-  return buildPage(
-    rows,
-    ({ message, offer, meetup }) =>
-      toMessage(message, {
-        listing: listingCards.find((card) => card.id === message.listingId),
-        offer: offer && toOffer(offer),
-        meetup: meetup && toMeetup(meetup),
-      }),
-    ({ message }) => [message.sequence],
+  return rows.map(({ message, offer, meetup }) =>
+    toMessage(message, {
+      listing: listingCards.find((card) => card.id === message.listingId),
+      offer: offer && toOffer(offer),
+      meetup: meetup && toMeetup(meetup),
+    }),
   );
+}
+
+async function getMessagePage(
+  context: Context,
+  threadId: string,
+  cursor: string | undefined,
+): Promise<Page<Message>> {
+  const isBeforeCursor =
+    cursor === undefined ? undefined : lt(messages.sequence, decodeCursor(cursor, cursorSchema)[0]);
+  return buildPage(
+    await selectMessages(context, threadId, isBeforeCursor),
+    (message) => message,
+    (message) => [message.sequence],
+  );
+}
+
+export async function listMessages(
+  context: Context,
+  user: SessionUser,
+  threadId: string,
+  cursor: string | undefined,
+): Promise<Page<Message>> {
+  const { thread } = await getVisibleMembership(context, user, threadId);
+  return getMessagePage(context, thread.id, cursor);
 }
 
 /** Lists the chat between the parties of `order`, newest first. The caller authorizes the read. */
@@ -99,6 +118,6 @@ export async function listOrderMessages(
   const [thread] = await context.db
     .select({ id: threads.id })
     .from(threads)
-    .where(and(eq(threads.listingId, order.listingId), eq(threads.inquirerId, order.buyerId)));
-  return thread ? listThreadMessages(context, thread.id, cursor) : { items: [], nextCursor: null };
+    .where(isThreadOfOrder(order));
+  return thread ? getMessagePage(context, thread.id, cursor) : { items: [], nextCursor: null };
 }

@@ -1,4 +1,60 @@
+import { chatEndpoints, chatEvents } from '@quadside/core/chat';
 import type { Context } from '../context';
 import type { Registry } from '../registry';
+import { countUnreadThreads, listThreads } from './inbox';
+import { findOrderMeetupPlan } from './meetupPlan';
+import { sendMeetupReminders } from './meetupReminders';
+import { answerMeetup, proposeMeetup, proposeOrderMeetup } from './meetups';
+import { listMessages } from './messageHistory';
+import { answerOffer, makeOffer } from './offers';
+import { openThread } from './openThread';
+import { markThreadRead } from './readMarks';
+import { sendMessage } from './sendMessage';
+import { getThread } from './threadDetail';
+import { sendUnreadEmails } from './unreadEmails';
 
-export function registerChat(_registry: Registry, _context: Context): void {}
+export function registerChat(registry: Registry, context: Context): void {
+  registry.addRoute(chatEndpoints.openThread, ({ user, body }) => openThread(context, user, body));
+  registry.addRoute(chatEndpoints.listThreads, ({ user, query }) =>
+    listThreads(context, user, query),
+  );
+  registry.addRoute(chatEndpoints.countUnreadThreads, async ({ user }) => ({
+    unreadCount: await countUnreadThreads(context, user),
+  }));
+  registry.addRoute(chatEndpoints.getThread, ({ user, params }) =>
+    getThread(context, user, params.id),
+  );
+  registry.addRoute(chatEndpoints.listMessages, ({ user, params, query }) =>
+    listMessages(context, user, params.id, query.cursor),
+  );
+
+  registry.addRoute(chatEndpoints.makeOffer, ({ user, params, body }) =>
+    makeOffer(context, user, params.id, body.amountCents),
+  );
+  registry.addRoute(chatEndpoints.answerOffer, ({ user, params, body }) =>
+    answerOffer(context, user, params.id, body.status),
+  );
+
+  registry.addRoute(chatEndpoints.proposeMeetup, ({ user, params, body }) =>
+    proposeMeetup(context, user, params.id, body),
+  );
+  registry.addRoute(chatEndpoints.getOrderMeetupPlan, async ({ user, params }) => ({
+    meetupPlan: await findOrderMeetupPlan(context, user, params.id),
+  }));
+  registry.addRoute(chatEndpoints.proposeOrderMeetup, ({ user, params, body }) =>
+    proposeOrderMeetup(context, user, params.id, body),
+  );
+  registry.addRoute(chatEndpoints.answerMeetup, ({ user, params, body }) =>
+    answerMeetup(context, user, params.id, body.status),
+  );
+
+  registry.addClientEvent(chatEvents.sendMessage, (user, message) =>
+    sendMessage(context, user, message),
+  );
+  registry.addClientEvent(chatEvents.markRead, (user, readMark) =>
+    markThreadRead(context, user, readMark),
+  );
+
+  registry.addSweep('send_unread_emails', () => sendUnreadEmails(context));
+  registry.addSweep('send_meetup_reminders', () => sendMeetupReminders(context));
+}

@@ -1,0 +1,82 @@
+import { and, eq, gt, lte } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import type { Context } from '../context';
+import { enqueueOptionalEmail } from '../notifications/delivery';
+import { getNotificationSettings } from '../notifications/settings';
+import { NOTIFICATION_KIND_BY_MESSAGE_KIND } from './appendMessage';
+import { runBatches } from './batches';
+import { canChat, isThreadMember } from './membership';
+import { selectMessages } from './messageHistory';
+import { subjectColumn } from './subjects';
+import { messages, threadMembers, threads } from './tables';
+
+const BATCH_SIZE = 50;
+
+const recipients = alias(users, 'recipients');
+
+function lockDueEmails({ db, clock }: Context) {
+  return db
+    .select({
+      member: threadMembers,
+      senderName: users.displayName,
+      subject: subjectColumn,
+      isThreadVisible: canChat(recipients).mapWith(Boolean),
+    })
+    .from(threadMembers)
+    .innerJoin(threads, eq(threads.id, threadMembers.threadId))
+    .innerJoin(recipients, eq(recipients.id, threadMembers.userId))
+    .innerJoin(users, eq(users.id, threadMembers.otherUserId))
+    .where(lte(threadMembers.emailDueAt, clock.now()))
+    .limit(BATCH_SIZE)
+    .for('no key update', { of: threadMembers, skipLocked: true });
+}
+
+type DueEmail = Awaited<ReturnType<typeof lockDueEmails>>[number];
+
+async function emailUnreadMessages(
+  transaction: Context,
+  { member, senderName, subject }: DueEmail,
+): Promise<void> {
+  const settings = await getNotificationSettings(transaction, member.userId);
+  const unreadMessages = await selectMessages(
+    transaction,
+    member.threadId,
+    and(gt(messages.sequence, member.readSequence), eq(messages.senderId, member.otherUserId)),
+  );
+  const lines = unreadMessages
+    .map(({ kind, body }) => ({
+      kind: NOTIFICATION_KIND_BY_MESSAGE_KIND[kind],
+      text: kind === 'text' ? `“${body}”` : `${body}.`,
+    }))
+    .filter((line) => settings[line.kind].email)
+    .reverse();
+  const [firstLine] = lines;
+  if (!firstLine) return;
+
+  await enqueueOptionalEmail(transaction, member.userId, firstLine.kind, {
+    subject: `${senderName} wrote to you about ${subject.title}`,
+    heading: `${senderName} is waiting for your reply`,
+    paragraphs: [
+      `About ${subject.title}:`,
+      ...lines.map((line) => line.text),
+      'Open your Inbox in Quadside to answer. Replies to this email go to our support team.',
+    ],
+  });
+}
+
+/** Sends one email for each thread whose oldest unread message has reached its email deadline. */
+export function sendUnreadEmails(context: Context): Promise<void> {
+  return runBatches(context, async (transaction) => {
+    const dueEmails = await lockDueEmails(transaction);
+    for (const dueEmail of dueEmails) {
+      const { threadId, userId } = dueEmail.member;
+      await transaction.db
+        .update(threadMembers)
+        .set({ emailDueAt: null })
+        .where(isThreadMember(threadId, userId));
+      if (dueEmail.isThreadVisible) await emailUnreadMessages(transaction, dueEmail);
+    }
+    return dueEmails.length;
+  });
+}
