@@ -1,0 +1,163 @@
+import type { MeetSpot } from '@quadside/core/campuses';
+import {
+  type CheckoutInput,
+  computeHoldDeadline,
+  MAX_HOLDS_PER_BUYER,
+  type Order,
+} from '@quadside/core/orders';
+import { and, eq, sql } from 'drizzle-orm';
+import type { SessionUser } from '../../accounts/sessions';
+import { users } from '../../accounts/tables';
+import { isPostVisibleTo } from '../../accounts/visibility';
+import { type Context, runTransaction } from '../../context';
+import { listings } from '../../listings/tables';
+import { attachPhotos } from '../../media/attachments';
+import { assertPaymentsAvailable } from '../../payments/processorCalls';
+import { definePreparedQuery } from '../../platform/database';
+import { createConflictError, createNotFoundError } from '../../platform/errors';
+import { buyers } from '../reads/loadOrder';
+import { getOrder } from '../reads/partyOrder';
+import { orders } from '../tables';
+import { cancelHold, endExpiredHolds } from './holds';
+import { buildQuote, createDatesTakenError, createUnavailableError, type Quote } from './quote';
+
+// The lock on the buyer serializes their checkouts, which makes the count of their holds exact.
+const getListingLockQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      id: listings.id,
+      ownerId: listings.ownerId,
+      type: listings.type,
+      status: listings.status,
+      unitPriceCents: sql<number>`${listings.unitPriceCents}`,
+      depositCents: listings.depositCents,
+      minDays: listings.minDays,
+      maxDays: listings.maxDays,
+      canOwnerBePaid: users.payoutsEnabled,
+      snapshot: {
+        title: listings.title,
+        description: listings.description,
+        photos: listings.photos,
+        meetSpot: sql<MeetSpot>`json_build_object(
+          'lat', ${listings.meetLat}, 'lng', ${listings.meetLng}, 'label', ${listings.meetLabel})`,
+      },
+    })
+    .from(listings)
+    .innerJoin(users, eq(users.id, listings.ownerId))
+    .innerJoin(buyers, eq(buyers.id, sql.placeholder('buyerId')))
+    .where(
+      and(
+        eq(listings.id, sql.placeholder('listingId')),
+        sql`${listings.status} in ('active', 'reserved', 'sold')`,
+        isPostVisibleTo(buyers, listings),
+      ),
+    )
+    .for('no key update', { of: [listings, buyers] })
+    .prepare('lock_listing_for_checkout'),
+);
+
+const getActiveHoldsQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      id: orders.id,
+      listingId: orders.listingId,
+      startDate: orders.startDate,
+      endDate: orders.endDate,
+      totalCents: orders.totalCents,
+      isPaymentProcessing: orders.isPaymentProcessing,
+    })
+    .from(orders)
+    .where(
+      sql`${orders.buyerId} = ${sql.placeholder('buyerId')}
+        and ${orders.status} = 'pending_payment'
+        and ${orders.deadlineAt} > ${sql.placeholder('now')}`,
+    )
+    .prepare('list_active_holds'),
+);
+
+async function lockListing({ db }: Context, user: SessionUser, listingId: string) {
+  const [listing] = await getListingLockQuery(db).execute({ listingId, buyerId: user.id });
+  if (!listing) throw createNotFoundError('listing');
+  if (listing.ownerId === user.id)
+    throw createConflictError('own_listing', 'This is your own listing.');
+  if (listing.status !== 'active') throw createUnavailableError();
+  return listing;
+}
+
+/**
+ * Returns the id of the buyer's hold on the listing if it can be resumed. A hold with other dates
+ * or a higher price is cancelled instead. Throws if there is no room for a new hold.
+ */
+async function resolveExistingHolds(
+  transaction: Context,
+  buyerId: string,
+  listingId: string,
+  { startDate, endDate, totalCents }: Quote,
+): Promise<string | undefined> {
+  const holds = await getActiveHoldsQuery(transaction.db).execute({
+    buyerId,
+    now: transaction.clock.now(),
+  });
+  const hold = holds.find((candidate) => candidate.listingId === listingId);
+  if (!hold) {
+    if (holds.length < MAX_HOLDS_PER_BUYER) return undefined;
+    throw createConflictError(
+      'too_many_holds',
+      `You have ${MAX_HOLDS_PER_BUYER} checkouts open. Finish one, or wait a few minutes.`,
+    );
+  }
+
+  const hasSameDates = hold.startDate === (startDate ?? null) && hold.endDate === (endDate ?? null);
+  if (hold.isPaymentProcessing || (hasSameDates && hold.totalCents <= totalCents)) return hold.id;
+  await cancelHold(transaction, hold.id);
+  return undefined;
+}
+
+async function placeHold(transaction: Context, user: SessionUser, input: CheckoutInput) {
+  const listing = await lockListing(transaction, user, input.listingId);
+  const quote = await buildQuote(transaction, user, listing, input);
+  if (quote.totalCents > 0) {
+    assertPaymentsAvailable(transaction);
+    if (!listing.canOwnerBePaid)
+      throw createConflictError('seller_not_payable', "This member can't take payments right now.");
+  }
+  const resumedOrderId = await resolveExistingHolds(transaction, user.id, listing.id, quote);
+  if (resumedOrderId) return resumedOrderId;
+
+  const createdAt = transaction.clock.now();
+  const [order] = await transaction.db
+    .insert(orders)
+    .values({
+      ...listing.snapshot,
+      ...quote,
+      campusId: user.campusId,
+      listingId: listing.id,
+      buyerId: user.id,
+      sellerId: listing.ownerId,
+      kind: listing.type,
+      status: 'pending_payment',
+      createdAt,
+      deadlineAt: computeHoldDeadline(createdAt),
+    })
+    .onConflictDoNothing()
+    .returning({ id: orders.id });
+  if (!order) {
+    throw listing.type === 'rental'
+      ? createDatesTakenError()
+      : createConflictError('item_held', 'Someone is checking out. Try again in a few minutes.');
+  }
+  await attachPhotos(transaction, order.id, listing.snapshot.photos);
+  return order.id;
+}
+
+export async function createOrder(
+  context: Context,
+  user: SessionUser,
+  input: CheckoutInput,
+): Promise<Order> {
+  await endExpiredHolds(context, input.listingId);
+  const orderId = await runTransaction(context, (transaction) =>
+    placeHold(transaction, user, input),
+  );
+  return getOrder(context, user, orderId);
+}

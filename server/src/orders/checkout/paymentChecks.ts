@@ -1,0 +1,59 @@
+import { HOUR_MS, idSchema } from '@quadside/core/common';
+import type { Order } from '@quadside/core/orders';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { inArray, lte } from 'drizzle-orm';
+import { z } from 'zod';
+import type { SessionUser } from '../../accounts/sessions';
+import type { Context } from '../../context';
+import { defineJob, enqueueJob } from '../../platform/jobs';
+import { isPastDeadline } from '../lifecycle/orderState';
+import { type LoadedOrder, loadOrder } from '../reads/loadOrder';
+import { toPartyOrder } from '../reads/partyOrder';
+import { orders } from '../tables';
+import { cancelHold, loadBuyerOrder } from './holds';
+import { reconcilePayment } from './reconcilePayment';
+
+const RETRY_DELAY_MS = 30_000;
+/** How long an expired hold that nobody else asks for waits for its payment's outcome. */
+const PAYMENT_GRACE_PERIOD_MS = HOUR_MS;
+
+export const paymentCheckJob = defineJob('check_payment', z.object({ orderId: idSchema }));
+
+async function resolvePayment(context: Context, order: LoadedOrder): Promise<LoadedOrder> {
+  const now = context.clock.now();
+  const isHeld = order.status === 'pending_payment' && !isPastDeadline(order, now);
+  const reconciled = await reconcilePayment(context, order, isHeld ? 'getIntent' : 'cancelIntent');
+  const isPastGracePeriod =
+    reconciled.status === 'pending_payment' &&
+    isPastDeadline(reconciled, addMilliseconds(now, -PAYMENT_GRACE_PERIOD_MS));
+  return isPastGracePeriod ? cancelHold(context, order.id) : reconciled;
+}
+
+export async function runPaymentCheck(context: Context, orderId: string): Promise<void> {
+  await resolvePayment(context, await loadOrder(context, orderId));
+}
+
+export async function checkPayment(
+  context: Context,
+  user: SessionUser,
+  orderId: string,
+): Promise<Order> {
+  const order = await loadBuyerOrder(context, user, orderId);
+  return toPartyOrder(context, user, await resolvePayment(context, order));
+}
+
+/** Queues the checks that are due, and schedules each again in case the processor does not reply. */
+export async function enqueueDuePaymentChecks({ db, clock }: Context): Promise<void> {
+  const now = clock.now();
+  const dueIds = db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(lte(orders.paymentCheckAt, now))
+    .for('no key update', { skipLocked: true });
+  const payloads = await db
+    .update(orders)
+    .set({ paymentCheckAt: addMilliseconds(now, RETRY_DELAY_MS) })
+    .where(inArray(orders.id, dueIds))
+    .returning({ orderId: orders.id });
+  for (const payload of payloads) await enqueueJob(db, paymentCheckJob, payload);
+}

@@ -1,0 +1,80 @@
+import { countDays, type DateRange, getCalendarDate } from '@quadside/core/common';
+import { MAX_RENTAL_DAYS } from '@quadside/core/listings';
+import {
+  type CheckoutInput,
+  computeOrderAmounts,
+  DATES_TAKEN_MESSAGE,
+  findBookingProblem,
+  findRentalRange,
+  type OrderAmounts,
+} from '@quadside/core/orders';
+import type { SessionUser } from '../../accounts/sessions';
+import { findAgreedPriceCents } from '../../chat/agreedPrice';
+import type { Context } from '../../context';
+import { listBlockedDates } from '../../listings/blockedDates';
+import type { ListingRow } from '../../listings/tables';
+import { type ApiError, createConflictError, createFieldError } from '../../platform/errors';
+import { getListingAvailability } from '../availability';
+
+/** The amounts of a checkout and, for a rental, its dates. */
+export type Quote = OrderAmounts & Partial<DateRange>;
+
+type QuotedListing = Pick<ListingRow, 'id' | 'type' | 'depositCents' | 'minDays' | 'maxDays'> & {
+  unitPriceCents: number;
+};
+
+export function createUnavailableError(): ApiError {
+  return createConflictError('listing_unavailable', 'This item is no longer available.');
+}
+
+export function createDatesTakenError(): ApiError {
+  return createConflictError('dates_taken', DATES_TAKEN_MESSAGE);
+}
+
+async function assertBookable(
+  context: Context,
+  user: SessionUser,
+  listing: QuotedListing,
+  range: DateRange,
+): Promise<void> {
+  const problem = findBookingProblem(range, {
+    today: getCalendarDate(context.clock.now(), user.timeZone),
+    minDays: listing.minDays ?? 1,
+    maxDays: listing.maxDays ?? MAX_RENTAL_DAYS,
+    blockedDates: await listBlockedDates(context, user, listing.id),
+    // The `orders_no_overlap` constraint rejects an overlap with another order.
+    bookedRanges: [],
+  });
+  if (problem === DATES_TAKEN_MESSAGE) throw createDatesTakenError();
+  if (problem) throw createFieldError({ startDate: problem });
+
+  const { isOverdue } = await getListingAvailability(context, listing.id, user.timeZone);
+  if (isOverdue) {
+    throw createConflictError(
+      'rental_overdue',
+      "The last renter is late, so this can't be booked until it's back.",
+    );
+  }
+}
+
+export async function buildQuote(
+  context: Context,
+  user: SessionUser,
+  listing: QuotedListing,
+  input: CheckoutInput,
+): Promise<Quote> {
+  if (listing.type === 'sale') {
+    const agreedCents = await findAgreedPriceCents(context, listing.id, user.id);
+    return computeOrderAmounts({ unitPriceCents: agreedCents ?? listing.unitPriceCents });
+  }
+
+  const range = findRentalRange(input);
+  if (!range) throw createFieldError({ startDate: 'Choose the first and last day.' });
+  await assertBookable(context, user, listing, range);
+  const amounts = computeOrderAmounts({
+    unitPriceCents: listing.unitPriceCents,
+    dayCount: countDays(range),
+    depositCents: listing.depositCents ?? 0,
+  });
+  return { ...range, ...amounts };
+}

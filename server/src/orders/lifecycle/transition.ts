@@ -1,0 +1,123 @@
+import type { ListingStatus } from '@quadside/core/listings';
+import { getNextStatus } from '@quadside/core/orders';
+import { and, eq, notInArray, sql } from 'drizzle-orm';
+import { users } from '../../accounts/tables';
+import { updateUserAndTier } from '../../accounts/trustTier';
+import type { Context } from '../../context';
+import { listings } from '../../listings/tables';
+import { detachPhotos } from '../../media/attachments';
+import { recordFundsChange } from '../../payments/ledger';
+import { getFirstRow } from '../../platform/database';
+import { notifyParties } from '../messages/notifyParties';
+import { findNextReminderTime } from '../messages/reminderSchedule';
+import { emitOrderUpdate } from '../orderRow';
+import { type LoadedOrder, loadOrder } from '../reads/loadOrder';
+import { emailReceipts } from '../receipts/receipts';
+import { disputes, orderEvents, orders } from '../tables';
+import { computeEffects, type Effects, type OrderChanges, type TransitionRequest } from './effects';
+import { assertActionAllowed, getFunds, getOpenDispute, getOrderState } from './orderState';
+
+/** Writes `changes` to a locked order and tells both parties' devices. */
+export async function updateOrder(
+  transaction: Context,
+  order: LoadedOrder,
+  changes: OrderChanges,
+): Promise<LoadedOrder> {
+  await transaction.db.update(orders).set(changes).where(eq(orders.id, order.id));
+  emitOrderUpdate(transaction, order);
+  return { ...order, ...changes };
+}
+
+async function updateListingStatus({ db }: Context, listingId: string, status: ListingStatus) {
+  await db
+    .update(listings)
+    .set({ status })
+    .where(and(eq(listings.id, listingId), notInArray(listings.status, ['hidden', 'deleted'])));
+}
+
+async function updateDisputes(
+  { db, clock }: Context,
+  order: LoadedOrder,
+  { newDispute, disputeOutcome }: Effects,
+  decisionNote: string | undefined,
+) {
+  if (newDispute) {
+    const openedAt = clock.now();
+    await db.insert(disputes).values({
+      ...newDispute,
+      orderId: order.id,
+      previousStatus: order.status,
+      previousDeadlineAt: order.deadlineAt ?? openedAt,
+      openedAt,
+    });
+  }
+  if (disputeOutcome) {
+    await db
+      .update(disputes)
+      .set({ outcome: disputeOutcome, decisionNote })
+      .where(eq(disputes.id, getOpenDispute(order).id));
+  }
+}
+
+async function countCompletedTrade(transaction: Context, order: LoadedOrder) {
+  for (const userId of [order.buyerId, order.sellerId].sort()) {
+    await updateUserAndTier(transaction, userId, {
+      completedTrades: sql`${users.completedTrades} + 1`,
+    });
+  }
+}
+
+/**
+ * The only code that changes an order's status. `order` must come from `lockOrder` in the same
+ * transaction. It calls no external service: processor calls and emails are queued.
+ */
+export async function applyTransition(
+  transaction: Context,
+  order: LoadedOrder,
+  request: TransitionRequest,
+): Promise<LoadedOrder> {
+  const { action, actor, conditionPhotos } = request;
+  const now = transaction.clock.now();
+  const state = getOrderState(order, now);
+  assertActionAllowed(state, actor, action);
+
+  const effects = computeEffects(order, request, now);
+  const { receipt, saleListingStatus } = effects;
+  const status = getNextStatus(state, action);
+  const changes: OrderChanges = { ...effects.changes, ...request.changes, status };
+  if (changes.deadlineAt !== undefined)
+    changes.reminderAt = findNextReminderTime({ ...order, ...changes }, now);
+  const changedOrder = await updateOrder(transaction, order, changes);
+  const event = getFirstRow(
+    await transaction.db
+      .insert(orderEvents)
+      .values({
+        orderId: order.id,
+        action,
+        actor,
+        fromStatus: order.status,
+        toStatus: status,
+        conditionPhotos,
+        receipt,
+        createdAt: now,
+      })
+      .returning(),
+  );
+
+  await updateDisputes(transaction, order, effects, request.decisionNote);
+  if (saleListingStatus && order.kind === 'sale')
+    await updateListingStatus(transaction, order.listingId, saleListingStatus);
+  if (receipt) await recordFundsChange(transaction, order, getFunds(order), receipt.funds);
+  if (status === 'completed' && !order.completedAt) await countCompletedTrade(transaction, order);
+  if (action === 'release_hold' && !changedOrder.paymentCheckAt)
+    await detachPhotos(transaction, [order.id]);
+
+  // Paying changes no joined or derived field, so checkout skips the round trips of a reload.
+  const nextOrder =
+    action === 'pay'
+      ? { ...changedOrder, events: [event] }
+      : await loadOrder(transaction, order.id);
+  await emailReceipts(transaction, nextOrder, event);
+  await notifyParties(transaction, nextOrder, event);
+  return nextOrder;
+}

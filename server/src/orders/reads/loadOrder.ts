@@ -1,0 +1,107 @@
+import type { MemberSummary } from '@quadside/core/accounts';
+import { eq, getTableColumns, type Placeholder, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { users } from '../../accounts/tables';
+import { getMemberSummaryColumns } from '../../accounts/users';
+import { isUserVisibleTo } from '../../accounts/visibility';
+import { campuses } from '../../campuses/tables';
+import type { Context } from '../../context';
+import { listings } from '../../listings/tables';
+import { type Database, definePreparedQuery } from '../../platform/database';
+import { createNotFoundError } from '../../platform/errors';
+import { isOverdue } from '../availability';
+import {
+  type DisputeRow,
+  disputes,
+  type OrderEventRow,
+  orderEvents,
+  type OrderRow,
+  orders,
+} from '../tables';
+
+type Party = MemberSummary & { email: string | null };
+
+export interface JoinedOrder extends OrderRow {
+  buyer: Party;
+  seller: Party;
+  timeZone: string;
+  currency: string;
+  isOverdue: boolean;
+  /** Whether the listing is active and the two parties may trade with each other. */
+  isPurchasable: boolean;
+}
+
+export interface LoadedOrder extends JoinedOrder {
+  events: OrderEventRow[];
+  disputes: DisputeRow[];
+}
+
+export const buyers = alias(users, 'buyers');
+
+/** Selects `JoinedOrder` rows. The seller is joined as `users`. */
+export function selectJoinedOrders(db: Database, now: Date | Placeholder) {
+  return db
+    .select({
+      ...getTableColumns(orders),
+      buyer: { ...getMemberSummaryColumns(buyers), email: buyers.email },
+      seller: { ...getMemberSummaryColumns(users), email: users.email },
+      timeZone: campuses.timeZone,
+      currency: campuses.currency,
+      isOverdue: isOverdue(sql`(${now}::timestamptz at time zone ${campuses.timeZone})::date`),
+      isPurchasable: sql<boolean>`(${listings.status} = 'active'
+        and not ${buyers.suspended} and ${isUserVisibleTo(buyers)})`,
+    })
+    .from(orders)
+    .innerJoin(listings, eq(listings.id, orders.listingId))
+    .innerJoin(buyers, eq(buyers.id, orders.buyerId))
+    .innerJoin(users, eq(users.id, orders.sellerId))
+    .innerJoin(campuses, eq(campuses.id, orders.campusId));
+}
+
+function selectOrderById(db: Database) {
+  return selectJoinedOrders(db, sql.placeholder('now')).where(
+    eq(orders.id, sql.placeholder('orderId')),
+  );
+}
+
+const getOrderQuery = definePreparedQuery((db) => selectOrderById(db).prepare('load_order'));
+
+// Every transaction locks listing, then order, then users, which rules out deadlocks between them.
+const getLockQuery = definePreparedQuery((db) =>
+  selectOrderById(db)
+    .for('no key update', { of: [listings, orders] })
+    .prepare('lock_order'),
+);
+
+export async function loadHistory({ db }: Context, order: JoinedOrder): Promise<LoadedOrder> {
+  if (order.status === 'pending_payment') return { ...order, events: [], disputes: [] };
+  const events = await db
+    .select()
+    .from(orderEvents)
+    .where(eq(orderEvents.orderId, order.id))
+    .orderBy(orderEvents.sequence);
+  const orderDisputes = events.some((event) => event.toStatus === 'disputed')
+    ? await db
+        .select()
+        .from(disputes)
+        .where(eq(disputes.orderId, order.id))
+        .orderBy(disputes.openedAt)
+    : [];
+  return { ...order, events, disputes: orderDisputes };
+}
+
+async function runOrderQuery(context: Context, getQuery: typeof getOrderQuery, orderId: string) {
+  const [order] = await getQuery(context.db).execute({ orderId, now: context.clock.now() });
+  if (!order) throw createNotFoundError('order');
+  return loadHistory(context, order);
+}
+
+/** Reads an order. It applies no access rule. */
+export function loadOrder(context: Context, orderId: string): Promise<LoadedOrder> {
+  return runOrderQuery(context, getOrderQuery, orderId);
+}
+
+/** Like `loadOrder`, and locks the order and its listing until `transaction` ends. */
+export function lockOrder(transaction: Context, orderId: string): Promise<LoadedOrder> {
+  return runOrderQuery(transaction, getLockQuery, orderId);
+}

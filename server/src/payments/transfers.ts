@@ -1,0 +1,148 @@
+import { HOUR_MS, idSchema, MINUTE_MS } from '@quadside/core/common';
+import type { FailingTransfer, TransferKind } from '@quadside/core/payments';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { and, eq, gte, inArray, isNull, lte } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { users } from '../accounts/tables';
+import { campuses } from '../campuses/tables';
+import type { Context } from '../context';
+import { emitOrderUpdate, formatOrderNumber } from '../orders/orderRow';
+import { type OrderRow, orders } from '../orders/tables';
+import { defineJob, enqueueJob } from '../platform/jobs';
+import type { Payments, Transfer } from './payments';
+import { attemptProcessorCall } from './processorCalls';
+import { transfers } from './tables';
+
+const FIRST_RETRY_DELAY_MS = MINUTE_MS;
+const MAX_RETRY_DELAY_MS = 6 * HOUR_MS;
+const FAILING_TRANSFER_THRESHOLD = 3;
+const MAX_LISTED_TRANSFERS = 200;
+
+const isPending = isNull(transfers.completedAt);
+
+export const sendTransferJob = defineJob('send_transfer', z.object({ transferId: idSchema }));
+
+interface PendingTransfer {
+  transfer: typeof transfers.$inferSelect;
+  order: OrderRow;
+  currency: string;
+}
+
+/** Records a transfer and queues its first attempt. If that job is lost, the sweep queues another. */
+export async function createTransfer(
+  { db, clock }: Context,
+  order: OrderRow,
+  kind: TransferKind,
+  cents: number,
+): Promise<void> {
+  const transferId = randomUUID();
+  const createdAt = clock.now();
+  await db.insert(transfers).values({
+    id: transferId,
+    orderId: order.id,
+    recipientId: kind === 'refund' ? order.buyerId : order.sellerId,
+    kind,
+    cents,
+    createdAt,
+    nextAttemptAt: addMilliseconds(createdAt, FIRST_RETRY_DELAY_MS),
+  });
+  await enqueueJob(db, sendTransferJob, { transferId });
+}
+
+async function requestTransfer(
+  payments: Payments,
+  { transfer, order, currency }: PendingTransfer,
+): Promise<Transfer> {
+  const { id: idempotencyKey, cents } = transfer;
+  // Processors expire idempotency keys, so a retry first checks whether an earlier attempt worked.
+  const earlier = transfer.failureCount > 0 ? await payments.findTransfer(idempotencyKey) : null;
+  if (earlier) return earlier;
+
+  if (transfer.kind === 'payout')
+    return payments.payout(order.sellerId, { idempotencyKey, orderId: order.id, cents, currency });
+  const intentId = order.paymentIntentId;
+  if (intentId === null) throw new Error(`Order ${order.id} has a refund but no paymentIntentId`);
+  return payments.refund(order.id, cents, { idempotencyKey, intentId, currency });
+}
+
+/** Makes one attempt. A failure schedules the next, with exponential back-off. */
+export async function sendTransfer(context: Context, transferId: string): Promise<void> {
+  const { db, clock } = context;
+  const isTarget = and(eq(transfers.id, transferId), isPending);
+  const [pending] = await db
+    .select({ transfer: transfers, order: orders, currency: campuses.currency })
+    .from(transfers)
+    .innerJoin(orders, eq(orders.id, transfers.orderId))
+    .innerJoin(campuses, eq(campuses.id, orders.campusId))
+    .where(isTarget);
+  if (!pending) return;
+
+  const outcome = await attemptProcessorCall(context, (payments) =>
+    requestTransfer(payments, pending),
+  );
+  if (outcome.isKnown) {
+    await db
+      .update(transfers)
+      .set({ completedAt: clock.now(), processorTransferId: outcome.result.id })
+      .where(isTarget);
+    emitOrderUpdate(context, pending.order);
+    return;
+  }
+
+  const { failureCount } = pending.transfer;
+  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+  await db
+    .update(transfers)
+    .set({ failureCount: failureCount + 1, nextAttemptAt: addMilliseconds(clock.now(), delayMs) })
+    .where(isTarget);
+}
+
+/** Queues the transfers that are due. Postponing them keeps other processes from queueing them too. */
+export async function enqueueDueTransfers({ db, clock }: Context): Promise<void> {
+  const now = clock.now();
+  const dueIds = db
+    .select({ id: transfers.id })
+    .from(transfers)
+    .where(and(isPending, lte(transfers.nextAttemptAt, now)))
+    .for('no key update', { skipLocked: true });
+  const payloads = await db
+    .update(transfers)
+    .set({ nextAttemptAt: addMilliseconds(now, FIRST_RETRY_DELAY_MS) })
+    .where(inArray(transfers.id, dueIds))
+    .returning({ transferId: transfers.id });
+  for (const payload of payloads) await enqueueJob(db, sendTransferJob, payload);
+}
+
+/** Returns the campus's transfers that keep failing, oldest first. */
+export async function listFailingTransfers(
+  { db }: Context,
+  campusId: string,
+): Promise<FailingTransfer[]> {
+  const rows = await db
+    .select({
+      transfer: transfers,
+      order: { serialNumber: orders.serialNumber, title: orders.title },
+      recipientName: users.displayName,
+    })
+    .from(transfers)
+    .innerJoin(orders, eq(orders.id, transfers.orderId))
+    .innerJoin(users, eq(users.id, transfers.recipientId))
+    .where(
+      and(
+        isPending,
+        gte(transfers.failureCount, FAILING_TRANSFER_THRESHOLD),
+        eq(orders.campusId, campusId),
+      ),
+    )
+    .orderBy(transfers.createdAt)
+    .limit(MAX_LISTED_TRANSFERS);
+  return rows.map(({ transfer, order, recipientName }) => ({
+    ...transfer,
+    orderNumber: formatOrderNumber(order),
+    orderTitle: order.title,
+    recipientName,
+    createdAt: transfer.createdAt.toISOString(),
+    nextAttemptAt: transfer.nextAttemptAt.toISOString(),
+  }));
+}
