@@ -3,6 +3,7 @@ import { registerCampuses } from './campuses/routes';
 import { registerChat } from './chat/routes';
 import { registerGeocoding } from './geocoding/routes';
 import { registerHousing } from './housing/routes';
+import { registerLegal } from './legal/routes';
 import { registerListings } from './listings/routes';
 import { registerMedia } from './media/routes';
 import { registerModeration } from './moderation/routes';
@@ -19,6 +20,7 @@ import type { Registry } from './registry';
 export function registerFeatures(registry: Registry, context: Context): void {
   registerAccounts(registry, context);
   registerSignIn(registry, context);
+  registerLegal(registry, context);
   registerCampuses(registry, context);
   registerGeocoding(registry, context);
   registerMedia(registry, context);

@@ -1,3 +1,5 @@
+import { ERASED_ON_DELETION, KEPT_ON_DELETION } from '@quadside/core/legal';
+import { ExportDataRow } from '../../components/account/ExportDataRow';
 import {
   Button,
   ErrorBanner,
@@ -58,42 +60,19 @@ export function DeleteAccountScreen() {
       <ScrollBody footer={footer}>
         <SectionTitle title="What goes" />
         <RowGroup>
-          <ListRow
-            icon="person-outline"
-            tone="accent"
-            title="Your profile"
-            subtitle="Name, email, photo, programme and saved cards"
-          />
-          <ListRow
-            icon="pricetags-outline"
-            tone="accent"
-            title="Everything you posted"
-            subtitle="Listings, housing, requests and their photos"
-          />
-          <ListRow
-            icon="chatbubbles-outline"
-            tone="accent"
-            title="Your messages and activity"
-            subtitle="What you wrote, favourites, searches and notifications"
-          />
+          <ListRow icon="person-outline" tone="accent" {...ERASED_ON_DELETION.profile} />
+          <ListRow icon="pricetags-outline" tone="accent" {...ERASED_ON_DELETION.posts} />
+          <ListRow icon="chatbubbles-outline" tone="accent" {...ERASED_ON_DELETION.activity} />
         </RowGroup>
         <SectionTitle title="What stays" />
         <RowGroup>
-          <ListRow
-            icon="receipt-outline"
-            title="Past orders and receipts"
-            subtitle="The students you traded with keep theirs"
-          />
-          <ListRow
-            icon="star-outline"
-            title="Reviews you wrote"
-            subtitle="They stay up without your name or photo"
-          />
-          <ListRow
-            icon="shield-outline"
-            title="Reports, a suspension or money owed"
-            subtitle="They still apply if you sign in again"
-          />
+          <ListRow icon="receipt-outline" {...KEPT_ON_DELETION.orders} />
+          <ListRow icon="star-outline" {...KEPT_ON_DELETION.reviews} />
+          <ListRow icon="shield-outline" {...KEPT_ON_DELETION.record} />
+        </RowGroup>
+        <SectionTitle title="Before you go" />
+        <RowGroup>
+          <ExportDataRow />
         </RowGroup>
       </ScrollBody>
     </Screen>

@@ -1,8 +1,10 @@
 import { type Account, TRUST_TIER_LABELS } from '@quadside/core/accounts';
 import { formatCount } from '@quadside/core/common';
+import { ExportDataRow } from '../../components/account/ExportDataRow';
 import { MenuRow, MenuSection } from '../../components/account/MenuSection';
 import { Avatar } from '../../components/members';
-import { Pill, RowGroup, ScrollBody, StatRow, TabScreen } from '../../components/ui';
+import { TierProgress } from '../../components/reviews/TierProgress';
+import { IconButton, Pill, RowGroup, ScrollBody, StatRow, TabScreen } from '../../components/ui';
 import { useSignOut } from '../../hooks/account/useSignOut';
 import { useAccount } from '../../hooks/useAccount';
 import { useInvalidate } from '../../hooks/useInvalidate';
@@ -30,6 +32,14 @@ export function MeScreen() {
       overline={account.programme ?? account.campus.name}
       title={account.displayName}
       leading={<Avatar member={account} size={52} />}
+      headerAction={
+        <IconButton
+          variant="onFill"
+          icon="create-outline"
+          label="Edit profile"
+          onPress={() => navigate('EditProfile')}
+        />
+      }
       headerContent={<StatRow stats={buildStats(account)} />}
     >
       <ScrollBody onRefresh={refreshAccount}>
@@ -44,6 +54,7 @@ export function MeScreen() {
             />
           </RowGroup>
         )}
+        <TierProgress />
         <MenuSection title="Buying and selling">
           <MenuRow icon="receipt-outline" title="Orders" onPress={() => navigate('Orders')} />
           <MenuRow
@@ -101,6 +112,20 @@ export function MeScreen() {
             title="Blocked users"
             onPress={() => navigate('BlockedUsers')}
           />
+          <ExportDataRow />
+        </MenuSection>
+        <MenuSection title="About Quadside">
+          <MenuRow
+            icon="people-outline"
+            title="Community rules"
+            onPress={() => navigate('CommunityRules')}
+          />
+          <MenuRow
+            icon="lock-closed-outline"
+            title="Privacy notice"
+            onPress={() => navigate('PrivacyNotice')}
+          />
+          <MenuRow icon="mail-outline" title="Contact us" onPress={() => navigate('Contact')} />
         </MenuSection>
         <RowGroup>
           <MenuRow

@@ -1,0 +1,6 @@
+import { useQuery } from '@tanstack/react-query';
+import { legalApi } from '../../services/legalApi';
+
+export function useContact() {
+  return useQuery({ queryKey: ['campuses', 'contact'], queryFn: () => legalApi.getContact() });
+}

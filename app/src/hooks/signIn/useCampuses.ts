@@ -1,0 +1,6 @@
+import { useQuery } from '@tanstack/react-query';
+import { campusesApi } from '../../services/campusesApi';
+
+export function useCampuses() {
+  return useQuery({ queryKey: ['campuses', 'list'], queryFn: () => campusesApi.listCampuses() });
+}

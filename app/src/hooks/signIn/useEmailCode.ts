@@ -1,0 +1,18 @@
+import { useMutation } from '@tanstack/react-query';
+import { useStoreDispatch } from '../../redux/hooks';
+import { startSession } from '../../redux/sessionThunks';
+import { signInApi } from '../../services/signInApi';
+
+export function useSendEmailCode(ticket: string) {
+  return useMutation({
+    mutationFn: (email: string) => signInApi.sendEmailCode({ body: { ticket, email } }),
+  });
+}
+
+export function useConfirmEmailCode(ticket: string) {
+  const dispatch = useStoreDispatch();
+  return useMutation({
+    mutationFn: (code: string) => signInApi.confirmEmailCode({ body: { ticket, code } }),
+    onSuccess: ({ token }) => dispatch(startSession(token)),
+  });
+}

@@ -1,0 +1,84 @@
+import { SIGN_IN_REFUSALS, signInRefusalSchema } from '@quadside/core/signIn';
+import { StepIntro } from '../../components/signIn/StepIntro';
+import { Button, ErrorBanner, ListRow, RowGroup, Screen, ScrollBody } from '../../components/ui';
+import { useSignIn } from '../../hooks/signIn/useSignIn';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { ScreenProps } from '../../navigation/types';
+import { hasErrorCode } from '../../services/requestError';
+
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
+  const { campus } = route.params;
+  const isOnline = useIsOnline();
+  const { continueSignIn, isPending, error } = useSignIn({ navigation, route });
+  const refusal = signInRefusalSchema.options.find((code) => hasErrorCode(error, code));
+  const domainList = campus.emailDomains.map((domain) => `@${domain}`).join(' or ');
+
+  const footer = (
+    <>
+      {!refusal && <ErrorBanner error={error} />}
+      <Button
+        label={error ? 'Try again' : 'Sign in with your school'}
+        disabled={!isOnline}
+        isLoading={isPending}
+        onPress={continueSignIn}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Sign in" offlineDetail="Reconnect to sign in">
+      <ScrollBody footer={footer}>
+        {refusal ? (
+          <>
+            <StepIntro
+              icon="alert-circle"
+              tone="warning"
+              title={SIGN_IN_REFUSALS[refusal].title}
+              message={SIGN_IN_REFUSALS[refusal].advice}
+            />
+            <RowGroup>
+              <ListRow
+                icon="school-outline"
+                title="Choose another campus"
+                onPress={navigation.goBack}
+              />
+              <ListRow
+                icon="mail-outline"
+                title="Contact us"
+                onPress={() => navigation.navigate('Contact')}
+              />
+            </RowGroup>
+          </>
+        ) : (
+          <>
+            <StepIntro
+              icon="school"
+              title={campus.name}
+              message={`Use your ${domainList} account.`}
+            />
+            <RowGroup>
+              <ListRow
+                icon="people-outline"
+                tone="good"
+                title="Students only"
+                subtitle="Everyone here signed in through your school."
+              />
+              <ListRow
+                icon="lock-closed-outline"
+                tone="good"
+                title="We never see your password"
+                subtitle="You type it on your school's own page."
+              />
+              <ListRow
+                icon="eye-off-outline"
+                tone="good"
+                title="Your email stays private"
+                subtitle="Others see only the name that you choose."
+              />
+            </RowGroup>
+          </>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { UNUSED_PHOTO_RETENTION_DAYS } from '../media';
+import type { LegalDocument } from './document';
+
+export const PRIVACY_NOTICE: LegalDocument = {
+  title: 'Privacy notice',
+  summary:
+    "We store what the marketplace needs to work. We show no ads, don't track you and don't sell your data.",
+  sections: [
+    {
+      heading: 'What we store',
+      items: [
+        'From your school: your student email, your name, and a one-way fingerprint of your school account.',
+        'Your profile: display name, photo, programme, rating, trust tier and when you accepted the rules.',
+        'Your listings, housing posts and requests, with their photos, meet-up spots and addresses.',
+        'Your messages, offers and meet-ups, and how far you have read each chat.',
+        "Your orders, receipts, refunds, payouts and disputes, your payout account's reference, and the brand and last four digits of the card that you paid with.",
+        'Your reviews, favourites, saved searches, blocks, notifications and notification settings.',
+        "Reports by you or about you, each with a copy of what was reported, and moderators' decisions.",
+      ],
+    },
+    {
+      heading: "What we don't store",
+      items: [
+        "Your school password. You type it on your school's own page.",
+        'Card and bank account numbers. The payment processor holds them.',
+        "Your phone's location. Distances are worked out on your phone.",
+        'Where and when a photo was taken. We remove that from every upload.',
+      ],
+    },
+    {
+      heading: 'Who sees it',
+      items: [
+        'Students on your campus see your profile, posts and reviews, but never your email.',
+        'A profile or post photo can be opened by anyone who has its link. Chat and dispute photos cannot.',
+        "Your campus's moderators see what is reported, and the chat and photos of a disputed order.",
+        'The payment processor handles your payments, and our mail provider delivers your emails.',
+        'Google draws the maps, so it learns which area you are looking at.',
+        'Your school learns that you signed in to Quadside, and nothing about what you do here.',
+      ],
+    },
+    {
+      heading: 'How long we keep it',
+      items: [
+        'Your profile, posts, messages, favourites and searches: until you delete them or your account.',
+        `Notifications: 90 days. Photos that you upload and never use: ${UNUSED_PHOTO_RETENTION_DAYS} days.`,
+        'The copy in a report: 180 days after the decision.',
+        "Orders, receipts, disputes, moderators' decisions and reviews you wrote stay after you delete your account, without your profile.",
+        'If you delete an account that has been reported or suspended, or that owes money, we keep its fingerprint so that the record still applies if you return.',
+      ],
+    },
+    {
+      heading: 'Your choices',
+      items: [
+        'Under Me, you can edit your profile, choose your notifications, export your data and delete your account.',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+import { TEST_LOGINS } from '../../../dev/server/identityProvider/testLogins';
+import { pressButton } from './actions';
+
+type LoginKey = keyof typeof TEST_LOGINS;
+
+/** Presses `buttonName` on the Sign-in screen and returns the provider's pop-up. */
+export async function openProviderPopup(page: Page, buttonName = 'Sign in with your school') {
+  const [popup] = await Promise.all([page.waitForEvent('popup'), pressButton(page, buttonName)]);
+  return popup;
+}
+
+/** Chooses a test login in the provider's pop-up, and waits until the app has closed it. */
+export async function chooseLogin(popup: Page, loginKey: LoginKey) {
+  const loginButton = popup.getByRole('button', { name: TEST_LOGINS[loginKey].claims.email });
+  await Promise.all([popup.waitForEvent('close'), loginButton.click({ noWaitAfter: true })]);
+}
+
+/** Goes from the Welcome screen through the development identity provider. */
+export async function signInThroughProvider(page: Page, loginKey: LoginKey) {
+  await pressButton(
+    page,
+    loginKey === 'secondCampus' ? /^Northfield College/ : /^Queen's University/,
+  );
+  await chooseLogin(await openProviderPopup(page), loginKey);
+}
+
+/** Accepts the community rules and keeps the suggested name. */
+export async function finishProfileSetup(page: Page) {
+  await page.getByRole('checkbox', { name: 'I agree to the community rules' }).click();
+  await pressButton(page, 'Continue');
+}
