@@ -5,6 +5,7 @@ import {
 import { useContext } from 'react';
 import { View } from 'react-native';
 import { CountBadge, Icon, Row, Text, Touchable } from '../components/ui';
+import { useUnreadThreadCount } from '../hooks/chat/useInbox';
 import { useUnreadNotificationCount } from '../hooks/useActivity';
 import { createStyles, fonts, MIN_TOUCH_SIZE, radius, spacing } from '../theme';
 import type { TabName } from './types';
@@ -22,7 +23,7 @@ const TAB_ICONS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const unreadCount = useUnreadNotificationCount();
+  const unreadCount = useUnreadThreadCount() + useUnreadNotificationCount();
 
   return (
     <View

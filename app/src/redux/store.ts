@@ -6,6 +6,8 @@ import {
 } from '@reduxjs/toolkit';
 import type { QueryClient } from '@tanstack/react-query';
 import type { TokenStore } from '../services/appServices';
+import { outboxListener } from './outboxPersistence';
+import { outboxSlice } from './outboxSlice';
 import { sessionSlice } from './sessionSlice';
 
 interface ThunkDependencies {
@@ -13,13 +15,15 @@ interface ThunkDependencies {
   queryClient: QueryClient;
 }
 
-const rootReducer = combineSlices(sessionSlice);
+const rootReducer = combineSlices(sessionSlice, outboxSlice);
 
 export function createAppStore(dependencies: ThunkDependencies) {
   return configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: dependencies } }),
+      getDefaultMiddleware({ thunk: { extraArgument: dependencies } }).prepend(
+        outboxListener.middleware,
+      ),
   });
 }
 

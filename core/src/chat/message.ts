@@ -5,8 +5,6 @@ import { photoSchema } from '../media';
 import { meetupSchema } from './meetup';
 import { offerSchema } from './offer';
 
-export const MESSAGE_MAX_LENGTH = 2000;
-
 /** A `notice` records the answer to an offer or a meet-up. */
 export const MESSAGE_KINDS = ['text', 'photo', 'listing', 'offer', 'meetup', 'notice'] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
@@ -32,15 +30,14 @@ export const messageSchema = z.object({
   sentAt: timestampSchema,
 });
 
+export const messageBodySchema = createTextSchema({
+  maxLength: 2000,
+  requiredMessage: 'Write a message.',
+  multiline: true,
+});
+
 export const messageContentSchema = z.discriminatedUnion('kind', [
-  z.object({
-    kind: z.literal('text'),
-    body: createTextSchema({
-      maxLength: MESSAGE_MAX_LENGTH,
-      requiredMessage: 'Write a message.',
-      multiline: true,
-    }),
-  }),
+  z.object({ kind: z.literal('text'), body: messageBodySchema }),
   z.object({ kind: z.literal('photo'), photoId: idSchema }),
   z.object({ kind: z.literal('listing'), listingId: idSchema }),
 ]);

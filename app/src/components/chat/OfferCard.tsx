@@ -1,0 +1,95 @@
+import { findNegotiablePriceCents, type Offer, type Thread } from '@quadside/core/chat';
+import { StyleSheet } from 'react-native';
+import { useAnswerOffer } from '../../hooks/chat/useOffers';
+import { useCampusFormat } from '../../hooks/useCampusFormat';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getServerTime } from '../../services/serverClock';
+import { Button, type PillProps, Row, Text } from '../ui';
+import { DealCard } from './DealCard';
+
+const STATUS_PILLS: Record<Offer['status'], PillProps> = {
+  pending: { label: 'Waiting', tone: 'warning' },
+  accepted: { label: 'Accepted', tone: 'good' },
+  declined: { label: 'Declined', tone: 'danger' },
+  replaced: { label: 'Replaced', tone: 'muted' },
+};
+const CLOSED_PILL: PillProps = { label: 'Closed', tone: 'muted' };
+
+interface OfferCardProps {
+  offer: Offer;
+  thread: Thread;
+  onCounter(): void;
+}
+
+export function OfferCard({ offer, thread, onCounter }: OfferCardProps) {
+  const { formatPrice } = useCampusFormat();
+  const askingCents = findNegotiablePriceCents(thread.subject);
+  const isForSale = askingCents !== undefined;
+  const isPending = offer.status === 'pending';
+  const isVoid = isPending ? !isForSale : offer.status !== 'accepted';
+  const isReceived = offer.senderId === thread.otherMember.id;
+
+  return (
+    <DealCard
+      icon="pricetag-outline"
+      tone={isVoid ? 'muted' : 'accent'}
+      title={offer.isCounter ? 'Counter-offer' : 'Offer'}
+      status={isPending && isVoid ? CLOSED_PILL : STATUS_PILLS[offer.status]}
+    >
+      <Row wrap gap="sm" align="baseline">
+        <Text variant="display" color={isVoid ? 'muted' : 'text'} style={isVoid && styles.void}>
+          {formatPrice(offer.amountCents)}
+        </Text>
+        {isForSale && !isVoid && (
+          <Text variant="small" color="muted">{`Listed at ${formatPrice(askingCents)}`}</Text>
+        )}
+      </Row>
+      {isForSale && offer.expiresAt !== null && (
+        <AcceptanceNote thread={thread} expiresAt={offer.expiresAt} />
+      )}
+      {isForSale && isPending && isReceived && <OfferActions offer={offer} onCounter={onCounter} />}
+    </DealCard>
+  );
+}
+
+function AcceptanceNote({ thread, expiresAt }: { thread: Thread; expiresAt: string }) {
+  const { formatTimestamp } = useCampusFormat();
+  const isSuperseded = thread.agreedPrice !== null && thread.agreedPrice.expiresAt > expiresAt;
+  const hasExpired = new Date(expiresAt) <= getServerTime();
+  return (
+    <Text variant="small" color="muted">
+      {isSuperseded || hasExpired
+        ? 'This price no longer applies.'
+        : `Price ends: ${formatTimestamp(expiresAt)}. The item isn't reserved until it's paid for.`}
+    </Text>
+  );
+}
+
+function OfferActions({ offer, onCounter }: Omit<OfferCardProps, 'thread'>) {
+  const { formatPrice } = useCampusFormat();
+  const { mutate: answerOffer, isPending, variables: answer } = useAnswerOffer(offer.id);
+  const buttonProps = { isCompact: true, disabled: !useIsOnline() || isPending };
+  return (
+    <>
+      <Button
+        {...buttonProps}
+        label={`Accept ${formatPrice(offer.amountCents)}`}
+        isLoading={isPending && answer === 'accepted'}
+        onPress={() => answerOffer('accepted')}
+      />
+      <Row gap="sm">
+        <Button {...buttonProps} grow variant="tinted" label="Counter" onPress={onCounter} />
+        <Button
+          {...buttonProps}
+          grow
+          variant="tinted"
+          label="Decline"
+          isLoading={isPending && answer === 'declined'}
+          onPress={() => answerOffer('declined')}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ void: { textDecorationLine: 'line-through' } });

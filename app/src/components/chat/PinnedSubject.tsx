@@ -1,0 +1,91 @@
+import type { Thread } from '@quadside/core/chat';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useCampusFormat } from '../../hooks/useCampusFormat';
+import { useOpenTarget } from '../../navigation/useOpenTarget';
+import { createStyles, spacing } from '../../theme';
+import { Thumbnail } from '../photos';
+import { Button, Column, Icon, Pill, Row, Text, Touchable } from '../ui';
+import type { ChatSheetName } from './ChatSheets';
+import { formatSubjectPrice, getSubjectPill, SUBJECT_ICONS } from './subjectAppearance';
+import { useNextActions } from './useNextActions';
+
+interface PinnedSubjectProps {
+  thread: Thread;
+  onOpenSheet(name: ChatSheetName): void;
+}
+
+/** The post that the thread is about, with its current status and the next step of the trade. */
+export function PinnedSubject({ thread, onOpenSheet }: PinnedSubjectProps) {
+  const styles = useStyles();
+  const { formatTimestamp } = useCampusFormat();
+  // While the user types, the bar keeps only its first row and leaves the space to messages.
+  const isExpanded = useKeyboardState((state) => !state.isVisible);
+  const actions = useNextActions(thread, onOpenSheet);
+  const hasButtonRow = actions.length > 1;
+  const buttons = actions.map((action) => (
+    <Button key={action.label} isCompact grow={hasButtonRow} {...action} />
+  ));
+  const meetup = thread.meetupPlan?.agreed;
+
+  return (
+    <Column style={styles.bar}>
+      <Row gap="sm">
+        <SubjectLink thread={thread} />
+        {!hasButtonRow && buttons}
+      </Row>
+      {isExpanded && hasButtonRow && <Row gap="sm">{buttons}</Row>}
+      {isExpanded && meetup && (
+        <Row gap="sm">
+          <Icon name="calendar" size={15} color="good" />
+          <Text variant="smallLabel" color="good" numberOfLines={1}>
+            {`${formatTimestamp(meetup.startsAt)} · ${meetup.spot}`}
+          </Text>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+function SubjectLink({ thread: { subject } }: { thread: Thread }) {
+  const styles = useStyles();
+  const openTarget = useOpenTarget();
+  const price = formatSubjectPrice(subject, useCampusFormat());
+  const type = subject.type === 'sale' || subject.type === 'rental' ? 'listing' : subject.type;
+  return (
+    <Touchable
+      disabled={subject.status === 'removed'}
+      onPress={() => openTarget({ type, id: subject.id })}
+      style={styles.link}
+    >
+      <Thumbnail photo={subject.photo} fallbackIcon={SUBJECT_ICONS[subject.type]} size={46} />
+      <Column grow>
+        <Text variant="smallMedium" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {subject.title}
+        </Text>
+        <Row wrap style={styles.priceRow}>
+          {price ? (
+            <Text variant="label" maxFontSizeMultiplier={1.4}>
+              {price}
+            </Text>
+          ) : null}
+          <Pill {...getSubjectPill(subject)} />
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  bar: {
+    zIndex: 1,
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  priceRow: { columnGap: 6, paddingTop: 2 },
+}));

@@ -1,0 +1,63 @@
+import type { Thread } from '@quadside/core/chat';
+import { useStartCheckout } from '../../hooks/orders/useStartCheckout';
+import { useCampusFormat } from '../../hooks/useCampusFormat';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { ButtonProps } from '../ui';
+import { type ChatSheetName, getSheetAvailability } from './ChatSheets';
+
+/** Returns the buttons that move the trade on: one that negotiates, then one that closes. */
+export function useNextActions(
+  thread: Thread,
+  onOpenSheet: (name: ChatSheetName) => void,
+): ButtonProps[] {
+  const navigation = useAppNavigation();
+  const { formatPrice } = useCampusFormat();
+  const checkout = useStartCheckout();
+  const disabled = !useIsOnline();
+  const { subject, isOwner, order, agreedPrice, pendingOffer, meetupPlan } = thread;
+  const isAvailable = getSheetAvailability(thread);
+
+  function findPostAction(): ButtonProps | undefined {
+    const listingId = subject.id;
+    if (isOwner || subject.status !== 'available') return undefined;
+    if (isAvailable.listing)
+      return { label: 'Attach listing', onPress: () => onOpenSheet('listing') };
+    if (subject.type === 'rental')
+      return {
+        label: 'Pick dates',
+        onPress: () => navigation.push('ListingDetail', { listingId }),
+      };
+    if (subject.type !== 'sale') return undefined;
+
+    const priceCents = agreedPrice?.amountCents ?? subject.priceCents;
+    return {
+      label: priceCents ? `Buy for ${formatPrice(priceCents)}` : 'Get it free',
+      disabled,
+      isLoading: checkout.isPending,
+      onPress: () => checkout.mutate({ listingId }),
+    };
+  }
+
+  function findClosingAction(): ButtonProps | undefined {
+    if (!order) return findPostAction();
+    const viewOrder = {
+      label: 'View order',
+      onPress: () => navigation.push('Order', { orderId: order.id }),
+    };
+    return order.isOpen ? viewOrder : (findPostAction() ?? viewOrder);
+  }
+
+  function findNegotiatingAction(): ButtonProps | undefined {
+    // The card of an unanswered offer or meet-up carries its own buttons.
+    if (isAvailable.offer && pendingOffer) return undefined;
+    const appearance = { variant: 'tinted', disabled } as const;
+    if (isAvailable.offer && !isOwner && !agreedPrice)
+      return { ...appearance, label: 'Make offer', onPress: () => onOpenSheet('offer') };
+    if (meetupPlan && !meetupPlan.agreed && !meetupPlan.proposed)
+      return { ...appearance, label: 'Meet up', onPress: () => onOpenSheet('meetup') };
+    return undefined;
+  }
+
+  return [findNegotiatingAction(), findClosingAction()].filter((action) => action !== undefined);
+}

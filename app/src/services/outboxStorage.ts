@@ -1,0 +1,36 @@
+import type { ListingCard } from '@quadside/core/listings';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** A photo is queued by its local URI, and uploaded when its turn comes. */
+export type OutboxContent =
+  | { kind: 'text'; body: string }
+  | { kind: 'photo'; uri: string }
+  | { kind: 'listing'; listing: ListingCard };
+
+/** A message that the server has not acknowledged. */
+export interface OutboxEntry {
+  localId: string;
+  threadId: string;
+  content: OutboxContent;
+  /** Set when the message was refused. The entry is then skipped until the user retries it. */
+  errorMessage?: string;
+}
+
+export interface StoredOutbox {
+  /** In sending order. */
+  entries: OutboxEntry[];
+  /** The unsent text of each composer, by thread id. */
+  drafts: Record<string, string>;
+}
+
+// The key includes the user id, so an interrupted sign-out cannot pass entries to the next user.
+const getStorageKey = (userId: string) => `chatOutbox:${userId}`;
+
+export async function readOutbox(userId: string): Promise<StoredOutbox> {
+  const json = await AsyncStorage.getItem(getStorageKey(userId));
+  return json ? JSON.parse(json) : { entries: [], drafts: {} };
+}
+
+export function writeOutbox(userId: string, outbox: StoredOutbox): Promise<void> {
+  return AsyncStorage.setItem(getStorageKey(userId), JSON.stringify(outbox));
+}
