@@ -39,7 +39,12 @@ export function AppProviders({
     <GestureHandlerRootView style={styles.root}>
       <AppServicesContext value={services}>
         <StoreProvider store={store}>
-          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <PersistQueryClientProvider
+            client={queryClient}
+            persistOptions={persistOptions}
+            // The saved cache can predate the last write before the app closed.
+            onSuccess={() => void queryClient.invalidateQueries()}
+          >
             <SafeAreaProvider>
               <KeyboardProvider>
                 <ToastProvider>

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../common';
 
+export const NOTIFICATION_RETENTION_DAYS = 90;
+
 /** The kinds that a member can turn off. */
 export const OPTIONAL_NOTIFICATION_KINDS = [
   'message',

@@ -31,6 +31,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* With `display: none`, FlashList measures its items as 0 points high and mounts them all. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;

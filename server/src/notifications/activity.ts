@@ -1,11 +1,11 @@
 import { DAY_MS, type Page, PAGE_SIZE } from '@quadside/core/common';
-import type { Notification } from '@quadside/core/notifications';
+import { type Notification, NOTIFICATION_RETENTION_DAYS } from '@quadside/core/notifications';
 import { and, desc, eq, lt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { buildBeforeCursorCondition, buildPage } from '../platform/cursor';
 import { notifications } from './tables';
 
-const RETENTION_MS = 90 * DAY_MS;
+const RETENTION_MS = NOTIFICATION_RETENTION_DAYS * DAY_MS;
 
 export function toNotification(row: typeof notifications.$inferSelect): Notification {
   const { id, kind, title, body, target, isRead } = row;

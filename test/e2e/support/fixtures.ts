@@ -11,6 +11,9 @@ import { type JourneyStack, startJourneyStack } from './journeyStack';
 // Chromium itself logs every refused or offline request, and journeys cause both on purpose.
 const NETWORK_LOG_PATTERN = /Failed to load resource|WebSocket connection to/;
 
+// Phones render text without hinting, which changes where lines wrap.
+const CHROMIUM_ARGS = ['--font-render-hinting=none'];
+
 interface Fixtures {
   stack: JourneyStack;
   /** Opens the app in its own browser context, signed in as `member` or as a visitor. */
@@ -19,7 +22,8 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   launchOptions: [
-    ({ launchOptions }, provide) => provide({ ...launchOptions, executablePath: findChromium() }),
+    ({ launchOptions }, provide) =>
+      provide({ ...launchOptions, executablePath: findChromium(), args: CHROMIUM_ARGS }),
     { scope: 'worker' },
   ],
 

@@ -1,13 +1,16 @@
+import { publishListing } from '../../support/listings';
 import { saveRequest } from '../../support/requests';
 import { chooseOption, fillField, findText, openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { inspectScreen } from '../support/inspectScreen';
 
 const LONGEST_TITLE =
-  'Upright piano in good tune, with a bench, that two people can carry up the stairs'.slice(0, 80);
+  'Upright piano in good tune, with a bench, that two people can carry up ten steps';
 
 test('requests tour', async ({ stack, openApp }) => {
-  await saveRequest(await stack.signInMember('theo'), {
+  const theo = await stack.signInMember('theo');
+  await publishListing(theo, { title: 'Mini fridge with freezer' });
+  await saveRequest(theo, {
     title: LONGEST_TITLE,
     maxBudgetCents: 1_000_000,
   });
