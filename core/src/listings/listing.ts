@@ -43,6 +43,12 @@ export const listingDetailSchema = ownListingSchema.extend({
   meetSpot: meetSpotSchema,
   publishedAt: timestampSchema,
   owner: memberSummarySchema,
+  /** Another member's checkout holds this sale. */
+  isHeldByOther: z.boolean(),
+  /** The rental is past its return date, so it takes no new bookings. */
+  isOverdue: z.boolean(),
+  /** The price of the viewer's accepted offer. */
+  agreedPriceCents: z.int().nullable(),
   /** The viewer's latest open order: as the buyer, or as the seller of a reserved sale. */
   viewerOrder: z.object({ id: idSchema, status: z.enum(ORDER_STATUSES) }).nullable(),
 });

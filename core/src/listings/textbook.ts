@@ -1,7 +1,8 @@
 // A subject and a number that may hold letters: MATH 121, CSC108H1, CHEM 1AA3.
 const COURSE_CODE_PATTERN = /^([A-Z]{2,5})(\d[A-Z\d]{2,5})$/;
-const SEPARATORS = /[\s._*‐-―−-]/g;
-const ISBN_LABEL = /^\s*ISBN(?:[ -]?1[03](?=[:\s]))?:?/i;
+// \p{Pd} is any dash, and \p{Cf} the invisible marks in text pasted from a web page.
+const SEPARATORS = /[\s.:_*\p{Pd}\p{Cf}]/gu;
+const ISBN_LABEL = /^\s*ISBN(?:[ -]?1[03](?=[:\s]))?/i;
 
 /** Returns `text` in the canonical form "MATH 121", or null if it is not a course code. */
 export function normalizeCourseCode(text: string): string | null {

@@ -1,7 +1,10 @@
-import { type CalendarDate, getCalendarDate } from '@quadside/core/common';
+import { type CalendarDate, formatCalendarDate, getCalendarDate } from '@quadside/core/common';
+import { containsDate } from '@quadside/core/listings';
 import { and, eq, gte } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import type { Context } from '../context';
+import { getListingAvailability } from '../orders/availability';
+import { createFieldError } from '../platform/errors';
 import { blockedDates } from './tables';
 
 /** Returns the blocked dates from today on, in order. */
@@ -22,6 +25,7 @@ export async function listBlockedDates(
 /** Makes `dates` the only blocked dates. The caller holds the lock on the listing. */
 export async function replaceBlockedDates(
   transaction: Context,
+  user: SessionUser,
   listingId: string,
   dates: CalendarDate[],
 ): Promise<void> {
@@ -29,6 +33,12 @@ export async function replaceBlockedDates(
   await db.delete(blockedDates).where(eq(blockedDates.listingId, listingId));
   if (dates.length === 0) return;
 
+  const { bookings } = await getListingAvailability(transaction, listingId, user.timeZone);
+  const bookedDate = dates.find((date) => bookings.some((booking) => containsDate(booking, date)));
+  if (bookedDate)
+    throw createFieldError({
+      blockedDates: `${formatCalendarDate(bookedDate)} is booked, so it can't be blocked.`,
+    });
   await db
     .insert(blockedDates)
     .values(dates.map((date) => ({ listingId, date })))

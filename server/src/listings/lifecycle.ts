@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { type Context, runTransaction } from '../context';
 import { detachPhotos } from '../media/attachments';
+import { hasActiveOrder } from '../orders/availability';
 import { createConflictError } from '../platform/errors';
 import { lockOwnListing } from './ownListings';
 import { type ListingRow, listings } from './tables';
@@ -14,11 +15,8 @@ export function assertEditable({ status }: ListingRow): void {
 }
 
 /** An unpublished rental keeps its bookings. A sale has one buyer, so it stays up for them. */
-export async function assertCanUnpublish(
-  _transaction: Context,
-  listing: ListingRow,
-): Promise<void> {
-  if (listing.status === 'reserved')
+export async function assertCanUnpublish(transaction: Context, listing: ListingRow): Promise<void> {
+  if (listing.type === 'sale' && (await hasActiveOrder(transaction, listing.id)))
     throw createConflictError(
       'listing_has_order',
       "Someone is buying this, so it can't be unpublished until their order ends.",
@@ -48,6 +46,11 @@ export function deleteListing(
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
     await lockOwnListing(transaction, user, listingId);
+    if (await hasActiveOrder(transaction, listingId))
+      throw createConflictError(
+        'listing_has_order',
+        "This has an order in progress, so it can't be deleted until that order ends.",
+      );
     await transaction.db
       .update(listings)
       .set({ status: 'deleted', photos: [] })

@@ -1,12 +1,14 @@
 import type { MeetSpot } from '@quadside/core/campuses';
 import type { Category, Condition, ListingDetail } from '@quadside/core/listings';
 import { OPEN_ORDER_STATUSES } from '@quadside/core/orders';
-import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, exists, inArray, ne, not, or, type SQL, sql } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { getMemberSummaryColumns } from '../accounts/users';
 import { isPostVisibleTo, type Viewer } from '../accounts/visibility';
+import { selectAgreedPriceCents } from '../chat/agreedPrice';
 import type { Context } from '../context';
+import { isExpiredHold, isOverdue } from '../orders/availability';
 import { orders } from '../orders/tables';
 import { definePreparedQuery } from '../platform/database';
 import { createConflictError, createNotFoundError } from '../platform/errors';
@@ -25,6 +27,20 @@ export function isListingVisibleTo(viewer: Viewer): SQL | undefined {
 
 const getDetailQuery = definePreparedQuery((db) => {
   const viewer = { id: sql.placeholder('viewerId'), campusId: sql.placeholder('campusId') };
+  const now = sql.placeholder('now');
+  const today = sql`(${now}::timestamptz at time zone ${sql.placeholder('timeZone')})::date`;
+  const isOpenOrder = and(
+    eq(orders.listingId, listings.id),
+    inArray(orders.status, OPEN_ORDER_STATUSES),
+    not(isExpiredHold(now)),
+  );
+  const hasOpenOrder = (...conditions: SQL[]) =>
+    exists(
+      db
+        .select({ id: orders.id })
+        .from(orders)
+        .where(and(isOpenOrder, ...conditions)),
+    ).mapWith(Boolean);
   const isViewerParty = or(
     eq(orders.buyerId, viewer.id),
     sql`(${orders.sellerId} = ${viewer.id} and ${listings.status} = 'reserved')`,
@@ -48,9 +64,16 @@ const getDetailQuery = definePreparedQuery((db) => {
       meetSpot: sql<MeetSpot>`json_build_object('lat', ${listings.meetLat}, 'lng', ${listings.meetLng}, 'label', ${listings.meetLabel})`,
       publishedAt: listings.publishedAt,
       owner: getMemberSummaryColumns(users),
+      isHeldByOther: hasOpenOrder(
+        eq(orders.kind, 'sale'),
+        eq(orders.status, 'pending_payment'),
+        ne(orders.buyerId, viewer.id),
+      ),
+      isOverdue: hasOpenOrder(isOverdue(today)),
+      agreedPriceCents: selectAgreedPriceCents(listings.id, viewer.id, now),
       viewerOrder: sql<ListingDetail['viewerOrder']>`(
         select json_build_object('id', ${orders.id}, 'status', ${orders.status}) from ${orders}
-        where ${and(eq(orders.listingId, listings.id), isViewerParty, inArray(orders.status, OPEN_ORDER_STATUSES))}
+        where ${and(isOpenOrder, isViewerParty)}
         order by ${orders.createdAt} desc limit 1
       )`,
     })
@@ -69,6 +92,7 @@ export async function getListingDetail(
     listingId,
     viewerId: user.id,
     campusId: user.campusId,
+    timeZone: user.timeZone,
     now: clock.now(),
   });
   if (!row) throw createNotFoundError('listing');

@@ -4,6 +4,7 @@ import type { Registry } from '../registry';
 import { deleteListing, unpublishListing } from './lifecycle';
 import { getListingDetail } from './listingDetail';
 import { countOwnListings, getOwnListing, listOwnListings } from './ownListings';
+import { getRentalAvailability } from './rentalAvailability';
 import { saveListing } from './saveListing';
 
 export function registerListings(registry: Registry, context: Context): void {
@@ -18,6 +19,9 @@ export function registerListings(registry: Registry, context: Context): void {
   );
   registry.addRoute(listingEndpoints.getListing, ({ user, params }) =>
     getListingDetail(context, user, params.id),
+  );
+  registry.addRoute(listingEndpoints.getAvailability, ({ user, params }) =>
+    getRentalAvailability(context, user, params.id),
   );
   registry.addRoute(listingEndpoints.listOwnListings, ({ user, query }) =>
     listOwnListings(context, user, query),

@@ -11,6 +11,7 @@ import { getUser } from '../accounts/users';
 import { getCampus } from '../campuses/campuses';
 import { type Context, runTransaction } from '../context';
 import { replacePublicPhotos } from '../media/attachments';
+import { flagProhibitedPost } from '../moderation/reports';
 import { getFirstRow } from '../platform/database';
 import { createConflictError, createFieldError } from '../platform/errors';
 import { replaceBlockedDates } from './blockedDates';
@@ -99,11 +100,8 @@ export function saveListing(
       if (!isFreeListing(columns)) await assertPayoutsEnabled(transaction, user.id);
     }
 
-    await replaceBlockedDates(
-      transaction,
-      listingId,
-      input.type === 'rental' ? input.blockedDates : [],
-    );
+    const blockedDates = input.type === 'rental' ? input.blockedDates : [];
+    await replaceBlockedDates(transaction, user, listingId, blockedDates);
     const photos = await replacePublicPhotos(transaction, user.id, listingId, input.photoIds);
     const saved = getFirstRow(
       await db
@@ -117,6 +115,7 @@ export function saveListing(
         .where(eq(listings.id, listingId))
         .returning(),
     );
+    await flagProhibitedPost(transaction, { type: 'listing', id: listingId });
     return toOwnListing(saved);
   });
 }

@@ -9,6 +9,7 @@ export interface DayState {
   /** The highlighted range that contains the day. */
   range?: DateRange;
   isStruckOut?: boolean;
+  isDimmed?: boolean;
   /** Read out after the date, for example "taken". */
   statusLabel?: string;
 }
@@ -18,6 +19,7 @@ export function CalendarDay({
   onPress,
   range,
   isStruckOut,
+  isDimmed,
   statusLabel,
 }: DayState & { date: CalendarDate }) {
   const styles = useStyles();
@@ -27,8 +29,8 @@ export function CalendarDay({
 
   function getTextColor(): ColorName {
     if (isStart || isEnd) return 'onFill';
-    if (isStruckOut && onPress) return 'danger';
-    return onPress || range ? 'text' : 'muted';
+    if (isStruckOut) return onPress ? 'danger' : 'muted';
+    return 'text';
   }
 
   return (
@@ -45,7 +47,7 @@ export function CalendarDay({
           isStart && styles.rangeStart,
           isEnd && styles.rangeEnd,
           isStruckOut && onPress && styles.blocked,
-          !onPress && !range && !isStruckOut && styles.outOfBounds,
+          isDimmed && styles.dimmed,
         ]}
       >
         <Text
@@ -75,7 +77,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.brandFill,
   },
   blocked: { marginHorizontal: 3, borderRadius: radius.card, backgroundColor: colors.dangerTint },
-  outOfBounds: { opacity: 0.45 },
+  dimmed: { opacity: 0.3 },
   number: { fontFamily: fonts.medium },
   struckOut: { fontFamily: fonts.regular, textDecorationLine: 'line-through' },
 }));

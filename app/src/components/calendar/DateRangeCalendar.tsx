@@ -1,6 +1,6 @@
 import { type CalendarDate, type DateRange, listDates } from '@quadside/core/common';
+import { containsDate } from '@quadside/core/listings';
 import type { DayState } from './CalendarDay';
-import { containsDate } from './containsDate';
 import { type CalendarProps, MonthCalendar } from './MonthCalendar';
 
 interface DateRangeCalendarProps extends CalendarProps {

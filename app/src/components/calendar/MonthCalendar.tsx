@@ -58,7 +58,7 @@ export function MonthCalendar({
 }: MonthCalendarProps) {
   const [month, setMonth] = useState(getMidMonth(initialDate));
   const getBoundedDayState = (date: CalendarDate) =>
-    date < minDate || date > maxDate ? {} : getDayState(date);
+    date < minDate || date > maxDate ? { isDimmed: true } : getDayState(date);
 
   return (
     <Column gap="xs">

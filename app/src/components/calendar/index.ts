@@ -1,4 +1,3 @@
 export type { DayState } from './CalendarDay';
 export * from './DateRangeCalendar';
 export * from './MonthCalendar';
-export * from './containsDate';

@@ -1,0 +1,29 @@
+import type { ListingDetail } from '@quadside/core/listings';
+import { useCampusFormat } from '../../../hooks/useCampusFormat';
+import { Card, Column, SectionTitle, Text } from '../../ui';
+
+export function AboutCard({
+  listing: { description, isbn, publishedAt },
+}: {
+  listing: ListingDetail;
+}) {
+  const { formatDay } = useCampusFormat();
+  return (
+    <Card>
+      <SectionTitle icon="document-text-outline" title="About this item" />
+      <Text selectable color={description ? 'text' : 'muted'}>
+        {description || 'No description was added.'}
+      </Text>
+      <Column>
+        {isbn && (
+          <Text variant="small" color="muted" selectable>
+            ISBN: {isbn}
+          </Text>
+        )}
+        <Text variant="small" color="muted">
+          Posted: {formatDay(publishedAt)}
+        </Text>
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { CATEGORY_LABELS, CONDITION_LABELS, type ListingDetail } from '@quadside/core/listings';
+import { computeOrderAmounts } from '@quadside/core/orders';
+import { StyleSheet } from 'react-native';
+import { useCampusFormat } from '../../../hooks/useCampusFormat';
+import { spacing } from '../../../theme';
+import { Column, Pill, Row, Text } from '../../ui';
+
+type CardField = 'type' | 'title' | 'condition' | 'courseCode' | 'unitPriceCents';
+type DetailField = 'category' | 'depositCents' | 'agreedPriceCents';
+
+interface ListingHeadlineProps {
+  /** A feed card, or the loaded listing. */
+  listing: Pick<ListingDetail, CardField> & Partial<Pick<ListingDetail, DetailField>>;
+}
+
+export function ListingHeadline({ listing }: ListingHeadlineProps) {
+  const { formatPrice } = useCampusFormat();
+  const { type, title, condition, category, courseCode, depositCents, agreedPriceCents } = listing;
+  const unitPriceCents = agreedPriceCents ?? listing.unitPriceCents;
+  const priceNotes = [
+    unitPriceCents > 0 &&
+      `${formatPrice(computeOrderAmounts({ unitPriceCents }).totalCents)} with fee`,
+    depositCents && `${formatPrice(depositCents)} deposit, returned`,
+  ];
+
+  return (
+    <Column gap="xs">
+      <Text role="heading" variant="title" selectable>
+        {title}
+      </Text>
+      <Row wrap align="baseline" style={styles.price}>
+        <Text variant="display">
+          {unitPriceCents === 0 ? 'Free' : formatPrice(unitPriceCents)}
+          {type === 'rental' && unitPriceCents > 0 && <Text variant="label">/day</Text>}
+        </Text>
+        <Text variant="small" color="muted">
+          {priceNotes.filter(Boolean).join(' · ')}
+        </Text>
+      </Row>
+      <Row wrap gap="xs" style={styles.pills}>
+        {unitPriceCents < listing.unitPriceCents && (
+          <Pill
+            tone="good"
+            icon="pricetag"
+            label={`Your agreed price, was ${formatPrice(listing.unitPriceCents)}`}
+          />
+        )}
+        {courseCode && <Pill icon="school" label={courseCode} />}
+        <Pill label={`Condition: ${CONDITION_LABELS[condition]}`} tone="muted" />
+        {category && <Pill label={CATEGORY_LABELS[category]} tone="muted" />}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { columnGap: spacing.sm },
+  pills: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,102 @@
+import { countDays, type DateRange, formatCount, formatDateRange } from '@quadside/core/common';
+import type { ListingDetail } from '@quadside/core/listings';
+import { computeOrderAmounts } from '@quadside/core/orders';
+import { useState } from 'react';
+import type { BookingState } from '../../../hooks/listings/useBooking';
+import { useStartCheckout } from '../../../hooks/orders/useStartCheckout';
+import { useCampusFormat } from '../../../hooks/useCampusFormat';
+import { Button, Column, Row, Sheet, Text } from '../../ui';
+import { BookingCalendar } from './BookingCalendar';
+import { MessageButton } from './MessageButton';
+
+interface RentalActionsProps {
+  listing: ListingDetail;
+  booking: BookingState;
+  canOrder: boolean;
+}
+
+/** The footer of a rental. Until dates are selected, its button opens the calendar in a sheet. */
+export function RentalActions({ listing, booking, canOrder }: RentalActionsProps) {
+  const checkout = useStartCheckout();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { range, problem } = booking;
+
+  function requestRental() {
+    setIsSheetOpen(!range);
+    if (range)
+      checkout.mutate(
+        { listingId: listing.id, ...range },
+        { onSuccess: () => booking.setRange(null) },
+      );
+  }
+
+  const summary = problem ? (
+    <Text role="alert" variant="smallLabel" color="warning" align="center">
+      {problem}
+    </Text>
+  ) : (
+    range && <RentalTotal listing={listing} range={range} />
+  );
+
+  return (
+    <>
+      {!isSheetOpen && summary}
+      <Row gap="sm">
+        <MessageButton listingId={listing.id} />
+        <Button
+          grow
+          label="Request rental"
+          disabled={!canOrder || problem !== undefined}
+          isLoading={checkout.isPending}
+          onPress={requestRental}
+        />
+      </Row>
+      <Sheet
+        isOpen={isSheetOpen}
+        title="Pick the first and last day"
+        onClose={() => setIsSheetOpen(false)}
+        footer={
+          <>
+            {summary}
+            <Button
+              label="Continue"
+              disabled={!canOrder || !range || problem !== undefined}
+              onPress={requestRental}
+            />
+          </>
+        }
+      >
+        <BookingCalendar booking={booking} />
+      </Sheet>
+    </>
+  );
+}
+
+function RentalTotal({ listing, range }: { listing: ListingDetail; range: DateRange }) {
+  const { formatMoney, formatPrice } = useCampusFormat();
+  const { unitPriceCents } = listing;
+  const dayCount = countDays(range);
+  const { depositCents, feeCents, totalCents } = computeOrderAmounts({
+    unitPriceCents,
+    dayCount,
+    depositCents: listing.depositCents ?? 0,
+  });
+  const terms = [
+    `${formatCount(dayCount, 'day')} × ${formatPrice(unitPriceCents)}`,
+    depositCents > 0 && `${formatPrice(depositCents)} deposit`,
+    feeCents > 0 && `${formatPrice(feeCents)} fee`,
+  ];
+  return (
+    <Column accessible aria-live="polite">
+      <Row gap="md" justify="space-between">
+        <Text variant="label">{formatDateRange(range)}</Text>
+        <Column>
+          <Text variant="heading">{formatMoney(totalCents)}</Text>
+        </Column>
+      </Row>
+      <Text variant="small" color="muted">
+        {terms.filter(Boolean).join(' + ')}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,92 @@
+import type { EditableListing, ListingType, OwnListing } from '@quadside/core/listings';
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { useState } from 'react';
+import { toFormValues } from '../../../hooks/listings/listingFormValues';
+import type { FormStep } from '../../../hooks/listings/useFormSteps';
+import { deleteUnfinishedForm, useUnfinishedForm } from '../../../hooks/listings/useUnfinishedForm';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useConfirm, useToast } from '../../ui';
+import { ListingEditor } from './ListingEditor';
+import { PublishedView } from './PublishedView';
+
+interface ListingFormFlowProps {
+  type: ListingType;
+  /** The saved listing to edit. */
+  listing?: EditableListing;
+  initialStep?: FormStep;
+}
+
+/** Returns the props of one run through the editor. A new `editorKey` resets the editor. */
+function createEditorState(
+  { type, listing, initialStep }: ListingFormFlowProps,
+  meetSpot?: OwnListing['meetSpot'],
+) {
+  return {
+    editorKey: randomUUID(),
+    formKey: listing?.id ?? type,
+    initialForm: {
+      listingId: listing?.id ?? randomUUID(),
+      values: toFormValues(listing ?? { type, meetSpot }),
+    },
+    initialStep,
+    listing,
+  };
+}
+
+/** Restores an unfinished form, runs the editor, and then offers to post another. */
+export function ListingFormFlow(props: ListingFormFlowProps) {
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [{ editorKey, ...editor }, setEditor] = useState(() => createEditorState(props));
+  const [hasRestarted, setHasRestarted] = useState(false);
+  const [published, setPublished] = useState<OwnListing | null>(null);
+  const unfinishedForm = useUnfinishedForm(props.listing?.id ?? props.type);
+  const restoredForm = hasRestarted ? null : unfinishedForm.data;
+
+  function restartEditor(...args: Parameters<typeof createEditorState>) {
+    setEditor(createEditorState(...args));
+    setHasRestarted(true);
+    setPublished(null);
+  }
+
+  async function confirmStartOver() {
+    const isConfirmed = await confirm({
+      title: 'Start over?',
+      message: "What you've entered here will be cleared.",
+      confirmLabel: 'Clear the form',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteUnfinishedForm(editor.formKey);
+    restartEditor(props);
+  }
+
+  function handleSaved(saved: OwnListing) {
+    const wasPublished = editor.listing !== undefined && editor.listing.status !== 'draft';
+    if (saved.status === 'draft' || wasPublished) {
+      toast.showSuccess(wasPublished ? 'Changes saved' : 'Draft saved in My listings');
+      navigation.goBack();
+    } else {
+      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+      setPublished(saved);
+    }
+  }
+
+  if (unfinishedForm.isPending) return null;
+  if (published) {
+    const postAnother = () => restartEditor({ type: published.type }, published.meetSpot);
+    return <PublishedView listing={published} onPostAnother={postAnother} />;
+  }
+  return (
+    <ListingEditor
+      key={editorKey}
+      {...editor}
+      initialForm={restoredForm ?? editor.initialForm}
+      isRestored={Boolean(restoredForm)}
+      onStartOver={confirmStartOver}
+      onSaved={handleSaved}
+    />
+  );
+}
