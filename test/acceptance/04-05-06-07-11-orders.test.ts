@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@quadside/core/common';
+import { reviewEndpoints } from '@quadside/core/reviews';
 import { expect, it } from 'vitest';
 import { confirmPickup, readListingStatus, readOrder } from '../support/orders';
 import { setUpOrderTests } from '../support/orderTestServer';
@@ -35,6 +36,9 @@ it('Acceptance check 6: Pickup confirmation', async () => {
   expect(order.status).toBe('completed');
   expect(await listEmails(buyer, `Final receipt ${order.number}`)).toHaveLength(1);
   expect(await listEmails(seller, `Final receipt ${order.number}`)).toHaveLength(1);
+  expect(
+    await buyer.call(reviewEndpoints.getOrderReviews, { params: { id: order.id } }),
+  ).toMatchObject({ canReview: true });
 });
 
 it('Acceptance check 7: Automatic deposit return', async () => {
