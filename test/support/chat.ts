@@ -1,6 +1,7 @@
 import { chatEndpoints, chatEvents, type ThreadTarget } from '@quadside/core/chat';
 import type { ClientEvent } from '@quadside/core/common';
 import { randomUUID } from 'node:crypto';
+import { publishListing } from './listings';
 
 /** Sends one event on a new socket. Rejects with `{ status, code, message }` on a refusal. */
 export async function sendEvent(member, event: ClientEvent, payload) {
@@ -13,6 +14,15 @@ export async function sendEvent(member, event: ClientEvent, payload) {
 
 export function openThread(member, target: ThreadTarget) {
   return member.call(chatEndpoints.openThread, { body: target });
+}
+
+/** Creates two members, a listing and their empty thread. */
+export async function createListingThread(server, listingOverrides = {}) {
+  const buyer = await server.createMember();
+  const seller = await server.createMember();
+  const listing = await publishListing(seller, listingOverrides);
+  const { id: threadId } = await openThread(buyer, { listingId: listing.id });
+  return { buyer, seller, listing, threadId };
 }
 
 export function getThread(member, threadId: string) {
