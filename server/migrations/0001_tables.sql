@@ -10,6 +10,8 @@ CREATE TYPE "public"."listing_category" AS ENUM('textbooks', 'furniture', 'elect
 CREATE TYPE "public"."listing_condition" AS ENUM('new', 'like_new', 'good', 'fair');--> statement-breakpoint
 CREATE TYPE "public"."listing_status" AS ENUM('draft', 'active', 'reserved', 'sold', 'hidden', 'deleted');--> statement-breakpoint
 CREATE TYPE "public"."listing_type" AS ENUM('sale', 'rental');--> statement-breakpoint
+CREATE TYPE "public"."moderation_action_type" AS ENUM('hide', 'unhide', 'suspend', 'reinstate', 'dismiss_reports', 'refund_order', 'split_order', 'dismiss_dispute');--> statement-breakpoint
+CREATE TYPE "public"."moderation_target_type" AS ENUM('user', 'listing', 'housing', 'request', 'message', 'order');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('scam', 'prohibited_item', 'harassment', 'unsafe', 'other');--> statement-breakpoint
 CREATE TYPE "public"."report_status" AS ENUM('open', 'actioned', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."report_target_type" AS ENUM('user', 'listing', 'housing', 'request', 'message');--> statement-breakpoint
@@ -210,6 +212,22 @@ CREATE TABLE "photos" (
 	"cleanup_due_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "moderation_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"campus_id" uuid NOT NULL,
+	"moderator_id" uuid NOT NULL,
+	"type" "moderation_action_type" NOT NULL,
+	"target_type" "moderation_target_type" NOT NULL,
+	"target_id" uuid NOT NULL,
+	"target_title" text,
+	"subject_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"previous_status" text,
+	"refund_cents" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"undone_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"campus_id" uuid NOT NULL,
@@ -221,6 +239,7 @@ CREATE TABLE "reports" (
 	"note" text NOT NULL,
 	"snapshot" jsonb NOT NULL,
 	"status" "report_status" NOT NULL,
+	"action_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -455,9 +474,13 @@ ALTER TABLE "listings" ADD CONSTRAINT "listings_campus_id_campuses_id_fk" FOREIG
 ALTER TABLE "photo_attachments" ADD CONSTRAINT "photo_attachments_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_action_id_moderation_actions_id_fk" FOREIGN KEY ("action_id") REFERENCES "public"."moderation_actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -499,10 +522,13 @@ CREATE INDEX "listings_owner_id_status_created_at_index" ON "listings" USING btr
 CREATE INDEX "photo_attachments_photo_id_index" ON "photo_attachments" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_cleanup_due_at_index" ON "photos" USING btree ("cleanup_due_at");--> statement-breakpoint
+CREATE INDEX "moderation_actions_campus_id_created_at_id_index" ON "moderation_actions" USING btree ("campus_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "moderation_actions_subject_id_created_at_index" ON "moderation_actions" USING btree ("subject_id","created_at");--> statement-breakpoint
 CREATE INDEX "reports_campus_id_index" ON "reports" USING btree ("campus_id") WHERE "reports"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "reports_subject_id_index" ON "reports" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_action_id_index" ON "reports" USING btree ("action_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_collapse_key_index" ON "notifications" USING btree ("user_id","collapse_key");--> statement-breakpoint

@@ -30,6 +30,9 @@ export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
 /** Reports with one of these reasons sort first in the moderators' queue. */
 export const SAFETY_REASONS: readonly ReportReason[] = ['harassment', 'unsafe'];
 
+/** A report and its copy of the content are deleted this long after the decision. */
+export const REPORT_RETENTION_DAYS = 180;
+
 export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
 
 const reportTargetSchema = z.object({ type: z.enum(REPORT_TARGET_TYPES), id: idSchema });

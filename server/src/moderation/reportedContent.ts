@@ -1,7 +1,8 @@
 import type { Photo } from '@quadside/core/media';
 import type { PostType, ReportSnapshot, ReportTarget } from '@quadside/core/moderation';
-import { and, eq, isNull, ne, notInArray, sql } from 'drizzle-orm';
+import { and, eq, isNull, notInArray, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { messages, threadMembers } from '../chat/tables';
 import type { Context } from '../context';
 import { housingListings } from '../housing/tables';
 import { listings } from '../listings/tables';
@@ -31,7 +32,7 @@ const POST_QUERIES: Record<PostType, ContentQuery> = {
         photos: listings.photos,
       })
       .from(listings)
-      .where(and(eq(listings.id, id), notInArray(listings.status, ['draft', 'deleted']))),
+      .where(and(eq(listings.id, id), notInArray(listings.status, ['draft', 'hidden', 'deleted']))),
   housing: ({ db }, id) =>
     db
       .select({
@@ -43,7 +44,9 @@ const POST_QUERIES: Record<PostType, ContentQuery> = {
         photos: housingListings.photos,
       })
       .from(housingListings)
-      .where(and(eq(housingListings.id, id), ne(housingListings.status, 'deleted'))),
+      .where(
+        and(eq(housingListings.id, id), notInArray(housingListings.status, ['hidden', 'deleted'])),
+      ),
   request: ({ db }, id) =>
     db
       .select({
@@ -55,7 +58,7 @@ const POST_QUERIES: Record<PostType, ContentQuery> = {
         photos: sql<Photo[]>`'[]'::jsonb`,
       })
       .from(requests)
-      .where(and(eq(requests.id, id), ne(requests.status, 'deleted'))),
+      .where(and(eq(requests.id, id), notInArray(requests.status, ['hidden', 'deleted']))),
 };
 
 export async function findPostContent(
@@ -85,13 +88,47 @@ async function findProfileContent(
   };
 }
 
+async function findMessageContent(
+  { db }: Context,
+  messageId: string,
+): Promise<ReportedContent | undefined> {
+  const [row] = await db
+    .select({ message: messages, campusId: users.campusId })
+    .from(messages)
+    .innerJoin(users, eq(users.id, messages.senderId))
+    .where(eq(messages.id, messageId));
+  if (!row) return undefined;
+  const { senderId, body, photo } = row.message;
+  return {
+    campusId: row.campusId,
+    subjectId: senderId,
+    title: 'Chat message',
+    text: body,
+    priceCents: null,
+    photos: photo ? [photo] : [],
+  };
+}
+
+/** Returns true if `userId` is a member of the thread of `messageId`. */
+export async function canReadMessage(
+  { db }: Context,
+  userId: string,
+  messageId: string,
+): Promise<boolean> {
+  const rows = await db
+    .select({ id: messages.id })
+    .from(messages)
+    .innerJoin(threadMembers, eq(threadMembers.threadId, messages.threadId))
+    .where(and(eq(messages.id, messageId), eq(threadMembers.userId, userId)));
+  return rows.length > 0;
+}
+
 /** Reads the current content of `target`. It ignores blocks, so a report can follow one. */
 export async function findReportedContent(
   context: Context,
-  _reporterId: string,
   { type, id }: ReportTarget,
 ): Promise<ReportedContent | undefined> {
   if (type === 'user') return findProfileContent(context, id);
-  if (type === 'message') return undefined;
+  if (type === 'message') return findMessageContent(context, id);
   return findPostContent(context, { type, id });
 }

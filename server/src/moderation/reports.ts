@@ -2,14 +2,17 @@ import {
   findProhibitedTerms,
   REPORT_TARGET_NOUNS,
   type ReportInput,
+  SAFETY_REASONS,
 } from '@quadside/core/moderation';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { type Context, runTransaction } from '../context';
+import { attachPhotos } from '../media/attachments';
 import { getFirstRow } from '../platform/database';
 import { createConflictError, createNotFoundError } from '../platform/errors';
-import { attachPhotos } from '../media/attachments';
+import { notifyModerators } from './notices';
 import {
+  canReadMessage,
   findPostContent,
   findReportedContent,
   type PostReference,
@@ -53,8 +56,13 @@ export function createReport(
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const noun = REPORT_TARGET_NOUNS[input.target.type];
-    const content = await findReportedContent(transaction, user.id, input.target);
+    const content = await findReportedContent(transaction, input.target);
     if (content?.campusId !== user.campusId) throw createNotFoundError(noun);
+    if (
+      input.target.type === 'message' &&
+      !(await canReadMessage(transaction, user.id, input.target.id))
+    )
+      throw createNotFoundError(noun);
     if (content.subjectId === user.id)
       throw createConflictError('own_content', "You can't report yourself or your own posts.");
 
@@ -77,6 +85,8 @@ export function createReport(
       );
     }
     await insertReport(transaction, user.id, input, content);
+    if (SAFETY_REASONS.includes(input.reason))
+      await notifyModerators(transaction, user.campusId, [user.id, content.subjectId]);
   });
 }
 

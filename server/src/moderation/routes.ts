@@ -1,10 +1,24 @@
-import { safetyEndpoints } from '@quadside/core/moderation';
+import { moderationEndpoints, safetyEndpoints } from '@quadside/core/moderation';
 import type { Context } from '../context';
+import { listFailingTransfers } from '../payments/transfers';
 import type { Registry } from '../registry';
+import { listActions } from './actionLog';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks';
+import { decideReportCase, undoAction } from './caseDecision';
+import {
+  decideAndLogDispute,
+  getDisputedOrder,
+  listDisputeMessages,
+  listDisputes,
+} from './disputes';
+import { getOverview } from './overview';
+import { getReportCase } from './reportCase';
+import { listReportCases } from './reportQueue';
 import { createReport } from './reports';
+import { deleteExpiredReports } from './retention';
+import { findSuspension } from './suspension';
 
-export function registerModeration(registry: Registry, context: Context): void {
+function registerMemberRoutes(registry: Registry, context: Context): void {
   registry.addRoute(safetyEndpoints.createReport, ({ user, body }) =>
     createReport(context, user, body),
   );
@@ -17,4 +31,47 @@ export function registerModeration(registry: Registry, context: Context): void {
   registry.addRoute(safetyEndpoints.unblockMember, ({ user, params }) =>
     unblockMember(context, user, params.id),
   );
+  registry.addRoute(safetyEndpoints.getSuspension, async ({ user }) => ({
+    suspension: await findSuspension(context, user.id),
+  }));
+}
+
+function registerConsoleRoutes(registry: Registry, context: Context): void {
+  registry.addRoute(moderationEndpoints.getOverview, ({ user }) => getOverview(context, user));
+  registry.addRoute(moderationEndpoints.listReportCases, ({ user, query }) =>
+    listReportCases(context, user, query.cursor),
+  );
+  registry.addRoute(moderationEndpoints.getReportCase, ({ user, params }) =>
+    getReportCase(context, user, params.id),
+  );
+  registry.addRoute(moderationEndpoints.decideReportCase, ({ user, params, body }) =>
+    decideReportCase(context, user, params.id, body),
+  );
+  registry.addRoute(moderationEndpoints.listDisputes, ({ user, query }) =>
+    listDisputes(context, user, query.cursor),
+  );
+  registry.addRoute(moderationEndpoints.getDisputedOrder, ({ user, params }) =>
+    getDisputedOrder(context, user, params.id),
+  );
+  registry.addRoute(moderationEndpoints.listDisputeMessages, ({ user, params, query }) =>
+    listDisputeMessages(context, user, params.id, query.cursor),
+  );
+  registry.addRoute(moderationEndpoints.decideDispute, ({ user, params, body }) =>
+    decideAndLogDispute(context, user, params.id, body),
+  );
+  registry.addRoute(moderationEndpoints.listFailingTransfers, ({ user }) =>
+    listFailingTransfers(context, user.campusId),
+  );
+  registry.addRoute(moderationEndpoints.listActions, ({ user, query }) =>
+    listActions(context, user, query.cursor),
+  );
+  registry.addRoute(moderationEndpoints.undoAction, ({ user, params, body }) =>
+    undoAction(context, user, params.id, body.reason),
+  );
+}
+
+export function registerModeration(registry: Registry, context: Context): void {
+  registerMemberRoutes(registry, context);
+  registerConsoleRoutes(registry, context);
+  registry.addSweep('delete_expired_reports', () => deleteExpiredReports(context));
 }

@@ -1,11 +1,13 @@
 import {
+  ACTION_TARGET_TYPES,
+  MODERATION_ACTION_TYPES,
   REPORT_REASONS,
   REPORT_STATUSES,
   REPORT_TARGET_TYPES,
   type ReportSnapshot,
 } from '@quadside/core/moderation';
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createUserIdColumn, users } from '../accounts/tables';
 import { createCampusIdColumn } from '../campuses/tables';
 import { createIdColumn, createTimestampColumn } from '../platform/columns';
@@ -13,6 +15,36 @@ import { createIdColumn, createTimestampColumn } from '../platform/columns';
 export const reportTargetType = pgEnum('report_target_type', REPORT_TARGET_TYPES);
 export const reportReason = pgEnum('report_reason', REPORT_REASONS);
 export const reportStatus = pgEnum('report_status', REPORT_STATUSES);
+export const moderationActionType = pgEnum('moderation_action_type', MODERATION_ACTION_TYPES);
+export const moderationTargetType = pgEnum('moderation_target_type', ACTION_TARGET_TYPES);
+
+/** The action log. Undoing an action sets its `undoneAt` and appends a row. */
+export const moderationActions = pgTable(
+  'moderation_actions',
+  {
+    id: createIdColumn(),
+    campusId: createCampusIdColumn(),
+    moderatorId: createUserIdColumn(),
+    type: moderationActionType().notNull(),
+    targetType: moderationTargetType().notNull(),
+    targetId: uuid().notNull(),
+    targetTitle: text(),
+    /** The member that the action is about. For an order, the seller. */
+    subjectId: createUserIdColumn(),
+    reason: text().notNull(),
+    /** The status that a hidden post had. Null if it was already deleted. */
+    previousStatus: text(),
+    refundCents: integer(),
+    createdAt: createTimestampColumn().notNull(),
+    undoneAt: createTimestampColumn(),
+  },
+  (table) => [
+    index().on(table.campusId, table.createdAt, table.id),
+    index().on(table.subjectId, table.createdAt),
+  ],
+);
+
+export type ModerationActionRow = typeof moderationActions.$inferSelect;
 
 export const reports = pgTable(
   'reports',
@@ -29,6 +61,8 @@ export const reports = pgTable(
     note: text().notNull(),
     snapshot: jsonb().$type<ReportSnapshot>().notNull(),
     status: reportStatus().notNull(),
+    /** The decision. Null while the report is open. */
+    actionId: uuid().references(() => moderationActions.id),
     createdAt: createTimestampColumn().notNull(),
   },
   (table) => [
@@ -38,6 +72,7 @@ export const reports = pgTable(
     index().on(table.targetId),
     index().on(table.subjectId),
     index().on(table.reporterId),
+    index().on(table.actionId),
   ],
 );
 

@@ -1,0 +1,48 @@
+import { formatCount } from '@quadside/core/common';
+import type { MemberProfile } from '@quadside/core/reviews';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../hooks/useAccount';
+import { radius, spacing } from '../../theme';
+import { Avatar, TierPill } from '../members';
+import { BrandSurface, Column, Row, StatRow, Text } from '../ui';
+import { formatJoinMonth } from './formatJoinMonth';
+
+function buildStats({ ratingAvg, ratingCount, completedTrades, partnerCount }: MemberProfile) {
+  return [
+    { value: ratingCount > 0 ? `★ ${ratingAvg.toFixed(1)}` : '–', label: 'Rating' },
+    { value: formatCount(completedTrades, 'trade'), label: 'Completed' },
+    { value: formatCount(partnerCount, 'person', 'people'), label: 'Traded with' },
+  ];
+}
+
+export function ProfileCard({ profile }: { profile: MemberProfile }) {
+  const { timeZone } = useAccount().campus;
+  return (
+    <BrandSurface style={styles.card}>
+      <Row gap="lg">
+        <Avatar member={profile} size={76} />
+        <Column grow gap="xs">
+          <Text role="heading" variant="title" color="onFill">
+            {profile.displayName}
+          </Text>
+          {profile.programme ? (
+            <Text variant="small" color="onFillMuted">
+              {profile.programme}
+            </Text>
+          ) : null}
+          <Row wrap gap="sm">
+            <TierPill tier={profile.trustTier} />
+            <Text variant="caption" color="onFillMuted">
+              Joined {formatJoinMonth(profile.createdAt, timeZone)}
+            </Text>
+          </Row>
+        </Column>
+      </Row>
+      <StatRow stats={buildStats(profile)} />
+    </BrandSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg, padding: spacing.lg, borderRadius: radius.card },
+});

@@ -1,0 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+import { reviewsApi } from '../../services/reviewsApi';
+import { usePagedQuery } from '../usePagedQuery';
+
+export function useMemberProfile(id: string) {
+  return useQuery({
+    queryKey: ['members', 'profile', id],
+    queryFn: () => reviewsApi.getMemberProfile({ params: { id } }),
+  });
+}
+
+export function useMemberReviews(id: string) {
+  return usePagedQuery({
+    queryKey: ['members', 'reviews', id],
+    fetchPage: (cursor) => reviewsApi.listMemberReviews({ params: { id }, query: { cursor } }),
+  });
+}

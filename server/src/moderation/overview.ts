@@ -1,0 +1,18 @@
+import type { ModerationOverview } from '@quadside/core/moderation';
+import type { SessionUser } from '../accounts/sessions';
+import type { Context } from '../context';
+import { listFailingTransfers } from '../payments/transfers';
+import { countDisputes } from './disputes';
+import { countReportCases } from './reportQueue';
+
+export async function getOverview(
+  context: Context,
+  moderator: SessionUser,
+): Promise<ModerationOverview> {
+  const [caseCounts, disputeCount, failingTransfers] = await Promise.all([
+    countReportCases(context, moderator),
+    countDisputes(context, moderator),
+    listFailingTransfers(context, moderator.campusId),
+  ]);
+  return { ...caseCounts, disputeCount, failingTransferCount: failingTransfers.length };
+}

@@ -1,0 +1,49 @@
+import type { Suspension } from '@quadside/core/moderation';
+import { and, desc, eq, isNull } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import type { Context } from '../context';
+import { cancelUncollectedOrders, escalateActiveRentals } from '../orders/moderation';
+import { getFirstRow } from '../platform/database';
+import { moderationActions } from './tables';
+
+async function setSuspended(
+  { db, realtime }: Context,
+  userId: string,
+  suspended: boolean,
+): Promise<void> {
+  const { campusId } = getFirstRow(
+    await db.update(users).set({ suspended }).where(eq(users.id, userId)).returning(),
+  );
+  // Reconnecting makes each device refetch the account and join the rooms of its new state.
+  realtime.disconnect(`user:${userId}`);
+  realtime.emit(`campus:${campusId}`, 'housing.update', {});
+}
+
+export async function suspendMember(transaction: Context, userId: string): Promise<void> {
+  // Order transitions lock the listing, the order and then the users. This keeps that order.
+  await cancelUncollectedOrders(transaction, { userId });
+  await escalateActiveRentals(transaction, userId);
+  await setSuspended(transaction, userId, true);
+}
+
+/** Returns the newest suspension of `userId` that has not been undone. */
+export async function findSuspension({ db }: Context, userId: string): Promise<Suspension | null> {
+  const [action] = await db
+    .select()
+    .from(moderationActions)
+    .where(
+      and(
+        eq(moderationActions.subjectId, userId),
+        eq(moderationActions.type, 'suspend'),
+        isNull(moderationActions.undoneAt),
+      ),
+    )
+    .orderBy(desc(moderationActions.createdAt))
+    .limit(1);
+  return action ? { reason: action.reason, suspendedAt: action.createdAt.toISOString() } : null;
+}
+
+/** Restores the access of `userId`, unless another case has also suspended them. */
+export async function reinstateMember(transaction: Context, userId: string): Promise<void> {
+  if (!(await findSuspension(transaction, userId))) await setSuspended(transaction, userId, false);
+}
