@@ -47,7 +47,7 @@ export const TEST_LOGINS = {
   },
   secondCampus: {
     label: 'Second campus',
-    description: 'Choose Northfield College first. It has no posts',
+    description: 'Choose Upper Northfield in the app first',
     claims: buildStudentClaims('Alex Tremblay', `student@${EMPTY_CAMPUS_DOMAIN}`),
   },
   unsupported: {

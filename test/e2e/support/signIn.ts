@@ -20,7 +20,7 @@ export async function chooseLogin(popup: Page, loginKey: LoginKey) {
 export async function signInThroughProvider(page: Page, loginKey: LoginKey) {
   await pressButton(
     page,
-    loginKey === 'secondCampus' ? /^Northfield College/ : /^Queen's University/,
+    loginKey === 'secondCampus' ? /Northfield College/ : /^Queen's University/,
   );
   await chooseLogin(await openProviderPopup(page), loginKey);
 }
