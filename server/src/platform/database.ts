@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from './logger';
 
@@ -8,6 +9,25 @@ import type { Logger } from './logger';
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 20_000;
+const RELEASE_DELAY_MS = 500;
+
+/**
+ * drizzle (when BEGIN fails) and the socket.io adapter do not release a client whose connection
+ * has closed. Each PostgreSQL restart would shrink the pool, until every query waited forever.
+ */
+function releaseClosedClients(pool: pg.Pool): void {
+  const acquiredClients = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', (client) =>
+    client.once('end', async () => {
+      if (!acquiredClients.has(client)) return;
+      // A second release throws, so the client's holder gets time to release it first.
+      await sleep(RELEASE_DELAY_MS);
+      if (acquiredClients.has(client)) client.release(true);
+    }),
+  );
+}
 
 export function createPool(databaseUrl: string, maxConnections: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
@@ -19,6 +39,7 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
   const logError = (error: Error) => logger.warn({ err: error }, 'PostgreSQL connection error');
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
+  releaseClosedClients(pool);
   return pool;
 }
 

@@ -1,5 +1,12 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { Logger as WorkerLogger, runTaskList, type TaskList } from 'graphile-worker';
+import {
+  Logger as WorkerLogger,
+  runTaskList,
+  type TaskList,
+  type WorkerEvents,
+  type WorkerPool,
+} from 'graphile-worker';
+import { EventEmitter } from 'node:events';
 import type pg from 'pg';
 import { createPool } from './database';
 import { startInterval, type Stoppable } from './interval';
@@ -37,6 +44,34 @@ async function recordHeartbeat(pool: pg.Pool, poolId: string): Promise<void> {
   );
 }
 
+function startWorkerPool(
+  pool: pg.Pool,
+  taskList: TaskList,
+  logger: Logger,
+  onExit: () => void,
+): WorkerPool {
+  const logError = (error: unknown) => logger.error({ err: error }, 'Job worker pool exited');
+  const events: WorkerEvents = new EventEmitter();
+  // Batched results are retried during a database outage. An unbatched one crashes the process.
+  const worker = {
+    concurrentJobs: CONCURRENT_JOB_COUNT,
+    completeJobBatchDelay: 5,
+    failJobBatchDelay: 5,
+  };
+  const workerPool = runTaskList(
+    { events, noHandleSignals: true, logger: createWorkerLogger(logger), preset: { worker } },
+    taskList,
+    pool,
+  );
+  // A pool whose first fetch fails caches that failure and never runs a job.
+  events.once(
+    'worker:getJob:error',
+    () => void Promise.resolve(workerPool.gracefulShutdown()).catch(logError),
+  );
+  void workerPool.promise.catch(logError).finally(onExit);
+  return workerPool;
+}
+
 export function startJobWorker(
   databaseUrl: string,
   handlers: JobHandlers,
@@ -52,23 +87,17 @@ export function startJobWorker(
   }
 
   const pool = createPool(databaseUrl, WORKER_POOL_SIZE, logger);
-  const workerPool = runTaskList(
-    {
-      concurrency: CONCURRENT_JOB_COUNT,
-      noHandleSignals: true,
-      logger: createWorkerLogger(logger),
-    },
-    taskList,
-    pool,
-  );
-  const heartbeat = startInterval(HEARTBEAT_INTERVAL_MS, logger, () =>
-    recordHeartbeat(pool, workerPool.id),
-  );
+  let workerPool: WorkerPool | undefined;
+  const heartbeat = startInterval(HEARTBEAT_INTERVAL_MS, logger, () => {
+    // A database outage makes the worker pool exit, so it is started again here.
+    workerPool ??= startWorkerPool(pool, taskList, logger, () => (workerPool = undefined));
+    return recordHeartbeat(pool, workerPool.id);
+  });
 
   return {
     async stop() {
-      await workerPool.gracefulShutdown();
       await heartbeat.stop();
+      await workerPool?.gracefulShutdown();
       await pool.end();
     },
   };

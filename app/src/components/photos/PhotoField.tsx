@@ -37,9 +37,10 @@ export function PhotoField({
     isOpen: false,
   });
   const [hasExceededLimit, setHasExceededLimit] = useState(false);
-  const { uploads, addUploads, retryUpload, removeUpload } = useUploadQueue(visibility, (photo) =>
-    onChange([...photos, photo]),
-  );
+  const { uploads, addUploads, retryUpload, removeUpload } = useUploadQueue(visibility, {
+    photos,
+    onChange,
+  });
 
   const isOrdered = visibility === 'public';
   const freeSlotCount = MAX_PHOTO_COUNT - photos.length - uploads.length;

@@ -12,15 +12,25 @@ export interface PendingUpload {
 }
 
 /** Tracks the uploads of one field that are running or have failed. */
-export function useUploadQueue(visibility: PhotoVisibility, onUploaded: (photo: Photo) => void) {
+export function useUploadQueue(
+  visibility: PhotoVisibility,
+  field: { photos: Photo[]; onChange(photos: Photo[]): void },
+) {
   const { mutateAsync: uploadPhoto } = usePhotoUpload();
   const [uploads, setUploads] = useState<PendingUpload[]>([]);
 
   // An upload outlives the render that started it, and must append to the latest field value.
-  const latestOnUploaded = useRef(onUploaded);
+  const latestField = useRef(field);
   useEffect(() => {
-    latestOnUploaded.current = onUploaded;
+    latestField.current = field;
   });
+
+  function appendPhoto(photo: Photo) {
+    const { photos, onChange } = latestField.current;
+    // The next upload can finish before this change has rendered.
+    latestField.current = { photos: [...photos, photo], onChange };
+    onChange(latestField.current.photos);
+  }
 
   function updateUpload(id: string, changes: Partial<PendingUpload>) {
     setUploads((current) =>
@@ -40,7 +50,7 @@ export function useUploadQueue(visibility: PhotoVisibility, onUploaded: (photo: 
         visibility,
         onProgress: (progress) => updateUpload(id, { progress }),
       });
-      latestOnUploaded.current(photo);
+      appendPhoto(photo);
       removeUpload(id);
     } catch (error) {
       updateUpload(id, { errorMessage: getErrorMessage(error) });

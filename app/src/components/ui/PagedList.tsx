@@ -22,6 +22,8 @@ interface PagedListProps<Item> {
   /** Scrolls with the list, and spans the full screen width. */
   header?: ReactElement;
   columnCount?: number;
+  /** The list scrolls to the top when this value changes, as it must for a new search. */
+  scrollResetKey?: string;
 }
 
 /** A virtualized, endless list with pull to refresh and its loading, error and offline states. */
@@ -32,6 +34,7 @@ export function PagedList<Item extends { id: string }>({
   skeleton,
   header,
   columnCount,
+  scrollResetKey,
 }: PagedListProps<Item>) {
   const { refetch } = query;
   const { colors } = useTheme();
@@ -49,6 +52,10 @@ export function PagedList<Item extends { id: string }>({
       }),
     [navigation, refetch],
   );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();

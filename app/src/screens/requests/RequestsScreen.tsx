@@ -50,6 +50,7 @@ export function RequestsScreen() {
     >
       <PagedList
         query={requests}
+        scrollResetKey={searchText}
         renderItem={(request) => <RequestCard request={request} />}
         header={
           <ChipRow>

@@ -1,0 +1,85 @@
+import { accountEndpoints } from '@quadside/core/accounts';
+import { campusEndpoints } from '@quadside/core/campuses';
+import { notifyUser } from '@quadside/server/notifications/delivery';
+import { parseSettings } from '@quadside/server/platform/settings';
+import { startServer } from '@quadside/server/startServer';
+import { healthEndpoints } from '@quadside/server/transport/healthRoutes';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { insertCampus, insertMember } from '../support/accounts';
+import { createApiClient } from '../support/apiClient';
+import { getFreePort } from '../support/ports';
+import { createTestResources } from '../support/testResources';
+import { startDatabaseProxy } from './databaseProxy';
+
+async function startInstance(resources, environment = {}) {
+  return startServer({
+    settings: parseSettings({ ...resources.buildEnvironment(await getFreePort()), ...environment }),
+  });
+}
+
+it('starts three servers at once on an unmigrated database', async () => {
+  const resources = await createTestResources();
+  onTestFinished(resources.release);
+  const servers = await Promise.all([1, 2, 3].map(() => startInstance(resources)));
+  onTestFinished(() => Promise.all(servers.map((server) => server.stop())));
+
+  for (const { context } of servers) {
+    expect(
+      await createApiClient(context.settings.publicUrl).call(campusEndpoints.listCampuses),
+    ).toEqual([]);
+  }
+});
+
+describe('a PostgreSQL outage', () => {
+  let resources, proxy, server, member;
+  const getStatus = async (endpoint) => (await member.send(endpoint)).status;
+
+  beforeAll(async () => {
+    resources = await createTestResources();
+    proxy = await startDatabaseProxy(resources.databaseUrl);
+    server = await startInstance(resources, { DATABASE_URL: proxy.url, LOG_LEVEL: 'silent' });
+    member = await insertMember(server.context, (await insertCampus(server.context)).id);
+    await proxy.stop();
+  });
+
+  afterAll(async () => {
+    await server.stop();
+    await proxy.stop();
+    await resources.release();
+  });
+
+  describe('while it lasts', () => {
+    it('keeps the health check passing', async () => {
+      expect(await getStatus(healthEndpoints.checkHealth)).toBe(200);
+    });
+
+    it('fails the readiness check', async () => {
+      expect(await getStatus(healthEndpoints.checkReadiness)).toBe(503);
+    });
+  });
+
+  describe('after it ends', () => {
+    beforeAll(async () => void (await proxy.start()));
+
+    it('serves requests again', async () => {
+      expect(await getStatus(accountEndpoints.getAccount)).toBe(200);
+    });
+
+    it('runs jobs again', async () => {
+      await notifyUser(server.context, {
+        userId: member.id,
+        kind: 'order',
+        title: 'Paid',
+        body: '',
+        target: null,
+      });
+      await expect.poll(() => resources.mailbox.listEmailsTo(member.email)).toHaveLength(1);
+    });
+
+    it('delivers socket events again', async () => {
+      const { listEvents } = await member.connectSocket();
+      server.context.realtime.emit(`user:${member.id}`, 'account.update', {});
+      await expect.poll(() => listEvents('account.update')).toHaveLength(1);
+    });
+  });
+});
