@@ -23,6 +23,7 @@ CREATE TYPE "public"."order_role" AS ENUM('buyer', 'seller');--> statement-break
 CREATE TYPE "public"."order_status" AS ENUM('pending_payment', 'paid', 'picked_up', 'returned', 'completed', 'cancelled', 'disputed', 'refunded');--> statement-breakpoint
 CREATE TYPE "public"."transfer_kind" AS ENUM('refund', 'payout');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('open', 'closed', 'hidden', 'deleted');--> statement-breakpoint
+CREATE TYPE "public"."listing_event_kind" AS ENUM('published', 'price_dropped', 'released');--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -404,6 +405,37 @@ CREATE TABLE "favourites" (
 	CONSTRAINT "favourites_user_id_listing_id_pk" PRIMARY KEY("user_id","listing_id")
 );
 --> statement-breakpoint
+CREATE TABLE "known_words" (
+	"campus_id" uuid NOT NULL,
+	"word" text NOT NULL,
+	CONSTRAINT "known_words_campus_id_word_pk" PRIMARY KEY("campus_id","word")
+);
+--> statement-breakpoint
+CREATE TABLE "listing_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "listing_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"listing_id" uuid NOT NULL,
+	"kind" "listing_event_kind" NOT NULL,
+	"previous_price_cents" integer
+);
+--> statement-breakpoint
+CREATE TABLE "pending_alert_emails" (
+	"user_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"kind" "listing_event_kind" NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "pending_alert_emails_user_id_listing_id_pk" PRIMARY KEY("user_id","listing_id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_searches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"criteria" jsonb NOT NULL,
+	"text_query" text,
+	"has_alert" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"viewed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "email_codes" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"pending_identity_id" uuid,
@@ -501,6 +533,11 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "known_words" ADD CONSTRAINT "known_words_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_events" ADD CONSTRAINT "listing_events_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_alert_emails" ADD CONSTRAINT "pending_alert_emails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_alert_emails" ADD CONSTRAINT "pending_alert_emails_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_pending_identity_id_pending_identities_id_fk" FOREIGN KEY ("pending_identity_id") REFERENCES "public"."pending_identities"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_identities" ADD CONSTRAINT "pending_identities_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_attempts" ADD CONSTRAINT "sign_in_attempts_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -553,6 +590,10 @@ CREATE INDEX "reviews_subject_id_created_at_id_index" ON "reviews" USING btree (
 CREATE INDEX "reviews_author_id_index" ON "reviews" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "reviews_publish_due_at_index" ON "reviews" USING btree ("publish_due_at") WHERE "reviews"."published_at" is null;--> statement-breakpoint
 CREATE INDEX "favourites_listing_id_index" ON "favourites" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "known_words_start_index" ON "known_words" USING btree ("campus_id",left("word", 2));--> statement-breakpoint
+CREATE INDEX "known_words_end_index" ON "known_words" USING btree ("campus_id",right("word", 2));--> statement-breakpoint
+CREATE INDEX "pending_alert_emails_due_at_index" ON "pending_alert_emails" USING btree ("due_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "saved_searches_user_id_criteria_index" ON "saved_searches" USING btree ("user_id","criteria");--> statement-breakpoint
 CREATE INDEX "email_codes_pending_identity_id_index" ON "email_codes" USING btree ("pending_identity_id");--> statement-breakpoint
 CREATE INDEX "email_codes_identity_hash_index" ON "email_codes" USING btree ("identity_hash");--> statement-breakpoint
 CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email");--> statement-breakpoint

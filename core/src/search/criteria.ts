@@ -21,12 +21,14 @@ export const SORT_ORDER_LABELS: Record<SortOrder, string> = {
   price_high: 'Highest price',
 };
 
+export const searchTextSchema = createTextSchema({ maxLength: MAX_SEARCH_TEXT_LENGTH });
+
 const priceCentsSchema = createCentsSchema(MAX_PRICE_CENTS);
 const priceParameterSchema = z.coerce.number<number>().pipe(priceCentsSchema);
 
 const criteriaFieldsSchema = z.object({
   type: z.enum(LISTING_TYPES),
-  text: createTextSchema({ maxLength: MAX_SEARCH_TEXT_LENGTH }).optional(),
+  text: searchTextSchema.optional(),
   category: z.enum(CATEGORIES).optional(),
   conditions: z.array(z.enum(CONDITIONS)).min(1).max(CONDITIONS.length).optional(),
   minPriceCents: priceCentsSchema.optional(),

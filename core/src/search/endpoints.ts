@@ -7,7 +7,8 @@ import {
   pageQuerySchema,
 } from '../common';
 import { listingCardSchema } from '../listings';
-import { feedQuerySchema } from './criteria';
+import { photoSchema } from '../media';
+import { feedQuerySchema, searchCriteriaSchema } from './criteria';
 
 const listingPageSchema = createPageSchema(listingCardSchema);
 
@@ -16,7 +17,17 @@ const feedPageSchema = listingPageSchema.extend({
   correctedText: z.string().nullable(),
 });
 
+const savedSearchSchema = z.object({
+  id: idSchema,
+  criteria: searchCriteriaSchema,
+  hasAlert: z.boolean(),
+  /** Other members' matches that were published since the last view. Counting stops at 100. */
+  newMatchCount: z.int(),
+  newestMatchPhoto: photoSchema.nullable(),
+});
+
 export type FeedPage = z.infer<typeof feedPageSchema>;
+export type SavedSearch = z.infer<typeof savedSearchSchema>;
 
 export const searchEndpoints = {
   searchListings: defineEndpoint({
@@ -57,6 +68,38 @@ export const searchEndpoints = {
     method: 'DELETE',
     path: '/favourites/:id',
     summary: 'Remove a listing from the favourites',
+    params: idParamsSchema,
+  }),
+  listSavedSearches: defineEndpoint({
+    method: 'GET',
+    path: '/saved-searches',
+    summary: 'List saved searches, newest first, with their counts of new matches',
+    response: z.array(savedSearchSchema),
+  }),
+  saveSearch: defineEndpoint({
+    method: 'POST',
+    path: '/saved-searches',
+    summary: 'Save a search. Saving the same criteria again updates the existing one',
+    body: savedSearchSchema.pick({ criteria: true, hasAlert: true }),
+    response: z.object({ id: idSchema }),
+  }),
+  setSavedSearchAlert: defineEndpoint({
+    method: 'PUT',
+    path: '/saved-searches/:id/alert',
+    summary: 'Turn the alert of a saved search on or off',
+    params: idParamsSchema,
+    body: savedSearchSchema.pick({ hasAlert: true }),
+  }),
+  markSavedSearchViewed: defineEndpoint({
+    method: 'POST',
+    path: '/saved-searches/:id/view',
+    summary: 'Reset the count of new matches',
+    params: idParamsSchema,
+  }),
+  deleteSavedSearch: defineEndpoint({
+    method: 'DELETE',
+    path: '/saved-searches/:id',
+    summary: 'Delete a saved search',
     params: idParamsSchema,
   }),
 };

@@ -1,3 +1,4 @@
 export * from './criteria';
 export * from './distanceBand';
 export * from './endpoints';
+export * from './labels';

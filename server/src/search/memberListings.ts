@@ -1,28 +1,33 @@
 import { type Page, PAGE_SIZE } from '@quadside/core/common';
 import type { ListingCard } from '@quadside/core/listings';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
-import { isPostVisibleTo } from '../accounts/visibility';
+import { isPostVisibleTo, isUserVisibleTo } from '../accounts/visibility';
 import type { Context } from '../context';
 import { listingCardColumns } from '../listings/listingCard';
 import { listings } from '../listings/tables';
 import { buildBeforeCursorCondition, buildPage } from '../platform/cursor';
+import { createNotFoundError } from '../platform/errors';
+import { isListingActive } from './filters';
 
-export async function listNewestListings(
+export async function listMemberListings(
   { db }: Context,
   user: SessionUser,
-  condition: SQL,
+  memberId: string,
   cursor: string | undefined,
 ): Promise<Page<ListingCard>> {
+  const visibleCount = await db.$count(users, and(eq(users.id, memberId), isUserVisibleTo(user)));
+  if (visibleCount === 0) throw createNotFoundError('member');
+
   const rows = await db
     .select({ card: listingCardColumns, publishedAt: listings.publishedAt })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.ownerId))
     .where(
       and(
-        condition,
-        eq(listings.status, 'active'),
+        eq(listings.ownerId, memberId),
+        isListingActive,
         isPostVisibleTo(user, listings),
         buildBeforeCursorCondition(cursor, listings.publishedAt, listings.id),
       ),

@@ -1,18 +1,24 @@
 import { searchEndpoints } from '@quadside/core/search';
-import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import { listings } from '../listings/tables';
 import type { Registry } from '../registry';
+import { sendDueAlertEmails } from './alertEmails';
+import { raiseAlerts } from './alerts';
 import { addFavourite, listFavouriteIds, listFavourites, removeFavourite } from './favourites';
-import { listNewestListings } from './memberListings';
+import { searchListings } from './feed';
+import { listMemberListings } from './memberListings';
+import {
+  deleteSavedSearch,
+  listSavedSearches,
+  saveSearch,
+  updateSavedSearch,
+} from './savedSearches';
 
 export function registerSearch(registry: Registry, context: Context): void {
-  registry.addRoute(searchEndpoints.searchListings, async ({ user, query }) => ({
-    ...(await listNewestListings(context, user, eq(listings.type, query.type), query.cursor)),
-    correctedText: null,
-  }));
+  registry.addRoute(searchEndpoints.searchListings, ({ user, query }) =>
+    searchListings(context, user, query),
+  );
   registry.addRoute(searchEndpoints.listMemberListings, ({ user, params, query }) =>
-    listNewestListings(context, user, eq(listings.ownerId, params.id), query.cursor),
+    listMemberListings(context, user, params.id, query.cursor),
   );
 
   registry.addRoute(searchEndpoints.listFavourites, ({ user, query }) =>
@@ -27,4 +33,23 @@ export function registerSearch(registry: Registry, context: Context): void {
   registry.addRoute(searchEndpoints.removeFavourite, ({ user, params }) =>
     removeFavourite(context, user, params.id),
   );
+
+  registry.addRoute(searchEndpoints.listSavedSearches, ({ user }) =>
+    listSavedSearches(context, user),
+  );
+  registry.addRoute(searchEndpoints.saveSearch, ({ user, body }) =>
+    saveSearch(context, user, body),
+  );
+  registry.addRoute(searchEndpoints.setSavedSearchAlert, ({ user, params, body }) =>
+    updateSavedSearch(context, user, params.id, body),
+  );
+  registry.addRoute(searchEndpoints.markSavedSearchViewed, ({ user, params }) =>
+    updateSavedSearch(context, user, params.id, { viewedAt: context.clock.now() }),
+  );
+  registry.addRoute(searchEndpoints.deleteSavedSearch, ({ user, params }) =>
+    deleteSavedSearch(context, user, params.id),
+  );
+
+  registry.addSweep('raise_alerts', () => raiseAlerts(context));
+  registry.addSweep('send_alert_emails', () => sendDueAlertEmails(context));
 }

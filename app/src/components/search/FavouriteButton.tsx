@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useIsFavourite, useSetFavourite } from '../../hooks/search/useFavourites';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyles, MIN_TOUCH_SIZE, radius } from '../../theme';
 import { Icon, IconButton, Touchable, useToast } from '../ui';
+import { useOnlineGuard } from './useOnlineGuard';
 
 interface FavouriteButtonProps {
   listingId: string;
@@ -12,21 +12,17 @@ interface FavouriteButtonProps {
 
 export function FavouriteButton({ listingId, isCompact }: FavouriteButtonProps) {
   const styles = useStyles();
-  const isOnline = useIsOnline();
+  const ensureOnline = useOnlineGuard('Reconnect to change your favourites');
   const isFavourite = useIsFavourite(listingId);
   const { mutate: setFavourite } = useSetFavourite();
-  const { showToast, showError } = useToast();
+  const { showError } = useToast();
   const label = isFavourite ? 'Remove from favourites' : 'Add to favourites';
   const icon = isFavourite ? 'heart' : 'heart-outline';
   const color = isFavourite ? 'accent' : 'text';
 
   function toggleFavourite() {
-    if (isOnline) {
+    if (ensureOnline())
       setFavourite({ listingId, isFavourite: !isFavourite }, { onError: showError });
-    } else {
-      const title = 'Reconnect to change your favourites';
-      showToast({ title, icon: 'cloud-offline-outline', tone: 'warning' });
-    }
   }
 
   if (!isCompact)

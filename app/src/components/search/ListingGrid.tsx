@@ -11,16 +11,17 @@ interface ListingGridProps {
   emptyState: ReactNode;
   /** Scrolls with the grid, and spans the full screen width. */
   header?: ReactElement;
-  onOpenListing?(): void;
+  /** The grid scrolls to the top when this changes. */
+  scrollResetKey?: string;
 }
 
 /** An endless two-column list of `ListingTile`s. */
-export function ListingGrid({ onOpenListing, ...listProps }: ListingGridProps) {
+export function ListingGrid(listProps: ListingGridProps) {
   return (
     <PagedList
       {...listProps}
       columnCount={2}
-      renderItem={(card) => <ListingTile card={card} onOpen={onOpenListing} />}
+      renderItem={(card) => <ListingTile card={card} />}
       skeleton={
         <Skeleton>
           <SkeletonTileRow />

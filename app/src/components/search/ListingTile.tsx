@@ -2,7 +2,7 @@ import { TRUST_TIER_LABELS } from '@quadside/core/accounts';
 import { CONDITION_LABELS, type ListingCard, type ListingStatus } from '@quadside/core/listings';
 import { computeOrderAmounts } from '@quadside/core/orders';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useDistanceBand } from '../../hooks/search/useDistanceBand';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -19,19 +19,13 @@ const STATUS_PILLS: Partial<Record<ListingStatus, PillProps>> = {
   sold: { label: 'Sold', tone: 'muted' },
 };
 
-interface ListingTileProps {
-  card: ListingCard;
-  /** Called when the tile opens its listing. */
-  onOpen?(): void;
-}
-
 function formatHeadline({ title, courseCode }: ListingCard): string {
   return courseCode && !title.toUpperCase().includes(courseCode)
     ? `${courseCode} · ${title}`
     : title;
 }
 
-export const ListingTile = memo(function ListingTile({ card, onOpen }: ListingTileProps) {
+export const ListingTile = memo(function ListingTile({ card }: { card: ListingCard }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { formatPrice } = useCampusFormat();
@@ -58,7 +52,7 @@ export const ListingTile = memo(function ListingTile({ card, onOpen }: ListingTi
   ];
 
   function openListing() {
-    onOpen?.();
+    Keyboard.dismiss();
     navigation.push('ListingDetail', { listingId: card.id, card });
   }
 

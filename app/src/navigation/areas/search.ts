@@ -1,4 +1,8 @@
+import { AlertSubscriber } from '../../components/search/AlertSubscriber';
+import { FavouritesScreen } from '../../screens/search/FavouritesScreen';
 import { MarketplaceScreen, RentalsScreen } from '../../screens/search/FeedScreen';
+import { SavedSearchesScreen } from '../../screens/search/SavedSearchesScreen';
+import { SavedSearchScreen } from '../../screens/search/SavedSearchScreen';
 import type { Area } from '../types';
 
 export type SearchParams = {
@@ -9,5 +13,10 @@ export type SearchParams = {
 
 export const searchArea: Area = {
   tabs: { Marketplace: MarketplaceScreen, Rentals: RentalsScreen },
-  screens: {},
+  screens: {
+    Favourites: FavouritesScreen,
+    SavedSearches: SavedSearchesScreen,
+    SavedSearch: SavedSearchScreen,
+  },
+  Subscriber: AlertSubscriber,
 };

@@ -1,0 +1,39 @@
+import type { SearchCriteria } from '@quadside/core/search';
+import { hashKey } from '@tanstack/react-query';
+import { useSavedSearches, useSaveSearch } from '../../hooks/search/useSavedSearches';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Chip, useToast } from '../ui';
+import { useOnlineGuard } from './useOnlineGuard';
+
+const hashCriteria = (criteria: SearchCriteria) => hashKey(['searches', criteria]);
+
+export function SaveSearchChip({ criteria }: { criteria: SearchCriteria }) {
+  const navigation = useAppNavigation();
+  const savedSearches = useSavedSearches();
+  const { mutate, isPending } = useSaveSearch();
+  const { showToast, showError } = useToast();
+  const ensureOnline = useOnlineGuard('Reconnect to save this search');
+
+  function saveSearch() {
+    if (isPending || !ensureOnline()) return;
+    mutate(criteria, {
+      onError: showError,
+      onSuccess: () =>
+        showToast({
+          title: 'Search saved',
+          message: "We'll tell you when something new matches.",
+          icon: 'bookmark',
+          tone: 'good',
+        }),
+    });
+  }
+
+  const isSaved = savedSearches.data?.some(
+    (saved) => hashCriteria(saved.criteria) === hashCriteria(criteria),
+  );
+  return isSaved ? (
+    <Chip icon="bookmark" label="Saved" onPress={() => navigation.navigate('SavedSearches')} />
+  ) : (
+    <Chip icon="bookmark-outline" label="Save search" onPress={saveSearch} />
+  );
+}

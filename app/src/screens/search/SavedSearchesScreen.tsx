@@ -1,0 +1,33 @@
+import { SavedSearchCard } from '../../components/search/SavedSearchCard';
+import { QueryView, Screen, ScrollBody, StateMessage } from '../../components/ui';
+import { useSavedSearches } from '../../hooks/search/useSavedSearches';
+import type { ScreenProps } from '../../navigation/types';
+
+export function SavedSearchesScreen({ navigation }: ScreenProps<'SavedSearches'>) {
+  const query = useSavedSearches();
+  const emptyState = (
+    <StateMessage
+      icon="bookmark-outline"
+      title="No saved searches yet"
+      message="Search for a course or an item, then tap Save search to hear about new matches."
+      action={{
+        label: 'Start a search',
+        onPress: () => navigation.popTo('Tabs', { screen: 'Marketplace' }),
+      }}
+    />
+  );
+
+  return (
+    <Screen title="Saved searches" offlineDetail="Reconnect to make changes">
+      <ScrollBody onRefresh={query.refetch}>
+        <QueryView query={query}>
+          {(searches) =>
+            searches.length === 0
+              ? emptyState
+              : searches.map((search) => <SavedSearchCard key={search.id} search={search} />)
+          }
+        </QueryView>
+      </ScrollBody>
+    </Screen>
+  );
+}
