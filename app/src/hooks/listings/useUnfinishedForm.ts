@@ -11,10 +11,15 @@ export type UnfinishedForm = z.infer<typeof unfinishedFormSchema>;
 /** `formKey` is the id of the edited listing, or the type of a new one. */
 const getStorageKey = (formKey: string) => `listingForm.${formKey}`;
 
+function hasContent({ values }: UnfinishedForm): boolean {
+  return values.photos.length > 0 || values.title !== '' || values.description !== '';
+}
+
 async function readUnfinishedForm(formKey: string): Promise<UnfinishedForm | null> {
   const json = await AsyncStorage.getItem(getStorageKey(formKey));
   // A form that another app version stored can have a different shape.
-  return unfinishedFormSchema.safeParse(JSON.parse(json ?? 'null')).data ?? null;
+  const form = unfinishedFormSchema.safeParse(JSON.parse(json ?? 'null')).data;
+  return form && hasContent(form) ? form : null;
 }
 
 export function writeUnfinishedForm(formKey: string, form: UnfinishedForm): Promise<void> {

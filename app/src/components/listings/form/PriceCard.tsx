@@ -41,7 +41,7 @@ export function PriceCard({ form }: { form: ListingForm }) {
           <Banner
             icon="shield-outline"
             title="A claim can recover no more than the deposit"
-            message="Set it to what damage or loss would cost you. With no claim, it goes back to the renter by itself."
+            message="Set it to what damage or loss would cost you."
           />
         </>
       )}

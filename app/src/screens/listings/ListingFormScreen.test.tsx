@@ -1,0 +1,237 @@
+import { PHOTO_LIMIT_MESSAGE } from '@quadside/core/media';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import { Modal } from 'react-native';
+import { buildAccount, buildPhoto } from '../../../../test/app/builders';
+import { renderScreen } from '../../../../test/app/renderScreen';
+import { listingFormSchema, toFormValues } from '../../hooks/listings/listingFormValues';
+import { writeUnfinishedForm } from '../../hooks/listings/useUnfinishedForm';
+import { listingsApi } from '../../services/listingsApi';
+import { uploadPhoto } from '../../services/photoUpload';
+import { createConnectionError, RequestError } from '../../services/requestError';
+import { ListingFormScreen } from './ListingFormScreen';
+
+jest.mock('expo-image-picker');
+jest.mock('../../services/photoUpload');
+
+const LISTING = {
+  id: '0b8f6c1e-6a55-4c53-9d4e-3f1f5a1c2b7d',
+  type: 'sale',
+  status: 'active',
+  title: 'Desk lamp',
+  category: 'furniture',
+  condition: 'good',
+  unitPriceCents: 1500,
+  photos: [buildPhoto()],
+  meetSpot: buildAccount().campus.meetSpots[0],
+};
+
+const saveListing = jest.spyOn(listingsApi, 'saveListing');
+
+beforeEach(() => {
+  saveListing.mockResolvedValue(LISTING);
+  uploadPhoto.mockImplementation(async () => buildPhoto());
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+});
+
+const pressText = async (text) => fireEventAsync.press(await screen.findByText(text));
+const typeText = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
+
+async function renderForm(options = {}) {
+  const result = await renderScreen(ListingFormScreen, { params: { type: 'sale' }, ...options });
+  await screen.findByLabelText('Title');
+  return result;
+}
+
+/** Renders a complete form, open at its last step. */
+async function renderLastStep(options = {}) {
+  await writeUnfinishedForm('sale', { listingId: LISTING.id, values: toFormValues(LISTING) });
+  const result = await renderForm(options);
+  await pressText('Meet-up');
+  await screen.findByText('Where will you meet?');
+  return result;
+}
+
+async function pickPhotos(photoCount) {
+  const assets = Array.from({ length: photoCount }, (_value, index) => ({
+    uri: `file:///${index}.jpg`,
+  }));
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets });
+  await fireEventAsync.press(screen.getByLabelText('Add photos'));
+  const sheet = screen.UNSAFE_getAllByType(Modal).find((modal) => modal.props.visible);
+  await pressText('Choose from library');
+  // iOS opens the picker once the sheet is dismissed.
+  await act(async () => sheet.props.onDismiss());
+}
+
+describe('typed prices', () => {
+  const parsePrice = (price) => listingFormSchema.safeParse({ ...toFormValues(LISTING), price });
+
+  it.each([
+    ['8.20', 820],
+    ['19.99', 1999],
+    ['$40', 4000],
+    ['12,50', 1250],
+    ['1,200', 120000],
+    ['1 200,50', 120050],
+  ])('parses %s to %d cents', (price, expectedCents) => {
+    expect(parsePrice(price).data.unitPriceCents).toBe(expectedCents);
+  });
+
+  it.each([
+    ['1,2,3', 'commas'],
+    ['-5', 'negative'],
+    ['10000.01', '$10,000'],
+    ['1e3', 'digits only'],
+    ['', 'Enter an amount'],
+  ])('refuses %j at the price field', (price, expectedText) => {
+    expect(parsePrice(price).error.issues[0]).toMatchObject({
+      path: ['price'],
+      message: expect.stringContaining(expectedText),
+    });
+  });
+});
+
+describe('photos', () => {
+  it('Acceptance check 3: Photo limit', async () => {
+    await renderForm();
+    await pickPhotos(9);
+    await screen.findByLabelText('Edit photo 8');
+    expect(screen.getByText(PHOTO_LIMIT_MESSAGE)).toBeOnTheScreen();
+    expect(uploadPhoto).toHaveBeenCalledTimes(8);
+  });
+
+  it('explains a denied permission and links to the settings', async () => {
+    ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+    const { services } = await renderForm();
+    await pickPhotos(1);
+    expect(await screen.findByText('Photo access is off')).toBeOnTheScreen();
+    await pressText('Open Settings');
+    expect(services.openSettings).toHaveBeenCalled();
+  });
+
+  it('retries a failed upload once, then shows the error and keeps the form', async () => {
+    uploadPhoto.mockRejectedValue(createConnectionError());
+    await renderForm();
+    await typeText('Title', 'Desk lamp');
+    await pickPhotos(1);
+    expect(await screen.findByText(/couldn't reach Quadside/)).toBeOnTheScreen();
+    expect(uploadPhoto).toHaveBeenCalledTimes(2);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Desk lamp');
+  });
+});
+
+describe('steps', () => {
+  it('stays on an incomplete step and shows each error at its field', async () => {
+    await renderForm();
+    await pressText('Next');
+    const alerts = await screen.findAllByRole('alert');
+    expect(alerts.map((alert) => alert.props.children)).toEqual([
+      'Add at least 1 photo.',
+      'Enter a title.',
+      'Choose a category.',
+    ]);
+  });
+
+  it('clears an error when its field is corrected', async () => {
+    await renderForm();
+    await pressText('Next');
+    await screen.findByText('Choose a category.');
+    await pressText('Furniture');
+    await waitFor(() => expect(screen.queryByText('Choose a category.')).toBeNull());
+  });
+
+  it('restores an unfinished form after a restart', async () => {
+    await renderForm();
+    await typeText('Title', 'Mini fridge');
+    await screen.unmountAsync();
+    await renderForm();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Mini fridge');
+  });
+});
+
+describe('saving', () => {
+  it('saves an incomplete form as a draft', async () => {
+    await renderForm();
+    await typeText('Title', 'Mini fridge');
+    await pressText('Save draft');
+    await waitFor(() => expect(saveListing).toHaveBeenCalled());
+    expect(saveListing.mock.lastCall[0].body).toMatchObject({
+      isDraft: true,
+      title: 'Mini fridge',
+      unitPriceCents: null,
+    });
+  });
+
+  it('publishes a point picked on the map under its typed name', async () => {
+    await renderLastStep();
+    const point = { lat: 44.231, lng: -76.486 };
+    await fireEventAsync.press(screen.getByLabelText('Map. Tap to move the pin'), point);
+    await typeText('Name of the spot', 'Market Square');
+    await pressText('Publish');
+    await screen.findByText('Your listing is live');
+    expect(saveListing.mock.lastCall[0].body.meetSpot).toEqual({
+      ...point,
+      label: 'Market Square',
+    });
+  });
+
+  it('repeats the same request after a connection error', async () => {
+    saveListing.mockRejectedValueOnce(createConnectionError());
+    await renderLastStep();
+    await pressText('Publish');
+    await screen.findByText(/couldn't reach Quadside/);
+    await pressText('Publish');
+    await screen.findByText('Your listing is live');
+    expect(saveListing.mock.calls[1]).toEqual(saveListing.mock.calls[0]);
+  });
+
+  it('opens the step of a field that the server refused', async () => {
+    const message = 'One of the photos has expired.';
+    saveListing.mockRejectedValueOnce(
+      new RequestError(400, { code: 'invalid_input', message, fields: { photoIds: message } }),
+    );
+    await renderLastStep();
+    await pressText('Publish');
+    await screen.findByText('Step 1 of 3');
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it('opens payout setup before publishing a priced listing', async () => {
+    const { navigationActions } = await renderLastStep({
+      account: buildAccount({ payoutsEnabled: false }),
+    });
+    await pressText('Set up payouts');
+    await waitFor(() => expect(navigationActions).toMatchObject([{ name: 'PayoutSetup' }]));
+    expect(saveListing).not.toHaveBeenCalled();
+  });
+
+  it('disables publishing offline and says why', async () => {
+    onlineManager.setOnline(false);
+    await renderLastStep();
+    expect(screen.getByLabelText('Publish')).toBeDisabled();
+    expect(screen.getByText('Offline · Reconnect to post')).toBeOnTheScreen();
+  });
+
+  it('opens an empty form after the last one was published', async () => {
+    await renderLastStep();
+    await pressText('Publish');
+    await screen.findByText('Your listing is live');
+    await screen.unmountAsync();
+    await renderForm();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+  });
+
+  it('keeps only the meet-up spot for "Post another"', async () => {
+    await renderLastStep();
+    await pressText('Publish');
+    await pressText('Post another');
+    await pressText('Save draft');
+    await waitFor(() => expect(saveListing).toHaveBeenCalledTimes(2));
+    const { params, body } = saveListing.mock.lastCall[0];
+    expect(params.id).not.toBe(LISTING.id);
+    expect(body).toMatchObject({ title: '', photoIds: [], meetSpot: LISTING.meetSpot });
+  });
+});
