@@ -9,31 +9,28 @@ import { PhotoViewer } from './PhotoViewer';
 /** The swipeable photos at the top of a detail screen. Pressing one opens the viewer. */
 export function PhotoCarousel({ photos, height }: { photos: Photo[]; height: number }) {
   const styles = useStyles();
+  const [width, setWidth] = useState(0);
   const [pageIndex, setPageIndex] = useState(0);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
 
   return (
-    <View style={{ height }}>
+    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={{ height }}>
       <ScrollView
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
-          setPageIndex(
-            Math.round(nativeEvent.contentOffset.x / nativeEvent.layoutMeasurement.width),
-          )
+          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
-        contentContainerStyle={{ width: `${photos.length * 100}%` }}
       >
         {photos.map((photo, index) => (
           <Touchable
             key={photo.id}
             aria-label={`Open photo ${index + 1} of ${photos.length}`}
             onPress={() => setIsViewerOpen(true)}
-            style={styles.page}
           >
-            <PhotoImage photo={photo} size="full" style={{ height }} />
+            <PhotoImage photo={photo} size="full" style={{ width, height }} />
           </Touchable>
         ))}
       </ScrollView>
@@ -56,7 +53,6 @@ export function PhotoCarousel({ photos, height }: { photos: Photo[]; height: num
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  page: { flex: 1 },
   indicator: {
     position: 'absolute',
     bottom: 36,

@@ -1,12 +1,13 @@
 import type { Photo } from '@quadside/core/media';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, radius, spacing } from '../../theme';
+import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 import { BackButton, Column, FocusedStatusBar, OfflineBar, Row, ScrollBody } from '../ui';
 import { PhotoCarousel } from './PhotoCarousel';
 
-const PHOTO_HEIGHT_RATIO = 0.4;
+const PHOTO_HEIGHT_RATIO = 0.34;
+const CONTROLS_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.md;
 
 interface PhotoDetailScreenProps {
   photos: Photo[];
@@ -29,18 +30,34 @@ export function PhotoDetailScreen({
 }: PhotoDetailScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const photoHeight = Math.round(useWindowDimensions().height * PHOTO_HEIGHT_RATIO);
+  const [isPhotoHidden, setIsPhotoHidden] = useState(false);
+  const photoHiddenOffset = photoHeight - radius.header - CONTROLS_HEIGHT;
   return (
     <Column grow style={{ paddingTop: insets.top }}>
       <FocusedStatusBar barStyle="auto" />
-      <Row gap="sm" style={[styles.controls, { top: insets.top + spacing.md }]}>
+      <Row
+        gap="sm"
+        style={[
+          styles.controls,
+          isPhotoHidden && styles.opaqueControls,
+          { paddingTop: insets.top + spacing.md },
+        ]}
+      >
         <BackButton />
         <Row gap="sm" style={styles.actions}>
           {headerActions}
         </Row>
       </Row>
-      <ScrollBody footer={footer} onRefresh={onRefresh} contentStyle={styles.scrollContent}>
-        <PhotoCarousel photos={photos} height={Math.round(height * PHOTO_HEIGHT_RATIO)} />
+      <ScrollBody
+        footer={footer}
+        onRefresh={onRefresh}
+        onScroll={(event) =>
+          setIsPhotoHidden(event.nativeEvent.contentOffset.y > photoHiddenOffset)
+        }
+        contentStyle={styles.scrollContent}
+      >
+        <PhotoCarousel photos={photos} height={photoHeight} />
         <View style={styles.panel}>
           <OfflineBar detail={offlineDetail} />
           <Column gap="md" style={styles.content}>
@@ -52,14 +69,18 @@ export function PhotoDetailScreen({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, shadows }) => ({
   controls: {
     position: 'absolute',
     zIndex: 1,
-    left: spacing.lg,
-    right: spacing.lg,
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
     pointerEvents: 'box-none',
   },
+  opaqueControls: { backgroundColor: colors.card, boxShadow: shadows.card, pointerEvents: 'auto' },
   actions: { marginLeft: 'auto' },
   scrollContent: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
   panel: {

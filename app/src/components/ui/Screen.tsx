@@ -1,5 +1,11 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { RefreshControl, type StyleProp, View, type ViewStyle } from 'react-native';
+import {
+  RefreshControl,
+  type ScrollViewProps,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -36,12 +42,20 @@ interface ScrollBodyProps {
   footer?: ReactNode;
   /** Enables pull to refresh. */
   onRefresh?(): unknown;
+  onScroll?: ScrollViewProps['onScroll'];
   contentStyle?: StyleProp<ViewStyle>;
   ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Padded, scrolling content that keeps the focused field above the keyboard and the footer. */
-export function ScrollBody({ children, footer, onRefresh, contentStyle, ref }: ScrollBodyProps) {
+export function ScrollBody({
+  children,
+  footer,
+  onRefresh,
+  onScroll,
+  contentStyle,
+  ref,
+}: ScrollBodyProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
@@ -53,6 +67,7 @@ export function ScrollBody({ children, footer, onRefresh, contentStyle, ref }: S
       <KeyboardAwareScrollView
         ref={ref}
         tabIndex={0}
+        onScroll={onScroll}
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...pullToRefresh} />}
