@@ -4,6 +4,7 @@ CREATE TYPE "public"."meetup_purpose" AS ENUM('pickup', 'return', 'viewing');-->
 CREATE TYPE "public"."meetup_status" AS ENUM('proposed', 'agreed', 'replaced', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."message_kind" AS ENUM('text', 'photo', 'listing', 'offer', 'meetup', 'notice');--> statement-breakpoint
 CREATE TYPE "public"."offer_status" AS ENUM('pending', 'accepted', 'declined', 'replaced');--> statement-breakpoint
+CREATE TYPE "public"."street_source" AS ENUM('street_table', 'address_file');--> statement-breakpoint
 CREATE TYPE "public"."housing_kind" AS ENUM('sublet', 'lease_takeover', 'roommate');--> statement-breakpoint
 CREATE TYPE "public"."housing_status" AS ENUM('active', 'taken', 'hidden', 'deleted');--> statement-breakpoint
 CREATE TYPE "public"."listing_category" AS ENUM('textbooks', 'furniture', 'electronics', 'kitchen', 'clothing', 'bikes', 'sports', 'music', 'games', 'tools', 'supplies', 'other');--> statement-breakpoint
@@ -143,6 +144,25 @@ CREATE TABLE "threads" (
 	CONSTRAINT "threads_one_post" CHECK (num_nonnulls(listing_id, housing_id, request_id) = 1)
 );
 --> statement-breakpoint
+CREATE TABLE "address_points" (
+	"campus_id" uuid NOT NULL,
+	"street_key" text NOT NULL,
+	"number" integer NOT NULL,
+	"suffix" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "address_points_pk" PRIMARY KEY("campus_id","street_key","number","suffix","lat","lng")
+);
+--> statement-breakpoint
+CREATE TABLE "streets" (
+	"campus_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"source" "street_source" NOT NULL,
+	"name" text NOT NULL,
+	"points" jsonb NOT NULL,
+	CONSTRAINT "streets_campus_id_key_source_pk" PRIMARY KEY("campus_id","key","source")
+);
+--> statement-breakpoint
 CREATE TABLE "housing_listings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -153,6 +173,7 @@ CREATE TABLE "housing_listings" (
 	"place_id" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
+	"is_approximate" boolean DEFAULT true NOT NULL,
 	"rent_cents" integer NOT NULL,
 	"start_date" date NOT NULL,
 	"end_date" date,
@@ -160,7 +181,8 @@ CREATE TABLE "housing_listings" (
 	"furnished" boolean NOT NULL,
 	"description" text NOT NULL,
 	"photos" jsonb NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expiry_due_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "blocked_dates" (
@@ -498,6 +520,8 @@ ALTER TABLE "threads" ADD CONSTRAINT "threads_housing_id_housing_listings_id_fk"
 ALTER TABLE "threads" ADD CONSTRAINT "threads_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_inquirer_id_users_id_fk" FOREIGN KEY ("inquirer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "address_points" ADD CONSTRAINT "address_points_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "streets" ADD CONSTRAINT "streets_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "housing_listings" ADD CONSTRAINT "housing_listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "housing_listings" ADD CONSTRAINT "housing_listings_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_dates" ADD CONSTRAINT "blocked_dates_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -555,6 +579,8 @@ CREATE UNIQUE INDEX "threads_listing_id_inquirer_id_index" ON "threads" USING bt
 CREATE UNIQUE INDEX "threads_housing_id_inquirer_id_index" ON "threads" USING btree ("housing_id","inquirer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "threads_request_id_inquirer_id_index" ON "threads" USING btree ("request_id","inquirer_id");--> statement-breakpoint
 CREATE INDEX "housing_listings_owner_id_index" ON "housing_listings" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "housing_listings_campus_id_status_created_at_id_index" ON "housing_listings" USING btree ("campus_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "housing_listings_expiry_due_at_index" ON "housing_listings" USING btree ("expiry_due_at");--> statement-breakpoint
 CREATE INDEX "listings_owner_id_status_created_at_index" ON "listings" USING btree ("owner_id","status","created_at");--> statement-breakpoint
 CREATE INDEX "photo_attachments_photo_id_index" ON "photo_attachments" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint

@@ -11,6 +11,7 @@ export function TestMapView({
   initialCamera,
   markers,
   onPress,
+  onMarkerPress,
   onViewportChange,
   ref,
 }: MapViewProps) {
@@ -29,12 +30,12 @@ export function TestMapView({
   return (
     <View>
       <Pressable aria-label={label} onPress={(point) => onPress?.(point as never)} />
-      {markers.map((marker) => (
+      {markers.map((marker, index) => (
         <Pressable
           key={marker.key}
           role="button"
           aria-label={marker.label}
-          onPress={marker.onPress}
+          onPress={() => onMarkerPress?.(index)}
         >
           {marker.content}
         </Pressable>

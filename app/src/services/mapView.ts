@@ -26,7 +26,6 @@ export interface MapMarker {
   /** The part of `content` that lies on `point`. */
   anchor: 'center' | 'bottom';
   isOnTop?: boolean;
-  onPress?(): void;
 }
 
 export interface MapHandle {
@@ -45,6 +44,8 @@ export interface MapViewProps {
   /** The height at the bottom that another view covers. The provider's logo stays above it. */
   bottomInset?: number;
   onPress?(point: Coordinates): void;
+  /** Receives the marker's index in `markers`. */
+  onMarkerPress?(index: number): void;
   /** Called once the map has loaded, and after each pan or zoom. */
   onViewportChange?(viewport: MapViewport): void;
   ref?: Ref<MapHandle>;

@@ -1,1 +1,6 @@
+export * from './endpoints';
 export * from './events';
+export * from './filters';
+export * from './housing';
+export * from './labels';
+export * from './terms';

@@ -3,6 +3,7 @@ import { useMapColors } from '@quadside/app/src/theme/mapColors';
 import * as Leaflet from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useCallback, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { BaseLayer } from './BaseLayer';
 import { LeafletMarker } from './LeafletMarker';
 
 export function LeafletMapView({
@@ -11,6 +12,7 @@ export function LeafletMapView({
   markers,
   isStatic,
   onPress,
+  onMarkerPress,
   onViewportChange,
   ref,
 }: MapViewProps) {
@@ -61,13 +63,22 @@ export function LeafletMapView({
   useEffect(() => {
     if (!map) return;
     const listeners = {
-      click: (event: Leaflet.LeafletMouseEvent) => reportPress(event.latlng),
+      click({ latlng, originalEvent: { target } }: Leaflet.LeafletMouseEvent) {
+        const isOnMarker = target instanceof Element && target.closest('button') !== null;
+        if (!isOnMarker) reportPress(latlng);
+      },
       moveend: () => reportViewport(map.getBounds(), map.getZoom()),
     };
     map.on(listeners);
     listeners.moveend();
     return () => void map.off(listeners);
   }, [map]);
+
+  useEffect(() => {
+    if (!map) return;
+    const layer = new BaseLayer(colors).addTo(map);
+    return () => void layer.remove();
+  }, [map, colors]);
 
   return (
     <>
@@ -84,7 +95,15 @@ export function LeafletMapView({
           pointerEvents: isStatic ? 'none' : 'auto',
         }}
       />
-      {map && markers.map((marker) => <LeafletMarker key={marker.key} map={map} marker={marker} />)}
+      {map &&
+        markers.map((marker, index) => (
+          <LeafletMarker
+            key={marker.key}
+            map={map}
+            marker={marker}
+            onPress={onMarkerPress && (() => onMarkerPress(index))}
+          />
+        ))}
     </>
   );
 }

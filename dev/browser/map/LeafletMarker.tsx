@@ -6,19 +6,23 @@ import { createPortal } from 'react-dom';
 const ANCHOR_TRANSLATIONS = { center: '-50% -50%', bottom: '-50% -100%' };
 const TOP_Z_INDEX_OFFSET = 10_000;
 
+interface LeafletMarkerProps {
+  map: Leaflet.Map;
+  marker: MapMarker;
+  onPress?(): void;
+}
+
 /** Renders the marker's React content inside a Leaflet marker. */
-export function LeafletMarker({ map, marker }: { map: Leaflet.Map; marker: MapMarker }) {
+export function LeafletMarker({ map, marker, onPress }: LeafletMarkerProps) {
   const [element] = useState(() => document.createElement('div'));
-  const { point, label, content, anchor, isOnTop, onPress } = marker;
+  const { point, label, content, anchor, isOnTop } = marker;
 
   useEffect(() => {
     const layer = Leaflet.marker([point.lat, point.lng], {
       icon: Leaflet.divIcon({ html: element, className: '', iconSize: [0, 0] }),
       keyboard: false,
       zIndexOffset: isOnTop ? TOP_Z_INDEX_OFFSET : 0,
-    });
-    // Leaflet sends a click to the map unless the marker has a listener for it.
-    layer.on('click', () => undefined).addTo(map);
+    }).addTo(map);
     return () => void layer.remove();
   }, [map, element, point.lat, point.lng, isOnTop]);
 

@@ -1,3 +1,4 @@
+import { HOUSING_KINDS } from '@quadside/core/housing';
 import type { Photo } from '@quadside/core/media';
 import {
   boolean,
@@ -14,7 +15,7 @@ import { createUserIdColumn } from '../accounts/tables';
 import { createCampusIdColumn } from '../campuses/tables';
 import { createIdColumn, createTimestampColumn } from '../platform/columns';
 
-export const housingKind = pgEnum('housing_kind', ['sublet', 'lease_takeover', 'roommate']);
+export const housingKind = pgEnum('housing_kind', HOUSING_KINDS);
 export const housingStatus = pgEnum('housing_status', ['active', 'taken', 'hidden', 'deleted']);
 
 export const housingListings = pgTable(
@@ -29,6 +30,7 @@ export const housingListings = pgTable(
     placeId: text().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
+    isApproximate: boolean().notNull().default(true),
     rentCents: integer().notNull(),
     startDate: date().notNull(),
     endDate: date(),
@@ -37,6 +39,14 @@ export const housingListings = pgTable(
     description: text().notNull(),
     photos: jsonb().$type<Photo[]>().notNull(),
     createdAt: createTimestampColumn().notNull(),
+    /** The end of `endDate`. The expiry sweep clears it once it has announced the expiry. */
+    expiryDueAt: createTimestampColumn(),
   },
-  (table) => [index().on(table.ownerId)],
+  (table) => [
+    index().on(table.ownerId),
+    index().on(table.campusId, table.status, table.createdAt, table.id),
+    index().on(table.expiryDueAt),
+  ],
 );
+
+export type HousingRow = typeof housingListings.$inferSelect;

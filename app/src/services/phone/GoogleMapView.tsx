@@ -19,7 +19,7 @@ function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
-function GoogleMarker({ marker }: { marker: MapMarker }) {
+function GoogleMarker({ marker, onPress }: { marker: MapMarker; onPress(): void }) {
   // While tracking is on, the marker is rasterized on every frame, which makes panning stutter.
   const [isTracking, setIsTracking] = useState(true);
   useEffect(() => {
@@ -34,7 +34,7 @@ function GoogleMarker({ marker }: { marker: MapMarker }) {
       anchor={MARKER_ANCHORS[marker.anchor]}
       zIndex={marker.isOnTop ? 1 : 0}
       tracksViewChanges={isTracking}
-      onPress={() => marker.onPress?.()}
+      onPress={onPress}
     >
       {marker.content}
     </Marker>
@@ -48,6 +48,7 @@ export function GoogleMapView({
   isStatic,
   bottomInset = 0,
   onPress,
+  onMarkerPress,
   onViewportChange,
   ref,
 }: MapViewProps) {
@@ -122,8 +123,12 @@ export function GoogleMapView({
       style={StyleSheet.absoluteFill}
     >
       {/* A change of theme remounts the markers, which rasterizes them again. */}
-      {markers.map((marker) => (
-        <GoogleMarker key={`${marker.key}:${colors.land}`} marker={marker} />
+      {markers.map((marker, index) => (
+        <GoogleMarker
+          key={`${marker.key}:${colors.land}`}
+          marker={marker}
+          onPress={() => onMarkerPress?.(index)}
+        />
       ))}
     </NativeMapView>
   );

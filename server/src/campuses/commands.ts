@@ -1,0 +1,93 @@
+import { formatCount } from '@quadside/core/common';
+import { importAddresses } from '../geocoding/addressImport';
+import type { Database } from '../platform/database';
+import {
+  activateCampus,
+  getCampusBySlug,
+  listAllCampuses,
+  saveCampus,
+  setUserRole,
+} from './administration';
+import { readCampusDirectory } from './campusDirectory';
+
+interface CommandContext {
+  db: Database;
+  print(line: string): void;
+}
+
+interface Command {
+  name: string;
+  parameters: string[];
+  summary: string;
+  run(context: CommandContext, ...values: string[]): Promise<void>;
+}
+
+export const CAMPUS_COMMANDS: Command[] = [
+  {
+    name: 'list',
+    parameters: [],
+    summary: 'List the campuses',
+    async run({ db, print }) {
+      const rows = await listAllCampuses(db);
+      if (rows.length === 0) print('No campuses.');
+      for (const { slug, name, active } of rows)
+        print([slug, active ? 'active' : 'inactive', name].join('\t'));
+    },
+  },
+  {
+    name: 'add',
+    parameters: ['DIRECTORY'],
+    summary: 'Add or update a campus from its data directory',
+    async run({ db, print }, directory) {
+      const data = await readCampusDirectory(directory);
+      const { slug, active, meetSpots } = await saveCampus(db, data);
+      const contents = `${formatCount(data.streets.length, 'street')} and ${formatCount(meetSpots.length, 'meet-up spot')}`;
+      print(`Saved campus "${slug}" with ${contents}. It is ${active ? 'active' : 'inactive'}.`);
+    },
+  },
+  {
+    name: 'activate',
+    parameters: ['CAMPUS'],
+    summary: 'Open a campus for sign-in',
+    async run({ db, print }, slug) {
+      await activateCampus(db, await getCampusBySlug(db, slug));
+      print(`Campus "${slug}" is active.`);
+    },
+  },
+  {
+    name: 'grant-moderator',
+    parameters: ['CAMPUS', 'EMAIL'],
+    summary: 'Give an account the moderator role',
+    async run({ db, print }, slug, email) {
+      await setUserRole(db, await getCampusBySlug(db, slug), email, 'moderator');
+      print(`${email} is a moderator.`);
+    },
+  },
+  {
+    name: 'remove-moderator',
+    parameters: ['CAMPUS', 'EMAIL'],
+    summary: 'Remove the moderator role from an account',
+    async run({ db, print }, slug, email) {
+      await setUserRole(db, await getCampusBySlug(db, slug), email, 'member');
+      print(`${email} is not a moderator.`);
+    },
+  },
+  {
+    name: 'import-addresses',
+    parameters: ['CAMPUS', 'FILE'],
+    summary: "Replace a campus's exact address points",
+    async run({ db, print }, slug, path) {
+      const campus = await getCampusBySlug(db, slug);
+      const { rowCount, pointCount, skippedRows } = await importAddresses(
+        db,
+        campus,
+        path,
+        (readCount) => print(`Read ${readCount} rows`),
+      );
+      print(
+        `Imported ${formatCount(pointCount, 'address point')} from ${formatCount(rowCount, 'row')}.`,
+      );
+      for (const line of skippedRows.formatLines()) print(line);
+    },
+  },
+];
