@@ -5,7 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useConfirmPickup } from '../../hooks/orders/useOrderSubmissions';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { getErrorMessage } from '../../services/requestError';
+import { getErrorMessage, hasErrorCode } from '../../services/requestError';
 import { fonts } from '../../theme';
 import { Field, useInputStyles } from '../form';
 import { Button, OfflineBar, Sheet, Text } from '../ui';
@@ -29,7 +29,9 @@ export function ConfirmPickupSheet({ order, onClose }: { order: Order; onClose()
       onClose();
     } catch (error) {
       void notificationAsync(NotificationFeedbackType.Error);
-      setError('code', { message: getErrorMessage(error) });
+      // The order screen explains a locked code.
+      if (hasErrorCode(error, 'code_locked')) onClose();
+      else setError('code', { message: getErrorMessage(error) });
     }
   });
 

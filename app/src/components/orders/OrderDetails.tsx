@@ -3,6 +3,7 @@ import type { ListOrderButtons } from '../../hooks/orders/useOrderButtons';
 import { useAccount } from '../../hooks/useAccount';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { OrderMeetup } from '../chat/OrderMeetup';
 import { MemberRow } from '../members';
 import { ReviewPrompt } from '../reviews/ReviewPrompt';
 import { Banner, Button, ListRow, Row, RowGroup, Text } from '../ui';
@@ -53,6 +54,7 @@ export function OrderDetails({ order, listButtons }: OrderDetailsProps) {
         order={order}
         note={isPaidAtPickup ? `You receive ${formatMoney(order.itemCents)} at pickup` : undefined}
       />
+      <OrderMeetup orderId={order.id} />
       {order.status === 'completed' && <ReviewPrompt orderId={order.id} />}
       <OrderTimeline order={order} />
       {secondaryButtons.length > 0 && (

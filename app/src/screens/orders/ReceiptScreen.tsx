@@ -1,4 +1,4 @@
-import { type Receipt, RECEIPT_KIND_LABELS } from '@quadside/core/orders';
+import type { Receipt } from '@quadside/core/orders';
 import { useMutation } from '@tanstack/react-query';
 import { Fragment } from 'react';
 import { CardStackSkeleton } from '../../components/orders/CardStackSkeleton';
@@ -21,9 +21,8 @@ import { useAppServices } from '../../services/appServices';
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
   const receiptQuery = useReceipt(route.params.orderId, route.params.receiptId);
-  const { data } = receiptQuery;
   return (
-    <Screen title={data ? RECEIPT_KIND_LABELS[data.kind] : 'Receipt'} subtitle={data?.orderNumber}>
+    <Screen title="Receipt">
       <QueryView query={receiptQuery} skeleton={<CardStackSkeleton heights={[480]} />}>
         {(receipt) => <ReceiptBody receipt={receipt} />}
       </QueryView>

@@ -1,0 +1,37 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { buildAccount } from '../../../../test/app/builders';
+import { renderScreen } from '../../../../test/app/renderScreen';
+import { paymentsApi } from '../../services/paymentsApi';
+import { PayoutSetupScreen } from './PayoutSetupScreen';
+
+jest.mock('expo-linking', () => ({ createURL: (path) => `quadside://${path}` }));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: async () => ({ type: 'dismiss' }) }));
+
+const syncPayoutAccount = jest.spyOn(paymentsApi, 'syncPayoutAccount');
+jest
+  .spyOn(paymentsApi, 'createPayoutSetupLink')
+  .mockResolvedValue({ url: 'https://processor.test' });
+
+async function runSetup(payoutsEnabled: boolean) {
+  syncPayoutAccount.mockResolvedValue({ payoutsEnabled });
+  const account = buildAccount({ payoutsEnabled: false });
+  const { navigationActions } = await renderScreen(PayoutSetupScreen, { account });
+  await userEvent.press(screen.getByRole('button', { name: 'Set up payouts' }));
+  return navigationActions;
+}
+
+it('goes back once payouts are enabled, even if the browser session reports "dismiss"', async () => {
+  const navigationActions = await runSetup(true);
+  await waitFor(() => expect(navigationActions).toEqual([{ type: 'GO_BACK' }]));
+});
+
+it('stays open when setup was left unfinished', async () => {
+  const navigationActions = await runSetup(false);
+  expect(await screen.findByText("Setup isn't finished yet")).toBeOnTheScreen();
+  expect(navigationActions).toEqual([]);
+});
+
+it('says that paying is off when the server has no processor', async () => {
+  await renderScreen(PayoutSetupScreen, { account: buildAccount({ paymentsAvailable: false }) });
+  expect(screen.getByText('Paying is off')).toBeOnTheScreen();
+});
