@@ -1,7 +1,7 @@
 import type { MeetSpot } from '@quadside/core/campuses';
 import type { Category, Condition, ListingDetail } from '@quadside/core/listings';
-import { OPEN_ORDER_STATUSES } from '@quadside/core/orders';
-import { and, eq, exists, inArray, ne, not, or, type SQL, sql } from 'drizzle-orm';
+import { OPEN_ORDER_STATUSES, type OrderStatus } from '@quadside/core/orders';
+import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { getMemberSummaryColumns } from '../accounts/users';
@@ -13,6 +13,13 @@ import { orders } from '../orders/tables';
 import { definePreparedQuery } from '../platform/database';
 import { createConflictError, createNotFoundError } from '../platform/errors';
 import { listings } from './tables';
+
+interface OpenOrder {
+  id: string;
+  status: OrderStatus;
+  buyerId: string;
+  isOverdue: boolean;
+}
 
 /** SQL condition: `viewer` may open the listing. The query must join its owner as `users`. */
 export function isListingVisibleTo(viewer: Viewer): SQL | undefined {
@@ -29,22 +36,18 @@ const getDetailQuery = definePreparedQuery((db) => {
   const viewer = { id: sql.placeholder('viewerId'), campusId: sql.placeholder('campusId') };
   const now = sql.placeholder('now');
   const today = sql`(${now}::timestamptz at time zone ${sql.placeholder('timeZone')})::date`;
-  const isOpenOrder = and(
-    eq(orders.listingId, listings.id),
-    inArray(orders.status, OPEN_ORDER_STATUSES),
-    not(isExpiredHold(now)),
-  );
-  const hasOpenOrder = (...conditions: SQL[]) =>
-    exists(
-      db
-        .select({ id: orders.id })
-        .from(orders)
-        .where(and(isOpenOrder, ...conditions)),
-    ).mapWith(Boolean);
-  const isViewerParty = or(
-    eq(orders.buyerId, viewer.id),
-    sql`(${orders.sellerId} = ${viewer.id} and ${listings.status} = 'reserved')`,
-  );
+  const openOrders = sql<OpenOrder[] | null>`(
+    select json_agg(json_build_object(
+      'id', ${orders.id},
+      'status', ${orders.status},
+      'buyerId', ${orders.buyerId},
+      'isOverdue', ${isOverdue(today)}
+    ) order by ${orders.createdAt} desc)
+    from ${orders}
+    where ${orders.listingId} = ${listings.id}
+      and ${inArray(orders.status, OPEN_ORDER_STATUSES).inlineParams()}
+      and not ${isExpiredHold(now)}
+  )`;
   return db
     .select({
       id: listings.id,
@@ -64,18 +67,8 @@ const getDetailQuery = definePreparedQuery((db) => {
       meetSpot: sql<MeetSpot>`json_build_object('lat', ${listings.meetLat}, 'lng', ${listings.meetLng}, 'label', ${listings.meetLabel})`,
       publishedAt: listings.publishedAt,
       owner: getMemberSummaryColumns(users),
-      isHeldByOther: hasOpenOrder(
-        eq(orders.kind, 'sale'),
-        eq(orders.status, 'pending_payment'),
-        ne(orders.buyerId, viewer.id),
-      ),
-      isOverdue: hasOpenOrder(isOverdue(today)),
       agreedPriceCents: selectAgreedPriceCents(listings.id, viewer.id, now),
-      viewerOrder: sql<ListingDetail['viewerOrder']>`(
-        select json_build_object('id', ${orders.id}, 'status', ${orders.status}) from ${orders}
-        where ${and(isOpenOrder, isViewerParty)}
-        order by ${orders.createdAt} desc limit 1
-      )`,
+      openOrders,
     })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.ownerId))
@@ -98,5 +91,18 @@ export async function getListingDetail(
   if (!row) throw createNotFoundError('listing');
   if (row.status === 'draft' || !row.publishedAt)
     throw createConflictError('listing_is_draft', "This listing isn't published.");
-  return { ...row, publishedAt: row.publishedAt.toISOString() };
+
+  const openOrders = row.openOrders ?? [];
+  const isSellerOfReserved = row.status === 'reserved' && row.owner.id === user.id;
+  const viewerOrder = openOrders.find((order) => isSellerOfReserved || order.buyerId === user.id);
+  const hasOtherHold = openOrders.some(
+    (order) => order.status === 'pending_payment' && order.buyerId !== user.id,
+  );
+  return {
+    ...row,
+    publishedAt: row.publishedAt.toISOString(),
+    isHeldByOther: row.type === 'sale' && hasOtherHold,
+    isOverdue: openOrders.some((order) => order.isOverdue),
+    viewerOrder: viewerOrder ?? null,
+  };
 }

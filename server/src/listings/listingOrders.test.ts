@@ -96,6 +96,13 @@ describe('detail', () => {
     expect((await stranger.call(getListing, request)).isHeldByOther).toBe(false);
   });
 
+  it('never names the buyer to other members', async () => {
+    const { buyer, listing } = await driver.createPaidSale();
+    const response = await stranger.send(getListing, toRequest(listing));
+    expect(response.status).toBe(200);
+    expect(await response.text()).not.toContain(buyer.id);
+  });
+
   it('gives the buyer their own checkout', async () => {
     const { buyer, listing, order } = await driver.createHeldSale();
     expect(await buyer.call(getListing, toRequest(listing))).toMatchObject({

@@ -1,6 +1,7 @@
 import type { OwnListingStatus } from '@quadside/core/listings';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MyHousingList } from '../../components/housing/MyHousingList';
 import { OwnListingList } from '../../components/listings/OwnListingList';
 import { Chip, ChipRow, IconButton, Screen } from '../../components/ui';
 import { useOwnListingCounts } from '../../hooks/listings/useOwnListings';
@@ -16,7 +17,7 @@ const STATUS_FILTERS: { status: OwnListingStatus; label: string; isHiddenWhenEmp
 ];
 
 export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
-  const [section, setSection] = useState<OwnListingStatus>('active');
+  const [section, setSection] = useState<OwnListingStatus | 'housing'>('active');
   const { data: counts } = useOwnListingCounts();
 
   return (
@@ -46,9 +47,18 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
               />
             );
           })}
+          <Chip
+            label="Housing"
+            isSelected={section === 'housing'}
+            onPress={() => setSection('housing')}
+          />
         </ChipRow>
       </View>
-      <OwnListingList key={section} status={section} />
+      {section === 'housing' ? (
+        <MyHousingList />
+      ) : (
+        <OwnListingList key={section} status={section} />
+      )}
     </Screen>
   );
 }
