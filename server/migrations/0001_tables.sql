@@ -358,6 +358,7 @@ CREATE TABLE "ledger_entries" (
 	"refunded_cents" integer NOT NULL,
 	"seller_cents" integer NOT NULL,
 	"fee_cents" integer NOT NULL,
+	"debt_repaid_cents" integer NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "ledger_entries_balanced" CHECK (charged_cents = held_cents + refunded_cents + seller_cents + fee_cents),
 	CONSTRAINT "ledger_entries_irreversible" CHECK (charged_cents >= 0 and refunded_cents >= 0)

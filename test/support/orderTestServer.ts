@@ -1,5 +1,5 @@
 import { afterAll, beforeEach } from 'vitest';
-import { createOrderDriver } from './orders';
+import { createOrderDriver, type Trade } from './orders';
 import { createTestPayments } from './testPayments';
 import { startTestServer } from './testServer';
 
@@ -23,8 +23,10 @@ export async function setUpOrderTests() {
     await server.runSweeps();
   }
 
-  async function listSubjects(member: { email: string }) {
-    return (await server.listEmailsTo(member.email)).map((email) => email.subject);
+  /** Waits for queued transfers, then returns what the processor recorded for the order. */
+  async function readProcessorRecord({ order }: Trade) {
+    await server.drainJobs();
+    return payments.getOrderRecord(order.id);
   }
 
   /** Returns the emails of `member` whose subject starts with `prefix`. */
@@ -34,5 +36,5 @@ export async function setUpOrderTests() {
   }
 
   const driver = createOrderDriver(server, payments);
-  return { server, payments, driver, advanceAndSweep, listSubjects, listEmails };
+  return { server, payments, driver, advanceAndSweep, readProcessorRecord, listEmails };
 }

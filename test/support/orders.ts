@@ -1,6 +1,7 @@
 import { addCalendarDays, type Endpoint, getCalendarDate } from '@quadside/core/common';
 import { listingEndpoints } from '@quadside/core/listings';
-import { type Order, orderEndpoints } from '@quadside/core/orders';
+import { moderationEndpoints } from '@quadside/core/moderation';
+import { type DisputeDecision, type Order, orderEndpoints } from '@quadside/core/orders';
 import type { CardBehavior } from '../../dev/server/processor/records';
 import { publishListing } from './listings';
 import type { TestPayments } from './testPayments';
@@ -70,6 +71,19 @@ export async function reportDamage(trade: Trade, claimCents = 2000) {
   });
 }
 
+export function sendDecision(moderator: Member, disputeId: string, decision: DisputeDecision) {
+  return moderator.call(moderationEndpoints.decideDispute, {
+    params: { id: disputeId },
+    body: { decision, reason: 'Based on the photos.' },
+  });
+}
+
+/** Waits for every attempt, and returns the error code of each one that was refused. */
+export async function listErrorCodes(attempts: Promise<unknown>[]): Promise<string[]> {
+  const results = await Promise.allSettled(attempts);
+  return results.flatMap((result) => (result.status === 'rejected' ? result.reason.code : []));
+}
+
 /** Returns functions that bring a new order to a given state through the API. */
 export function createOrderDriver(
   server: Pick<TestServer, 'createMember' | 'clock' | 'campus'>,
@@ -111,8 +125,18 @@ export function createOrderDriver(
   const createDamageDispute = async (options?: TradeOptions) =>
     reportDamage(await createReturnedRental(options));
 
+  async function decideDispute(trade: Trade, decision: DisputeDecision): Promise<Trade> {
+    await sendDecision(
+      await server.createMember({ role: 'moderator' }),
+      trade.order.disputes.at(-1).id,
+      decision,
+    );
+    return { ...trade, order: await readOrder(trade) };
+  }
+
   return {
     getToday,
+    decideDispute,
     payOrder,
     createHeldSale,
     createPaidSale,

@@ -3,34 +3,27 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { type OrderRow, orders } from '../orders/tables';
 import { getFirstRow } from '../platform/database';
-import { ledgerEntries, transfers } from './tables';
+import { ledgerEntries } from './tables';
 import { createTransfer } from './transfers';
 
-/** Returns what `sellerId` has earned less their payouts, pending ones included. */
-async function getSellerBalanceCents({ db }: Context, sellerId: string): Promise<number> {
-  const payoutCents = sql`(select coalesce(sum(${transfers.cents}), 0) from ${transfers}
-    where ${transfers.recipientId} = ${sellerId} and ${transfers.kind} = 'payout')`;
-  const earnedCents = sql`coalesce(sum(${ledgerEntries.sellerCents}), 0)`;
+/** Returns what refunds after payout have taken from `sellerId`, less what they have repaid. */
+export async function getSellerDebtCents({ db }: Context, sellerId: string): Promise<number> {
+  const debtChange = sql`greatest(-${ledgerEntries.sellerCents}, 0) - ${ledgerEntries.debtRepaidCents}`;
   const rows = await db
-    .select({ balanceCents: sql`${earnedCents} - ${payoutCents}`.mapWith(Number) })
+    .select({ debtCents: sql`coalesce(sum(${debtChange}), 0)`.mapWith(Number) })
     .from(ledgerEntries)
     .innerJoin(orders, eq(orders.id, ledgerEntries.orderId))
     .where(eq(orders.sellerId, sellerId));
-  return getFirstRow(rows).balanceCents;
+  return getFirstRow(rows).debtCents;
 }
 
-export async function getSellerDebtCents(context: Context, sellerId: string): Promise<number> {
-  return Math.max(0, -(await getSellerBalanceCents(context, sellerId)));
-}
-
-/** Pays out the seller's balance, so a new credit first settles any debt. */
-async function payOutSellerBalance(transaction: Context, order: OrderRow): Promise<void> {
-  // Without the lock, two concurrent credits would each deduct the same debt.
+async function computeDebtRepayment(transaction: Context, sellerId: string, creditCents: number) {
+  if (creditCents <= 0) return 0;
+  // Without the lock, two concurrent credits would each repay the same debt.
   await transaction.db.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${`seller_balance:${order.sellerId}`}, 0))`,
+    sql`select pg_advisory_xact_lock(hashtextextended(${`seller_debt:${sellerId}`}, 0))`,
   );
-  const balanceCents = await getSellerBalanceCents(transaction, order.sellerId);
-  if (balanceCents > 0) await createTransfer(transaction, order, 'payout', balanceCents);
+  return Math.min(creditCents, await getSellerDebtCents(transaction, sellerId));
 }
 
 /** Appends the change from `previous` to `next`, and queues the refund and payout that it implies. */
@@ -49,10 +42,17 @@ export async function recordFundsChange(
   };
   if (Object.values(change).every((cents) => cents === 0)) return;
 
+  const debtRepaidCents = await computeDebtRepayment(
+    transaction,
+    order.sellerId,
+    change.sellerCents,
+  );
   await transaction.db
     .insert(ledgerEntries)
-    .values({ ...change, orderId: order.id, createdAt: transaction.clock.now() });
+    .values({ ...change, debtRepaidCents, orderId: order.id, createdAt: transaction.clock.now() });
+
+  const payoutCents = change.sellerCents - debtRepaidCents;
+  if (payoutCents > 0) await createTransfer(transaction, order, 'payout', payoutCents);
   if (change.refundedCents > 0)
     await createTransfer(transaction, order, 'refund', change.refundedCents);
-  if (change.sellerCents > 0) await payOutSellerBalance(transaction, order);
 }

@@ -18,6 +18,8 @@ export const ledgerEntries = pgTable(
     refundedCents: integer().notNull(),
     sellerCents: integer().notNull(),
     feeCents: integer().notNull(),
+    /** The part of `sellerCents` that settled the seller's debt instead of being paid out. */
+    debtRepaidCents: integer().notNull(),
     createdAt: createTimestampColumn().notNull(),
   },
   (table) => [

@@ -59,10 +59,10 @@ async function updateDisputes(
   }
 }
 
-async function countCompletedTrade(transaction: Context, order: LoadedOrder) {
+async function addCompletedTrades(transaction: Context, order: LoadedOrder, count: 1 | -1) {
   for (const userId of [order.buyerId, order.sellerId].sort()) {
     await updateUserAndTier(transaction, userId, {
-      completedTrades: sql`${users.completedTrades} + 1`,
+      completedTrades: sql`${users.completedTrades} + ${count}`,
     });
   }
 }
@@ -108,7 +108,8 @@ export async function applyTransition(
   if (saleListingStatus && order.kind === 'sale')
     await updateListingStatus(transaction, order.listingId, saleListingStatus);
   if (receipt) await recordFundsChange(transaction, order, getFunds(order), receipt.funds);
-  if (status === 'completed' && !order.completedAt) await countCompletedTrade(transaction, order);
+  if (status === 'completed' && !order.completedAt) await addCompletedTrades(transaction, order, 1);
+  if (status === 'refunded' && order.completedAt) await addCompletedTrades(transaction, order, -1);
   if (action === 'release_hold' && !changedOrder.paymentCheckAt)
     await detachPhotos(transaction, [order.id]);
 
