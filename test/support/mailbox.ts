@@ -14,12 +14,12 @@ export async function startMailbox() {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
-      async onData(stream, session, callback) {
-        deliveries.push({
-          recipient: session.envelope.rcptTo[0].address,
-          email: await simpleParser(stream),
+      onData(stream, session, callback) {
+        const recipient = session.envelope.rcptTo[0].address;
+        simpleParser(stream, (error, email) => {
+          if (!error) deliveries.push({ recipient, email });
+          callback(error);
         });
-        callback();
       },
     });
     // A client that is killed mid-message resets its connection, which is expected.
