@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { PAGE_SIZE } from '@quadside/core/common';
+import { renderPicture } from '../../../dev/server/seed/pictures';
 import { insertCampus, insertMember } from '../../support/accounts';
 import { publishListing } from '../../support/listings';
 import { insertListingCopies } from '../../support/search';
@@ -32,30 +33,13 @@ test('search tour: feeds, search, filters, favourites and saved searches', async
   const seller = await stack.signInMember('seller');
   const page = await openApp(await stack.signInMember('buyer'), ON_CAMPUS);
   const searchBox = page.getByRole('searchbox');
-  await expect(findText(page, /Good · .+ km/)).toBeVisible();
+  await expect(findText(page, '<1 km')).toBeVisible();
   await inspectScreen(page, 'search-marketplace');
 
   await searchBox.fill('calculas');
   await searchBox.press('Enter');
   await expect(findText(page, 'Showing results for calculus')).toBeVisible();
   await inspectScreen(page, 'search-typo');
-
-  await searchBox.fill('walnut piano');
-  await expect(findText(page, 'No matches yet')).toBeVisible();
-  await inspectScreen(page, 'search-no-results');
-  await pressButton(page, 'Save search');
-  await expect(findButton(page, 'Saved')).toBeVisible();
-  await publishListing(seller, {
-    title: LONG_TITLE,
-    category: 'music',
-    condition: 'like_new',
-    unitPriceCents: 1_000_000,
-  });
-
-  await pressButton(page, 'Clear search');
-  await searchBox.click();
-  await expect(findButton(page, 'Forget calculas')).toBeVisible();
-  await inspectScreen(page, 'search-history');
 
   await searchBox.fill('wooden');
   await pressButton(page, 'Filters');
@@ -65,6 +49,19 @@ test('search tour: feeds, search, filters, favourites and saved searches', async
   await pressButton(page, 'Show results');
   await expect(findButton(page, 'Remove Up to $25')).toBeVisible();
   await inspectScreen(page, 'search-filtered');
+
+  await pressButton(page, 'Clear search');
+  await searchBox.click();
+  await expect(findButton(page, 'Forget calculas')).toBeVisible();
+  await inspectScreen(page, 'search-history');
+
+  await searchBox.fill('walnut piano');
+  await pressButton(page, 'Remove Up to $25');
+  await expect(findText(page, 'No matches yet')).toBeVisible();
+  await inspectScreen(page, 'search-no-results');
+  await pressButton(page, 'Save search');
+  await expect(findButton(page, 'Saved')).toBeVisible();
+  await expect(findText(page, 'Search saved')).toBeHidden();
 
   await openTab(page, 'Rentals');
   await expect(findText(page, 'Three-person tent')).toBeVisible();
@@ -83,6 +80,15 @@ test('search tour: feeds, search, filters, favourites and saved searches', async
   await inspectScreen(page, 'search-favourites');
   await pressButton(page, 'Back');
 
+  const picture = await renderPicture({ icons: ['musical-keyboard'], backgroundIndex: 0 });
+  await publishListing(seller, {
+    title: LONG_TITLE,
+    unitPriceCents: 1_000_000,
+    photoIds: [(await seller.uploadPhoto('public', picture.full)).id],
+  });
+  await stack.advanceClock(0);
+  await expect(findText(page, '1 new match for “walnut piano”')).toBeVisible();
+  await pressButton(page, 'Dismiss');
   await pressButton(page, 'Saved searches');
   await expect(findButton(page, /walnut piano.*1 new/)).toBeVisible();
   await inspectScreen(page, 'search-saved-searches');

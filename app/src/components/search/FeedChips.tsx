@@ -1,9 +1,24 @@
+import type { Category } from '@quadside/core/listings';
 import { SORT_ORDER_LABELS } from '@quadside/core/search';
 import type { FeedSearch } from '../../hooks/search/useFeedSearch';
-import { Chip, ChipRow, RemovableChip, Row } from '../ui';
+import { Chip, ChipRow, type IconName, RemovableChip, Row } from '../ui';
 import { CATEGORY_OPTION_LABELS, CATEGORY_OPTIONS, toCategoryFilter } from './categoryOptions';
 import { RentalDatesChip } from './RentalDatesChip';
-import { SaveSearchChip } from './SaveSearchChip';
+
+const CATEGORY_ICONS: Record<Category, IconName> = {
+  textbooks: 'book-outline',
+  furniture: 'bed-outline',
+  electronics: 'laptop-outline',
+  kitchen: 'restaurant-outline',
+  clothing: 'shirt-outline',
+  bikes: 'bicycle-outline',
+  sports: 'basketball-outline',
+  music: 'musical-notes-outline',
+  games: 'game-controller-outline',
+  tools: 'hammer-outline',
+  supplies: 'pencil-outline',
+  other: 'cube-outline',
+};
 
 export function CategoryChips({ search: { criteria, updateFilters } }: { search: FeedSearch }) {
   return (
@@ -16,6 +31,7 @@ export function CategoryChips({ search: { criteria, updateFilters } }: { search:
           <Chip
             key={option}
             label={CATEGORY_OPTION_LABELS[option]}
+            icon={option === 'all' ? undefined : CATEGORY_ICONS[option]}
             isSelected={toCategoryFilter(option) === criteria.category}
             onPress={() => updateFilters({ category: toCategoryFilter(option) })}
           />
@@ -25,28 +41,18 @@ export function CategoryChips({ search: { criteria, updateFilters } }: { search:
   );
 }
 
-interface AppliedSearchChipsProps {
-  search: FeedSearch;
-  correctedText: string | null | undefined;
-}
-
-/** The removable filters and the Save search chip. Renders nothing for the plain feed. */
-export function AppliedSearchChips({ search, correctedText }: AppliedSearchChipsProps) {
-  const { criteria, activeFilters, isNarrowed, sort } = search;
-  if (!isNarrowed && sort === 'relevance') return null;
+/** The removable filters and sort order. `CategoryChips` already shows the category. */
+export function AppliedFilterChips({ search }: { search: FeedSearch }) {
+  const { sort, setSort, updateFilters } = search;
+  const filters = search.activeFilters.filter(({ removal }) => !('category' in removal));
+  if (filters.length === 0 && sort === 'relevance') return null;
   return (
     <ChipRow>
-      {isNarrowed && (
-        <SaveSearchChip criteria={{ ...criteria, text: correctedText ?? criteria.text }} />
-      )}
-      {activeFilters.map(({ label, removal }) => (
-        <RemovableChip key={label} label={label} onRemove={() => search.updateFilters(removal)} />
+      {filters.map(({ label, removal }) => (
+        <RemovableChip key={label} label={label} onRemove={() => updateFilters(removal)} />
       ))}
       {sort !== 'relevance' && (
-        <RemovableChip
-          label={SORT_ORDER_LABELS[sort]}
-          onRemove={() => search.setSort('relevance')}
-        />
+        <RemovableChip label={SORT_ORDER_LABELS[sort]} onRemove={() => setSort('relevance')} />
       )}
     </ChipRow>
   );

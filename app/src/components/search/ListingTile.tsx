@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles, radius, spacing } from '../../theme';
 import { TierPill } from '../members';
 import { PhotoImage } from '../photos';
-import { Column, Pill, type PillProps, Row, Text, Touchable } from '../ui';
+import { Column, Icon, Pill, type PillProps, Row, Text, Touchable } from '../ui';
 import { FavouriteButton } from './FavouriteButton';
 
 export const TILE_PHOTO_ASPECT_RATIO = 1.1;
@@ -63,18 +63,32 @@ export const ListingTile = memo(function ListingTile({ card }: { card: ListingCa
         onPress={openListing}
         style={styles.link}
       >
-        <PhotoImage
-          photo={card.coverPhoto}
-          size="thumbnail"
-          style={[styles.photo, statusPill && styles.unavailablePhoto]}
-        />
+        <View>
+          <PhotoImage
+            photo={card.coverPhoto}
+            size="thumbnail"
+            style={[styles.photo, statusPill && styles.unavailablePhoto]}
+          />
+          {band && (
+            <Row style={styles.distance}>
+              <Icon name="navigate" size={10} color="brand" />
+              <Text variant="badge" maxFontSizeMultiplier={1.5}>
+                {band.shortLabel}
+              </Text>
+            </Row>
+          )}
+        </View>
         <Column style={styles.details}>
           <Row wrap align="baseline" style={styles.priceRow}>
             <Text variant="heading">
               {price}
               <Text variant="smallLabel">{priceUnit}</Text>
             </Text>
-            <Text variant="caption" color="muted">
+            <Text
+              variant="caption"
+              color="muted"
+              style={card.type === 'rental' && styles.rentalFee}
+            >
               {feeNote}
             </Text>
           </Row>
@@ -82,8 +96,8 @@ export const ListingTile = memo(function ListingTile({ card }: { card: ListingCa
             {headline}
           </Text>
           <Row wrap justify="space-between" style={styles.footer}>
-            <Text variant="caption" color="muted" style={styles.footerText}>
-              {band ? `${condition} · ${band.shortLabel}` : condition}
+            <Text variant="caption" color="muted">
+              {condition}
             </Text>
             <TierPill tier={card.ownerTrustTier} />
           </Row>
@@ -113,8 +127,19 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   unavailablePhoto: { opacity: 0.45 },
   details: { flexGrow: 1, gap: 2, padding: 10 },
   priceRow: { columnGap: spacing.xs },
+  // Some daily rates leave no room for the note, so every rental puts it on its own line.
+  rentalFee: { width: '100%' },
   footer: { marginTop: 'auto', paddingTop: 2, gap: 2 },
-  footerText: { fontSize: 11 },
+  distance: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    left: spacing.sm,
+    gap: 3,
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
   status: { position: 'absolute', top: spacing.md, left: 10 },
   favourite: { position: 'absolute', top: 2, right: 2 },
 }));

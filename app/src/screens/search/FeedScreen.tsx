@@ -4,11 +4,11 @@ import { MAX_SEARCH_TEXT_LENGTH, type SearchCriteria } from '@quadside/core/sear
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ActivityButton } from '../../components/notifications/ActivityButton';
-import { CorrectionNotice } from '../../components/search/CorrectionNotice';
-import { AppliedSearchChips, CategoryChips } from '../../components/search/FeedChips';
+import { AppliedFilterChips, CategoryChips } from '../../components/search/FeedChips';
 import { FilterButton } from '../../components/search/FilterButton';
 import { ListingGrid } from '../../components/search/ListingGrid';
 import { LocationPrompt } from '../../components/search/LocationPrompt';
+import { ResultsHeading } from '../../components/search/ResultsHeading';
 import { SearchHistoryCard } from '../../components/search/SearchHistoryCard';
 import { Button, Column, Row, SearchField, StateMessage, TabScreen } from '../../components/ui';
 import { useFeed } from '../../hooks/search/useFeed';
@@ -108,8 +108,10 @@ function FeedScreen({ type }: { type: ListingType }) {
               <SearchHistoryCard history={history} onSelect={repeatSearch} />
             )}
             <CategoryChips search={search} />
-            <AppliedSearchChips search={search} correctedText={correctedText} />
-            <CorrectionNotice correctedText={correctedText} />
+            <AppliedFilterChips search={search} />
+            {search.isNarrowed && (
+              <ResultsHeading criteria={search.criteria} correctedText={correctedText} />
+            )}
             {!search.isNarrowed && Boolean(query.data?.length) && <LocationPrompt />}
           </Column>
         }

@@ -2,8 +2,8 @@ import { formatSearchName, formatSearchScope, type SavedSearch } from '@quadside
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlertToggle } from '../../components/search/AlertToggle';
-import { CorrectionNotice } from '../../components/search/CorrectionNotice';
 import { ListingGrid } from '../../components/search/ListingGrid';
+import { ResultsHeading } from '../../components/search/ResultsHeading';
 import {
   Column,
   ListRow,
@@ -71,7 +71,9 @@ function SavedSearchResults({ search }: { search: SavedSearch }) {
                 />
               </RowGroup>
             </View>
-            <CorrectionNotice correctedText={correctedText} />
+            {correctedText ? (
+              <ResultsHeading criteria={criteria} correctedText={correctedText} />
+            ) : null}
           </Column>
         }
         emptyState={

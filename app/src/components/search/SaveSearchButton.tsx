@@ -2,12 +2,12 @@ import type { SearchCriteria } from '@quadside/core/search';
 import { hashKey } from '@tanstack/react-query';
 import { useSavedSearches, useSaveSearch } from '../../hooks/search/useSavedSearches';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { Chip, useToast } from '../ui';
+import { Button, useToast } from '../ui';
 import { useOnlineGuard } from './useOnlineGuard';
 
 const hashCriteria = (criteria: SearchCriteria) => hashKey(['searches', criteria]);
 
-export function SaveSearchChip({ criteria }: { criteria: SearchCriteria }) {
+export function SaveSearchButton({ criteria }: { criteria: SearchCriteria }) {
   const navigation = useAppNavigation();
   const savedSearches = useSavedSearches();
   const { mutate, isPending } = useSaveSearch();
@@ -15,7 +15,7 @@ export function SaveSearchChip({ criteria }: { criteria: SearchCriteria }) {
   const ensureOnline = useOnlineGuard('Reconnect to save this search');
 
   function saveSearch() {
-    if (isPending || !ensureOnline()) return;
+    if (!ensureOnline()) return;
     mutate(criteria, {
       onError: showError,
       onSuccess: () =>
@@ -32,8 +32,21 @@ export function SaveSearchChip({ criteria }: { criteria: SearchCriteria }) {
     (saved) => hashCriteria(saved.criteria) === hashCriteria(criteria),
   );
   return isSaved ? (
-    <Chip icon="bookmark" label="Saved" onPress={() => navigation.navigate('SavedSearches')} />
+    <Button
+      variant="plain"
+      isCompact
+      icon="bookmark"
+      label="Saved"
+      onPress={() => navigation.navigate('SavedSearches')}
+    />
   ) : (
-    <Chip icon="bookmark-outline" label="Save search" onPress={saveSearch} />
+    <Button
+      variant="plain"
+      isCompact
+      icon="bookmark-outline"
+      label="Save search"
+      isLoading={isPending}
+      onPress={saveSearch}
+    />
   );
 }
