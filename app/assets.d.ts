@@ -1,5 +1,11 @@
+// Metro resolves an imported image to its asset id.
+
 declare module '*.png' {
-  /** Metro's id of the bundled image. */
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.svg' {
   const assetId: number;
   export default assetId;
 }

@@ -10,6 +10,7 @@ import { registerModeration } from './moderation/routes';
 import { registerNotifications } from './notifications/routes';
 import { registerOrders } from './orders/routes';
 import { registerPayments } from './payments/routes';
+import { registerPersonalData } from './personalData/routes';
 import { registerRequests } from './requests/routes';
 import { registerReviews } from './reviews/routes';
 import { registerSearch } from './search/routes';
@@ -34,4 +35,5 @@ export function registerFeatures(registry: Registry, context: Context): void {
   registerReviews(registry, context);
   registerModeration(registry, context);
   registerNotifications(registry, context);
+  registerPersonalData(registry, context);
 }

@@ -24,8 +24,8 @@ export const KEPT_ON_DELETION = {
   },
   reviews: { title: 'Reviews you wrote', subtitle: 'They stay up without your name or photo' },
   record: {
-    title: 'Reports, a suspension or money owed',
-    subtitle: 'They still apply if you sign in again',
+    title: 'Your safety and payment record',
+    subtitle: 'Reports, blocks, a suspension or money owed still apply if you sign in again',
   },
 } satisfies Record<string, DeletionEffect>;
 

@@ -1,4 +1,6 @@
 import { UNUSED_PHOTO_RETENTION_DAYS } from '../media';
+import { REPORT_RETENTION_DAYS } from '../moderation';
+import { NOTIFICATION_RETENTION_DAYS } from '../notifications';
 import type { LegalDocument } from './document';
 
 export const PRIVACY_NOTICE: LegalDocument = {
@@ -41,17 +43,19 @@ export const PRIVACY_NOTICE: LegalDocument = {
     {
       heading: 'How long we keep it',
       items: [
-        'Your profile, posts, messages, favourites and searches: until you delete them or your account.',
-        `Notifications: 90 days. Photos that you upload and never use: ${UNUSED_PHOTO_RETENTION_DAYS} days.`,
-        'The copy in a report: 180 days after the decision.',
+        'Your profile, posts and messages: until you delete your account. A post that you delete is hidden and loses its photos at once.',
+        'Favourites, saved searches and blocks: until you remove them or delete your account.',
+        `Notifications: ${NOTIFICATION_RETENTION_DAYS} days. Photos that you upload and never use: ${UNUSED_PHOTO_RETENTION_DAYS} days.`,
+        `The copy in a report: ${REPORT_RETENTION_DAYS} days after the decision.`,
         "Orders, receipts, disputes, moderators' decisions and reviews you wrote stay after you delete your account, without your profile.",
-        'If you delete an account that has been reported or suspended, or that owes money, we keep its fingerprint so that the record still applies if you return.',
+        'If you delete an account that has been reported, blocked or suspended, or that owes money, we keep its fingerprint so that the record still applies if you return.',
       ],
     },
     {
       heading: 'Your choices',
       items: [
         'Under Me, you can edit your profile, choose your notifications, export your data and delete your account.',
+        'To protect other students, the export leaves out their messages, sealed reviews, and reports or blocks against you.',
       ],
     },
   ],

@@ -3,7 +3,8 @@ import { campuses } from '@quadside/server/campuses/tables';
 import { type Context, runTransaction } from '@quadside/server/context';
 import { hashIdentity } from '@quadside/server/signIn/identity';
 import type { OidcProvider } from '@quadside/server/signIn/ssoProvider';
-import { arrayOverlaps, eq, or } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, isNull, or } from 'drizzle-orm';
+import { getMemberEmail } from '../seed/members';
 import { EMPTY_CAMPUS_DOMAIN, MAIN_CAMPUS_DOMAIN } from '../seed/testDomains';
 import { TEST_LOGINS } from './testLogins';
 
@@ -22,17 +23,15 @@ export function linkIdentityProvider(context: Context, ssoProvider: OidcProvider
     const previousIssuer = campus?.ssoProvider?.issuer ?? ssoProvider.issuer;
     await db.update(campuses).set({ ssoProvider }).where(isSeededCampus);
 
-    for (const [subject, { claims }] of Object.entries(TEST_LOGINS)) {
+    for (const subject of Object.keys(TEST_LOGINS)) {
+      const isNewlySeeded = and(
+        isNull(users.identityHash),
+        eq(users.email, getMemberEmail(subject)),
+      );
       await db
         .update(users)
         .set({ identityHash: hashIdentity(ssoProvider.issuer, subject) })
-        // A seeded account starts without an identity, and a deleted account has no email.
-        .where(
-          or(
-            eq(users.email, claims.email),
-            eq(users.identityHash, hashIdentity(previousIssuer, subject)),
-          ),
-        );
+        .where(or(isNewlySeeded, eq(users.identityHash, hashIdentity(previousIssuer, subject))));
     }
   });
 }

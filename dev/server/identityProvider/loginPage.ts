@@ -9,7 +9,7 @@ export function renderLoginPage(logins: Record<string, TestLogin>): string {
     ([subject, { label, description, claims }]) =>
       html`<button class="option" name="subject" value="${subject}">
         ${label}
-        <small>${String(claims.email)}</small>
+        <small>${claims.email}</small>
         <small>${description}</small>
       </button>`,
   );

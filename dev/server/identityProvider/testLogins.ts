@@ -1,10 +1,15 @@
 import { getMemberEmail, MEMBER_PROFILES, type MemberKey } from '../seed/members';
-import { EMPTY_CAMPUS_DOMAIN } from '../seed/testDomains';
+import { EMPTY_CAMPUS_DOMAIN, MAIN_CAMPUS_DOMAIN } from '../seed/testDomains';
 
 export interface TestLogin {
   label: string;
   description: string;
-  claims: Record<string, unknown>;
+  claims: {
+    name: string;
+    email?: string;
+    email_verified?: boolean;
+    eduperson_affiliation?: string[];
+  };
 }
 
 function buildStudentClaims(name: string, email: string) {
@@ -44,6 +49,11 @@ export const TEST_LOGINS = {
       ...buildStudentClaims('Ines Duarte', getMemberEmail('unconfirmed')),
       email_verified: false,
     },
+  },
+  withoutEmail: {
+    label: 'No address from the school',
+    description: `Type any @${MAIN_CAMPUS_DOMAIN} address`,
+    claims: { name: 'Omar Farouk' },
   },
   secondCampus: {
     label: 'Second campus',

@@ -1,10 +1,10 @@
 import type { Account, Profile } from '@quadside/core/accounts';
 import { type Context, runTransaction } from '../context';
 import { replacePublicPhotos } from '../media/attachments';
-import { createSuspendedError } from '../platform/errors';
+import { createNotFoundError, createSuspendedError } from '../platform/errors';
 import type { SessionUser } from './sessions';
 import { updateUserAndTier } from './trustTier';
-import { getAccount, lockActiveUser } from './users';
+import { getAccount, lockUser } from './users';
 
 /** Replaces the profile of `user`. The first save records the acceptance of the community rules. */
 export function saveProfile(
@@ -13,7 +13,8 @@ export function saveProfile(
   { displayName, programme, photoId }: Profile,
 ): Promise<Account> {
   return runTransaction(context, async (transaction) => {
-    const { suspended, rulesAcceptedAt } = await lockActiveUser(transaction, user.id);
+    const { deletedAt, suspended, rulesAcceptedAt } = await lockUser(transaction, user.id);
+    if (deletedAt) throw createNotFoundError('account');
     if (suspended) throw createSuspendedError();
 
     const photoIds = photoId ? [photoId] : [];

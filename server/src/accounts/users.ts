@@ -1,9 +1,8 @@
 import type { Account, MemberSummary } from '@quadside/core/accounts';
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { getCampus } from '../campuses/campuses';
 import type { Context } from '../context';
 import { getFirstRow } from '../platform/database';
-import { createNotFoundError } from '../platform/errors';
 import { type UserRow, users } from './tables';
 
 type MemberSummaryKey = keyof MemberSummary;
@@ -21,15 +20,9 @@ export async function getUser({ db }: Context, userId: string): Promise<UserRow>
   return getFirstRow(await db.select().from(users).where(eq(users.id, userId)));
 }
 
-/** Locks the row of `userId` until the transaction ends. Throws if the account is deleted. */
-export async function lockActiveUser({ db }: Context, userId: string): Promise<UserRow> {
-  const [user] = await db
-    .select()
-    .from(users)
-    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
-    .for('update');
-  if (!user) throw createNotFoundError('account');
-  return user;
+/** Reads a user and locks the row until the transaction ends. */
+export async function lockUser({ db }: Context, userId: string): Promise<UserRow> {
+  return getFirstRow(await db.select().from(users).where(eq(users.id, userId)).for('update'));
 }
 
 export async function getAccount(context: Context, userId: string): Promise<Account> {

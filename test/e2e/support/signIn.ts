@@ -12,7 +12,9 @@ export async function openProviderPopup(page: Page, buttonName = 'Sign in with y
 
 /** Chooses a test login in the provider's pop-up, and waits until the app has closed it. */
 export async function chooseLogin(popup: Page, loginKey: LoginKey) {
-  const loginButton = popup.getByRole('button', { name: TEST_LOGINS[loginKey].claims.email });
+  const loginButton = popup.getByRole('button', {
+    name: new RegExp(`^${TEST_LOGINS[loginKey].label}`),
+  });
   await Promise.all([popup.waitForEvent('close'), loginButton.click({ noWaitAfter: true })]);
 }
 

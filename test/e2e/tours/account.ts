@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import {
   chooseLibraryPhotos,
   fillField,
@@ -17,6 +19,11 @@ import {
 
 const LONG_NAME = 'Maximiliana Wolfeschlegel-Featherstone Q';
 
+async function requestDeletion(page: Page) {
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete for good');
+}
+
 test('account tour: a visitor is refused, confirms an address and sets up a profile', async ({
   stack,
   openApp,
@@ -34,14 +41,17 @@ test('account tour: a visitor is refused, confirms an address and sets up a prof
   await expect(findText(page, "Your school isn't supported yet")).toBeVisible();
   await inspectScreen(page, 'sign-in-unsupported');
 
-  await chooseLogin(await openProviderPopup(page, 'Try again'), 'unconfirmed');
+  await chooseLogin(await openProviderPopup(page, 'Try again'), 'withoutEmail');
+  await fillField(page, 'Student email', 'omar@campus.test');
+  await inspectScreen(page, 'sign-in-email-address');
+  await pressButton(page, 'Email me a code');
   await expect(findText(page, 'Check your inbox')).toBeVisible();
   await inspectScreen(page, 'sign-in-email-code');
-  const [email] = await stack.listEmailsTo('unconfirmed@campus.test');
+  const [email] = await stack.listEmailsTo('omar@campus.test');
   await fillField(page, 'Code', email.text.match(/\d{6}/)[0]);
   await pressButton(page, 'Confirm');
 
-  await expect(page.getByRole('textbox', { name: 'Display name' })).toHaveValue('Ines Duarte');
+  await expect(page.getByRole('textbox', { name: 'Display name' })).toHaveValue('Omar Farouk');
   await inspectScreen(page, 'profile-setup');
   await fillField(page, 'Display name', LONG_NAME);
   await finishProfileSetup(page);
@@ -51,6 +61,17 @@ test('account tour: a visitor is refused, confirms an address and sets up a prof
   await openTab(page, 'Me');
   await expect(findText(page, LONG_NAME)).toBeVisible();
   await inspectScreen(page, 'me-newcomer');
+
+  await pressButton(page, 'Delete account');
+  await expect(findText(page, 'What goes')).toBeVisible();
+  await inspectScreen(page, 'delete-account');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Export my data'),
+  ]);
+  expect(await readFile(await download.path(), 'utf8')).toContain(LONG_NAME);
+  await requestDeletion(page);
+  await expect(findText(page, 'Choose your campus')).toBeVisible();
 });
 
 test('account tour: a member edits their profile, reads the rules and signs out', async ({
@@ -77,13 +98,19 @@ test('account tour: a member edits their profile, reads the rules and signs out'
     ['Community rules', 'Trade honestly', 'community-rules'],
     ['Privacy notice', 'What we store', 'privacy-notice'],
     ['Contact us', 'help@quadside.test', 'contact'],
-    ['Delete account', 'What goes', 'delete-account'],
   ]) {
     await pressButton(page, row);
     await expect(findText(page, expectedText)).toBeVisible();
     await inspectScreen(page, name);
     await pressButton(page, 'Back');
   }
+
+  await pressButton(page, 'Delete account');
+  await requestDeletion(page);
+  await expect(findButton(page, 'View my orders')).toBeVisible();
+  await inspectScreen(page, 'delete-account-refused');
+  await pressButton(page, 'Back');
+  await inspectScreen(page, 'me-scrolled');
 
   await pressButton(page, 'Sign out');
   await expect(findText(page, 'Sign out?')).toBeVisible();

@@ -1,53 +1,38 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import logo from '../../../assets/logo.png';
-import { radius, spacing, type Tone, useTheme } from '../../theme';
-import { Card, Column, Icon, type IconName, Row, Text } from '../ui';
+import bicycle from '../../../assets/welcome/bicycle.svg';
+import books from '../../../assets/welcome/books.svg';
+import house from '../../../assets/welcome/house.svg';
+import { createStyles, radius, spacing } from '../../theme';
+import { Column, Row, Text } from '../ui';
 
 interface Highlight {
   title: string;
   detail: string;
-  icon: IconName;
-  tone: Tone;
+  picture: number;
   tiltDegrees: number;
 }
 
 const HIGHLIGHTS: Highlight[] = [
-  {
-    title: 'Buy & sell',
-    detail: 'Money is held until pickup',
-    icon: 'library',
-    tone: 'accent',
-    tiltDegrees: -5,
-  },
-  {
-    title: 'Rent',
-    detail: 'Deposits return by themselves',
-    icon: 'bicycle',
-    tone: 'good',
-    tiltDegrees: 0,
-  },
-  {
-    title: 'Move in',
-    detail: 'Sublets and roommates',
-    icon: 'home',
-    tone: 'warning',
-    tiltDegrees: 5,
-  },
+  { title: 'Buy & sell', detail: 'Money held until pickup', picture: books, tiltDegrees: -5 },
+  { title: 'Rent', detail: 'By the day, from nearby', picture: bicycle, tiltDegrees: 0 },
+  { title: 'Move in', detail: 'Sublets and roommates', picture: house, tiltDegrees: 5 },
 ];
 
 /** The logo, the pitch and what Quadside offers. It sits on a `BrandSurface`. */
 export function WelcomeHero() {
+  const styles = useStyles();
   return (
     <View style={styles.hero}>
-      <Image source={logo} alt="" aria-hidden style={styles.watermark} />
-      <Row gap="sm" style={styles.text}>
-        <Image source={logo} alt="" aria-hidden style={styles.logo} />
+      <Image source={logo} accessibilityLabel="" aria-hidden style={styles.watermark} />
+      <Row gap="sm" style={styles.wordmark}>
+        <Image source={logo} accessibilityLabel="" aria-hidden style={styles.logo} />
         <Text variant="title" color="onFill" maxFontSizeMultiplier={1.3}>
           Quadside
         </Text>
       </Row>
-      <Column gap="sm" style={styles.text}>
+      <Column gap="sm" style={styles.pitch}>
         <Text
           role="heading"
           variant="display"
@@ -55,7 +40,7 @@ export function WelcomeHero() {
           maxFontSizeMultiplier={1.2}
           style={styles.headline}
         >
-          What you need is{'\n'}across the quad.
+          What you need is across the quad.
         </Text>
         <Text color="onFillMuted">The marketplace where everyone is a student at your school.</Text>
       </Column>
@@ -68,44 +53,44 @@ export function WelcomeHero() {
   );
 }
 
-function HighlightCard({ title, detail, icon, tone, tiltDegrees }: Highlight) {
-  const { colors, shadows } = useTheme();
+/** It is white in both themes, like the other content of the violet surface. */
+function HighlightCard({ title, detail, picture, tiltDegrees }: Highlight) {
+  const styles = useStyles();
   const transform = [{ translateY: Math.abs(tiltDegrees) }, { rotate: `${tiltDegrees}deg` }];
   return (
-    <Card style={[styles.card, { transform, boxShadow: shadows.floating }]}>
-      <Column
-        align="center"
-        justify="center"
-        style={[styles.picture, { backgroundColor: colors[`${tone}Tint`] }]}
-      >
-        <Icon name={icon} size={36} color={tone} />
-      </Column>
-      <View accessible>
-        <Text variant="smallLabel" align="center" maxFontSizeMultiplier={1.2}>
-          {title}
-        </Text>
-        <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.2}>
-          {detail}
-        </Text>
-      </View>
-    </Card>
+    <View accessible style={[styles.card, { transform }]}>
+      <Image source={picture} accessibilityLabel="" aria-hidden style={styles.picture} />
+      <Text variant="smallLabel" color="headerStart" align="center" maxFontSizeMultiplier={1.2}>
+        {title}
+      </Text>
+      <Text variant="caption" color="headerStart" align="center" maxFontSizeMultiplier={1.2}>
+        {detail}
+      </Text>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors, shadows }) => ({
   hero: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     gap: spacing.lg,
     overflow: 'hidden',
     paddingHorizontal: 20,
     paddingTop: 20,
     paddingBottom: spacing.xxl,
   },
-  watermark: { position: 'absolute', top: 8, right: -72, width: 260, height: 260, opacity: 0.08 },
+  watermark: { position: 'absolute', top: 0, right: -40, width: 200, height: 200, opacity: 0.08 },
+  wordmark: { paddingHorizontal: spacing.xs },
   logo: { width: 30, height: 30 },
-  text: { paddingHorizontal: spacing.xs },
-  headline: { fontSize: 34, lineHeight: 38, letterSpacing: -1 },
-  card: { flex: 1, gap: spacing.sm, padding: 6, paddingBottom: spacing.md },
-  picture: { aspectRatio: 1.4, borderRadius: radius.control - 2 },
-});
+  pitch: { flexGrow: 1, justifyContent: 'center', maxWidth: 320, paddingHorizontal: spacing.xs },
+  headline: { fontSize: 36, lineHeight: 40, letterSpacing: -1.2 },
+  card: {
+    flex: 1,
+    padding: 6,
+    paddingBottom: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.onFill,
+    boxShadow: shadows.floating,
+  },
+  picture: { width: '100%', aspectRatio: 1.2, marginBottom: spacing.sm, borderRadius: 14 },
+}));

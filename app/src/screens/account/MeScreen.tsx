@@ -2,6 +2,7 @@ import { type Account, TRUST_TIER_LABELS } from '@quadside/core/accounts';
 import { formatCount } from '@quadside/core/common';
 import { ExportDataRow } from '../../components/account/ExportDataRow';
 import { MenuRow, MenuSection } from '../../components/account/MenuSection';
+import { ShortcutRow } from '../../components/account/ShortcutRow';
 import { Avatar } from '../../components/members';
 import { TierProgress } from '../../components/reviews/TierProgress';
 import { IconButton, Pill, RowGroup, ScrollBody, StatRow, TabScreen } from '../../components/ui';
@@ -54,21 +55,8 @@ export function MeScreen() {
             />
           </RowGroup>
         )}
+        <ShortcutRow />
         <TierProgress />
-        <MenuSection title="Buying and selling">
-          <MenuRow icon="receipt-outline" title="Orders" onPress={() => navigate('Orders')} />
-          <MenuRow
-            icon="pricetags-outline"
-            title="My listings"
-            onPress={() => navigate('MyListings')}
-          />
-          <MenuRow icon="heart-outline" title="Favourites" onPress={() => navigate('Favourites')} />
-          <MenuRow
-            icon="bookmark-outline"
-            title="Saved searches"
-            onPress={() => navigate('SavedSearches')}
-          />
-        </MenuSection>
         <MenuSection title="Payments">
           <MenuRow
             icon="wallet-outline"

@@ -61,7 +61,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
                 icon="people-outline"
                 tone="good"
                 title="Students only"
-                subtitle="Everyone here signed in through your school."
+                subtitle="Everyone signs in the same way."
               />
               <ListRow
                 icon="lock-closed-outline"

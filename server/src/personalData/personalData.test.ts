@@ -1,0 +1,263 @@
+import { accountEndpoints, DELETED_MEMBER_NAME } from '@quadside/core/accounts';
+import { HOUR_MS } from '@quadside/core/common';
+import { listingEndpoints } from '@quadside/core/listings';
+import { moderationEndpoints } from '@quadside/core/moderation';
+import { orderEndpoints } from '@quadside/core/orders';
+import { reviewEndpoints } from '@quadside/core/reviews';
+import { getTableName, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { createActiveMember } from '../../../test/support/activeMember';
+import { publishListing } from '../../../test/support/listings';
+import { startOidcCampus } from '../../../test/support/oidcCampus';
+import { openDispute, readOrder } from '../../../test/support/orders';
+import { setUpOrderTests } from '../../../test/support/orderTestServer';
+import { blockMember, decideCase, fileReport, writeReview } from '../../../test/support/safety';
+import { loadSignedInMember } from '../../../test/support/signIn';
+import { getSellerDebtCents } from '../payments/ledger';
+import { enqueueJob } from '../platform/jobs';
+import { hashIdentity } from '../signIn/identity';
+import { deleteAccountJob } from './jobs';
+import { PERSONAL_DATA_SOURCES } from './sources';
+
+const { server, payments, driver, advanceAndSweep, listSubjects } = await setUpOrderTests();
+const { db } = server.context;
+const oidcCampus = await startOidcCampus(server);
+afterAll(oidcCampus.stop);
+
+const UNSETTLED = { status: 409, code: 'unsettled_orders' };
+
+const deleteAccount = (member) => member.call(accountEndpoints.deleteAccount);
+const exportAsText = async (member) =>
+  JSON.stringify(await member.call(accountEndpoints.exportData));
+
+/** Returns the names of the tables that have a row containing `text`. */
+async function listTablesContaining(text: string) {
+  const tables = await db.execute(
+    sql`select tablename from pg_tables where schemaname = 'public' order by 1`,
+  );
+  const tableNames = [];
+  for (const { tablename } of tables.rows) {
+    const { rowCount } = await db.execute(
+      sql`select 1 from ${sql.identifier(tablename)} t where strpos(t::text, ${text}) > 0`,
+    );
+    if (rowCount > 0) tableNames.push(tablename);
+  }
+  return tableNames;
+}
+
+it('has a source for every foreign key to users', async () => {
+  const { rows } = await db.execute(sql`
+    select conrelid::regclass || '.' || attname as name
+    from pg_constraint join pg_attribute on attrelid = conrelid and attnum = any(conkey)
+    where confrelid = 'users'::regclass`);
+  const handledColumns = PERSONAL_DATA_SOURCES.flatMap((source) => source.userColumns).map(
+    (column) => `${getTableName(column.table)}.${toSnakeCase(column.name)}`,
+  );
+  expect(handledColumns.sort()).toEqual(rows.map((row) => row.name).sort());
+});
+
+describe('the export', () => {
+  it('has the records of every feature', async () => {
+    const { member, marker, trade } = await createActiveMember(server, driver);
+    const { records } = await member.call(accountEndpoints.exportData);
+    expect(records).toMatchObject({
+      account: [{ email: member.email, programme: marker }],
+      photos: { length: 5 },
+      listings: [{ description: marker }],
+      housing: [{ description: marker }],
+      requests: [{ description: marker }],
+      orders: [{ id: trade.order.id, status: 'completed' }],
+      checkouts: [{ card: trade.order.card }],
+      sentMessages: [{ kind: 'photo' }, { kind: 'meetup' }, { body: marker }],
+      meetups: [{ spot: marker }],
+      favourites: { length: 1 },
+      savedSearches: [{ criteria: { text: marker } }],
+      notificationSettings: [{ kind: 'alert', email: false }],
+      blockedMembers: { length: 1 },
+      reviewsWritten: [{ text: 'Quick handover.' }],
+      reviewsReceived: [{ text: 'On time.' }],
+      reportsFiled: [{ reason: 'scam' }],
+    });
+  });
+
+  it("has neither the seller's email nor the pickup code", async () => {
+    const trade = await driver.createPaidSale();
+    const { pickupCode } = await readOrder(trade, 'seller');
+    const text = await exportAsText(trade.buyer);
+    expect(text).not.toContain(trade.seller.email);
+    expect(text).not.toMatch(new RegExp(`\\b${pickupCode}\\b`));
+  });
+
+  it('has no sealed review of the member', async () => {
+    const { order, buyer, seller } = await driver.createCompletedSale();
+    await writeReview(buyer, order.id, 1, 'Still sealed');
+    expect(await exportAsText(seller)).not.toContain('Still sealed');
+  });
+
+  it('does not reveal who reported or blocked the member', async () => {
+    const [member, reporter] = [await server.createMember(), await server.createMember()];
+    await fileReport(reporter, 'user', member.id);
+    await blockMember(reporter, member);
+    expect(await exportAsText(member)).not.toContain(reporter.id);
+  });
+});
+
+describe('deletion is refused', () => {
+  it('for both parties of a paid order', async () => {
+    const { buyer, seller } = await driver.createPaidSale();
+    for (const party of [buyer, seller])
+      await expect(deleteAccount(party)).rejects.toMatchObject(UNSETTLED);
+  });
+
+  it('until a sale can no longer be disputed', async () => {
+    const { seller } = await driver.createCompletedSale();
+    await advanceAndSweep(47 * HOUR_MS);
+    await expect(deleteAccount(seller)).rejects.toMatchObject(UNSETTLED);
+    await advanceAndSweep(HOUR_MS);
+    await expect(deleteAccount(seller)).resolves.toBeUndefined();
+  });
+
+  it('while a payout is on its way', async () => {
+    payments.scriptFault('payout', 'fail', 100);
+    const { seller } = await driver.createCompletedSale();
+    await advanceAndSweep(49 * HOUR_MS);
+    await expect(deleteAccount(seller)).rejects.toMatchObject(UNSETTLED);
+  });
+});
+
+describe('after deletion', () => {
+  let deleted;
+  beforeAll(async () => {
+    payments.clearFaults();
+    deleted = await createActiveMember(server, driver);
+    deleted.connection = await deleted.member.connectSocket();
+    await deleteAccount(deleted.member);
+    await server.runSweeps();
+  });
+
+  it("no table has the member's name, email or text", async () => {
+    expect(await listTablesContaining(deleted.marker)).toEqual([]);
+  });
+
+  it('only emptied or shared records reference the member', async () => {
+    expect(await listTablesContaining(deleted.member.id)).toEqual([
+      'housing_listings',
+      'listings',
+      'meetups',
+      'messages',
+      'orders',
+      'reports',
+      'requests',
+      'reviews',
+      'thread_members',
+      'threads',
+      'users',
+    ]);
+  });
+
+  it('the photos are no longer served', async () => {
+    for (const { url } of deleted.photos.filter((photo) => !photo.isPrivate))
+      expect((await fetch(url)).status).toBe(404);
+  });
+
+  it('the session and its socket are closed', async () => {
+    expect((await deleted.member.send(accountEndpoints.getAccount)).status).toBe(401);
+    await expect.poll(() => deleted.connection.socket.connected).toBe(false);
+  });
+
+  it('the processor has no saved card', async () => {
+    expect(await payments.listCards(deleted.member.id)).toEqual([]);
+  });
+
+  it('the review remains without its author', async () => {
+    const { seller } = deleted.trade;
+    const { items } = await seller.call(reviewEndpoints.listMemberReviews, {
+      params: { id: seller.id },
+    });
+    expect(items).toMatchObject([{ text: 'Quick handover.', author: null }]);
+  });
+
+  it('the other party keeps the order and its receipts', async () => {
+    const order = await readOrder(deleted.trade, 'seller');
+    const receipt = await deleted.trade.seller.call(orderEndpoints.getReceipt, {
+      params: { id: order.id, receiptId: order.receipts[0].id },
+    });
+    expect(order).toMatchObject({ status: 'completed', receipts: { length: 2 } });
+    expect(JSON.stringify(receipt)).toContain(DELETED_MEMBER_NAME);
+  });
+});
+
+it("deletes an account from the operator's job, and confirms it by email", async () => {
+  const member = await server.createMember();
+  await enqueueJob(db, deleteAccountJob, { userId: member.id });
+  expect(await listSubjects(member)).toEqual(['Your Quadside account was deleted']);
+});
+
+it('lets either a deletion or a concurrent checkout succeed, never both', async () => {
+  const [buyer, seller] = [await server.createMember(), await server.createMember()];
+  const listing = await publishListing(seller);
+  const results = await Promise.allSettled([
+    driver.createHeldSale({ buyer, seller, listing }),
+    deleteAccount(seller),
+  ]);
+  expect(results.map((result) => result.status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+describe('signing in again after deletion', () => {
+  async function createLinkedMember(overrides = {}) {
+    const claims = oidcCampus.buildClaims();
+    const identityHash = hashIdentity(oidcCampus.ssoProvider.issuer, claims.sub);
+    return {
+      claims,
+      ...(await server.createMember({ campusId: oidcCampus.id, identityHash, ...overrides })),
+    };
+  }
+
+  async function deleteAndSignIn(member) {
+    await deleteAccount(member);
+    return loadSignedInMember(server, await oidcCampus.signIn(member.claims));
+  }
+
+  it('creates a new account', async () => {
+    const member = await createLinkedMember();
+    expect((await deleteAndSignIn(member)).id).not.toBe(member.id);
+  });
+
+  it('does not lift a suspension', async () => {
+    const [member, reporter] = [await createLinkedMember(), await createLinkedMember()];
+    await fileReport(reporter, 'user', member.id);
+    await decideCase(await createLinkedMember({ role: 'moderator' }), member.id, 'suspend');
+    expect(await deleteAndSignIn(member)).toMatchObject({
+      suspended: true,
+      displayName: 'Sam Okafor',
+    });
+  });
+
+  it('does not lift a debt', async () => {
+    const [buyer, seller] = [await createLinkedMember(), await createLinkedMember()];
+    const moderator = await createLinkedMember({ role: 'moderator' });
+    const trade = await driver.createCompletedSale({ buyer, seller });
+    await server.drainJobs();
+    const { order } = await openDispute(trade);
+    await moderator.call(moderationEndpoints.decideDispute, {
+      params: { id: order.disputes[0].id },
+      body: { decision: { type: 'refund' }, reason: 'Not as described.' },
+    });
+    await advanceAndSweep(49 * HOUR_MS);
+    expect(await getSellerDebtCents(server.context, (await deleteAndSignIn(seller)).id)).toBe(4000);
+  });
+
+  it('does not lift a block', async () => {
+    const [member, blocker] = [await createLinkedMember(), await createLinkedMember()];
+    const { id } = await publishListing(blocker);
+    await blockMember(blocker, member);
+    const returningMember = await deleteAndSignIn(member);
+    await returningMember.call(accountEndpoints.setUpProfile, {
+      body: { displayName: 'New name', programme: '', photoId: null, acceptsRules: true },
+    });
+    expect(
+      (await returningMember.send(listingEndpoints.getListing, { params: { id } })).status,
+    ).toBe(404);
+  });
+});

@@ -1,0 +1,21 @@
+import { eq } from 'drizzle-orm';
+import { eraseSearchData } from '../../search/erasure';
+import { favourites, pendingAlertEmails, savedSearches } from '../../search/tables';
+import type { PersonalDataSource } from '../personalDataSource';
+
+export const searchSource: PersonalDataSource = {
+  userColumns: [favourites.userId, savedSearches.userId, pendingAlertEmails.userId],
+
+  async exportRecords({ db }, user) {
+    return {
+      favourites: await db.select().from(favourites).where(eq(favourites.userId, user.id)),
+      savedSearches: await db.select().from(savedSearches).where(eq(savedSearches.userId, user.id)),
+      unsentAlerts: await db
+        .select()
+        .from(pendingAlertEmails)
+        .where(eq(pendingAlertEmails.userId, user.id)),
+    };
+  },
+
+  eraseRecords: eraseSearchData,
+};
