@@ -24,6 +24,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 180, height: 100 }),
 }));
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 jest.mock('expo-crypto', () => {
   const crypto = jest.requireActual('node:crypto');
   return {

@@ -11,6 +11,7 @@ interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined, signal: AbortSignal): Promise<Page<Item>>;
   enabled?: boolean;
+  gcTime?: number;
   /** Keeps the previous key's items on screen while the new key loads, as a search needs. */
   keepPreviousItems?: boolean;
 }
@@ -23,14 +24,12 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
 
 /** Queries a cursor-paged endpoint. `data` holds the items of every loaded page. */
 export function usePagedQuery<Item>({
-  queryKey,
   fetchPage,
-  enabled,
   keepPreviousItems,
+  ...queryOptions
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
-    queryKey,
-    enabled,
+    ...queryOptions,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (lastPage) => lastPage.nextCursor,

@@ -5,7 +5,11 @@ import { createFieldError } from './errors';
 
 const timestampCursorSchema = z.tuple([timestampSchema, idSchema]);
 
-/** Decodes the sort key that `buildPage` encoded. Throws a field error if `cursor` is malformed. */
+export function encodeCursor(sortKey: unknown[]): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
+/** Reverses `encodeCursor`. Throws a field error if `cursor` is malformed. */
 export function decodeCursor<Key>(cursor: string, keySchema: z.ZodType<Key>): Key {
   try {
     return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
@@ -34,8 +38,6 @@ export function buildPage<Row, Item>(
   const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
     items: rows.slice(0, PAGE_SIZE).map((row) => toItem(row)),
-    nextCursor: lastRow
-      ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url')
-      : null,
+    nextCursor: lastRow ? encodeCursor(getSortKey(lastRow)) : null,
   };
 }
