@@ -150,6 +150,15 @@ describe('a payment whose outcome is unknown', () => {
     expect(await readOrder(trade)).toMatchObject({ status: 'paid', isPaymentProcessing: false });
   });
 
+  it('is reported to the buyer if it ends without a charge', async () => {
+    payments.scriptFault('confirm', 'lose_reply');
+    payments.scriptFault('getIntent', 'fail');
+    const { buyer } = await driver.payOrder(await driver.createHeldSale(), 'declines');
+    await advanceAndSweep(MINUTE_MS);
+    const [email] = await listEmails(buyer, "Payment didn't go through");
+    expect(email.text).toContain(DECLINE_MESSAGE);
+  });
+
   it('keeps its hold when the buyer leaves checkout', async () => {
     const { order } = await callAsParty(
       await createSlowPayment(),

@@ -5,6 +5,7 @@ import { inArray, lte } from 'drizzle-orm';
 import { z } from 'zod';
 import type { SessionUser } from '../../accounts/sessions';
 import type { Context } from '../../context';
+import { notifyUser } from '../../notifications/delivery';
 import { defineJob, enqueueJob } from '../../platform/jobs';
 import { isPastDeadline } from '../lifecycle/orderState';
 import { type LoadedOrder, loadOrder } from '../reads/loadOrder';
@@ -29,8 +30,19 @@ async function resolvePayment(context: Context, order: LoadedOrder): Promise<Loa
   return isPastGracePeriod ? cancelHold(context, order.id) : reconciled;
 }
 
+/** The buyer may have closed the app, so a payment that ends without a charge is announced. */
 export async function runPaymentCheck(context: Context, orderId: string): Promise<void> {
-  await resolvePayment(context, await loadOrder(context, orderId));
+  const order = await loadOrder(context, orderId);
+  const { isPaymentProcessing, paidAt, declineMessage } = await resolvePayment(context, order);
+  const hasFailed = order.isPaymentProcessing && !isPaymentProcessing && paidAt === null;
+  if (!hasFailed) return;
+  await notifyUser(context, {
+    userId: order.buyerId,
+    kind: 'order',
+    title: `Payment didn't go through: ${order.title}`,
+    body: `You weren't charged. ${declineMessage ?? 'Open the listing to try again.'}`,
+    target: { type: 'listing', id: order.listingId },
+  });
 }
 
 export async function checkPayment(

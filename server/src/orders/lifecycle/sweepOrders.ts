@@ -4,6 +4,21 @@ import { type LoadedOrder, lockOrder } from '../reads/loadOrder';
 import { orders } from '../tables';
 
 const BATCH_SIZE = 500;
+const WORKER_COUNT = 3;
+
+async function* iterateOrderIds({ db }: Context, condition: SQL | undefined) {
+  let batch: { id: string }[] = [];
+  do {
+    const lastId = batch.at(-1)?.id;
+    batch = await db
+      .select({ id: orders.id })
+      .from(orders)
+      .where(and(condition, lastId ? gt(orders.id, lastId) : undefined))
+      .orderBy(orders.id)
+      .limit(BATCH_SIZE);
+    for (const { id } of batch) yield id;
+  } while (batch.length === BATCH_SIZE);
+}
 
 /**
  * Calls `processOrder` for each order that matches `condition`, locked in its own transaction.
@@ -16,16 +31,10 @@ export async function sweepOrders(
   processOrder: (transaction: Context, order: LoadedOrder) => Promise<void>,
 ): Promise<void> {
   const errors: unknown[] = [];
-  let batch: { id: string }[] = [];
-  do {
-    const lastId = batch.at(-1)?.id;
-    batch = await context.db
-      .select({ id: orders.id })
-      .from(orders)
-      .where(and(condition, lastId ? gt(orders.id, lastId) : undefined))
-      .orderBy(orders.id)
-      .limit(BATCH_SIZE);
-    for (const { id: orderId } of batch) {
+  const orderIds = iterateOrderIds(context, condition);
+
+  async function runWorker(): Promise<void> {
+    for await (const orderId of orderIds) {
       await runTransaction(context, async (transaction) =>
         processOrder(transaction, await lockOrder(transaction, orderId)),
       ).catch((error: unknown) => {
@@ -33,6 +42,8 @@ export async function sweepOrders(
         errors.push(error);
       });
     }
-  } while (batch.length === BATCH_SIZE);
+  }
+
+  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
   if (errors.length > 0) throw new AggregateError(errors, `${errors.length} orders failed`);
 }
