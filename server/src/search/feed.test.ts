@@ -16,6 +16,18 @@ afterAll(server.stop);
 
 const listIds = (rows) => rows.map((row) => row.id);
 
+it.each([undefined, 'desk'])(
+  'serializes exactly the response schema with text %s',
+  async (text) => {
+    const market = await createMarket(server);
+    const title = '<b>Desk</b> "oak" \\ 📚';
+    await market.publish(title);
+    const page = await market.search({ text });
+    expect(page).toStrictEqual(searchEndpoints.searchListings.response.parse(page));
+    expect(page.items).toMatchObject([{ title }]);
+  },
+);
+
 describe.each([undefined, 'desk'])('visibility with text %s', (text) => {
   it.each(['draft', 'reserved', 'sold', 'hidden', 'deleted'])(
     'omits a %s listing',

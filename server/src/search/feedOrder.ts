@@ -1,7 +1,7 @@
 import { idSchema, timestampSchema } from '@quadside/core/common';
 import { MAX_PRICE_CENTS } from '@quadside/core/listings';
 import { searchTextSchema, type SortOrder } from '@quadside/core/search';
-import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
+import type { AnyColumn } from 'drizzle-orm';
 import { z } from 'zod';
 import { listings } from '../listings/tables';
 import { decodeCursor } from '../platform/cursor';
@@ -12,8 +12,6 @@ const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 export interface FeedOrder {
   column: AnyColumn;
   isDescending: boolean;
-  /** Selects `column` in the form that a cursor stores. */
-  cursorValue: SQL;
   cursorSchema: z.ZodType<FeedCursor>;
   /** A value of `column` that precedes every listing. */
   startValue: string | number;
@@ -34,14 +32,12 @@ function createCursorSchema(sortValueSchema: z.ZodType<string | number>) {
 const NEWEST_FIRST: FeedOrder = {
   column: listings.publishedAt,
   isDescending: true,
-  cursorValue: sql`to_char(${listings.publishedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
   cursorSchema: createCursorSchema(timestampSchema),
   startValue: 'infinity',
 };
 
 const BY_PRICE = {
   column: listings.unitPriceCents,
-  cursorValue: sql`${listings.unitPriceCents}`,
   cursorSchema: createCursorSchema(z.int32()),
 };
 

@@ -11,7 +11,7 @@ import { isOwnerVisible, viewer } from './viewer';
 /** The most text matches that one tier sorts. With more, it scans an index in feed order. */
 export const MAX_SORTED_MATCH_COUNT = 300;
 
-const toLiteral = (integer: number) => sql.raw(String(integer));
+export const toLiteral = (integer: number) => sql.raw(String(integer));
 
 // With a limit that is a parameter, PostgreSQL would plan the statement on every execution.
 const ROW_LIMIT = toLiteral(PAGE_SIZE + 1);
@@ -45,7 +45,7 @@ function asRowFilter(condition: SQL): SQL {
 
 /** Selects one page of listings without a text search. */
 export function buildBrowseSql(filters: Filter[], order: FeedOrder): SQL {
-  return sql`select ${cardJson} as card, 0 as tier, ${order.cursorValue} as sort_value
+  return sql`select ${cardJson} as card, 0 as tier, ${order.column} as sort_key, ${listings.id}
     from ${listings} join ${users} on ${users.id} = ${listings.ownerId}
     where ${passesFilters(filters)}
       and ${isAfterCursor(order, 0)}
@@ -103,7 +103,7 @@ export function buildSearchSql(filters: Filter[], order: FeedOrder, matchConditi
     )`;
   });
   return sql`with ${sql.join(tierQueries, sql`, `)}
-    select ${cardJson} as card, tier, ${order.cursorValue} as sort_value
+    select ${cardJson} as card, tier, sort_key, ranked.id
     from ${getTierName(matchConditions.length - 1)} as ranked
       join ${listings} on ${listings.id} = ranked.id
       join ${users} on ${users.id} = ${listings.ownerId}

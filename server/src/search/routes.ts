@@ -14,8 +14,8 @@ import {
 } from './savedSearches';
 
 export function registerSearch(registry: Registry, context: Context): void {
-  registry.addRoute(searchEndpoints.searchListings, ({ user, query }) =>
-    searchListings(context, user, query),
+  registry.addRawRoute(searchEndpoints.searchListings, async ({ user, query }, reply) =>
+    reply.type('application/json').send(await searchListings(context, user, query)),
   );
   registry.addRoute(searchEndpoints.listMemberListings, ({ user, params, query }) =>
     listMemberListings(context, user, params.id, query.cursor),
