@@ -18,7 +18,7 @@ export interface BookingRules {
   blockedDates: readonly CalendarDate[];
 }
 
-export function doRangesOverlap(first: DateRange, second: DateRange): boolean {
+function doRangesOverlap(first: DateRange, second: DateRange): boolean {
   return first.startDate <= second.endDate && second.startDate <= first.endDate;
 }
 

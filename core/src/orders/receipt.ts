@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../common';
 
-export const RECEIPT_KINDS = ['paid', 'completed', 'cancelled', 'refunded'] as const;
+const RECEIPT_KINDS = ['paid', 'completed', 'cancelled', 'refunded'] as const;
 export type ReceiptKind = (typeof RECEIPT_KINDS)[number];
 
 export const RECEIPT_KIND_LABELS: Record<ReceiptKind, string> = {

@@ -13,7 +13,7 @@ export function isExpiredHold(now: Date | Placeholder): SQL {
 }
 
 /** SQL condition on `orders`: the predicate of `orders_no_overlap`, without expired holds. */
-export function isHoldingItem(now: Date | Placeholder): SQL {
+function isHoldingItem(now: Date | Placeholder): SQL {
   return sql`(${orders.status} in ('pending_payment', 'paid', 'picked_up', 'disputed')
     and ${orders.returnedAt} is null
     and not ${isExpiredHold(now)})`;
@@ -29,6 +29,12 @@ export function isOverdue(today: DateValue): SQL<boolean> {
     and (${orders.returnClaimedAt} is null or ${orders.status} = 'disputed'))`;
 }
 
+/** The first day on which an order has the item. An early pickup also takes the day before. */
+function selectFirstHeldDate(today: DateValue): SQL<CalendarDate | null> {
+  return sql`(case when ${orders.pickedUpAt} is null then ${orders.startDate}
+    else least(${orders.startDate}, ${today}) end)`;
+}
+
 /** SQL condition on `listings`: no day of `range` is booked or blocked, and it is not overdue. */
 export function isFreeOnDates(
   range: { startDate: DateValue; endDate: DateValue },
@@ -38,7 +44,7 @@ export function isFreeOnDates(
     select 1 from ${orders}
     where ${orders.listingId} = ${listings.id}
       and ${isHoldingItem(now)}
-      and (${orders.startDate} <= ${range.endDate} and ${orders.endDate} >= ${range.startDate}
+      and (${selectFirstHeldDate(today)} <= ${range.endDate} and ${orders.endDate} >= ${range.startDate}
         or ${isOverdue(today)})
   ) and not exists (
     select 1 from ${blockedDates}
@@ -83,15 +89,16 @@ export async function getListingAvailability(
   timeZone: string,
 ): Promise<ListingAvailability> {
   const now = clock.now();
+  const today = getCalendarDate(now, timeZone);
   const rows = await db
     .select({
       orderId: orders.id,
       buyerId: orders.buyerId,
       kind: orders.kind,
-      startDate: orders.startDate,
+      startDate: selectFirstHeldDate(today),
       endDate: orders.endDate,
       isHold: eq(orders.status, 'pending_payment').mapWith(Boolean),
-      isOverdue: isOverdue(getCalendarDate(now, timeZone)),
+      isOverdue: isOverdue(today),
     })
     .from(orders)
     .where(and(eq(orders.listingId, listingId), isHoldingItem(now)))

@@ -114,6 +114,13 @@ describe('pickup', () => {
     await expect(confirmPickup(trade)).rejects.toMatchObject({ code: 'item_not_free' });
   });
 
+  it('on the day before makes that day unavailable to others', async () => {
+    const { listing } = await driver.createPickedUpRental(getMarchRange(2, 3));
+    await expect(driver.createHeldRental({ listing, ...getMarchRange(1, 1) })).rejects.toThrow(
+      'taken',
+    );
+  });
+
   it('is preceded by a reminder', async () => {
     const { buyer } = await driver.createPaidRental(getMarchRange(3, 5));
     await advanceAndSweep(DAY_MS);

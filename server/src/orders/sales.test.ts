@@ -10,6 +10,8 @@ import {
   readOrder,
 } from '../../../test/support/orders';
 import { setUpOrderTests } from '../../../test/support/orderTestServer';
+import { runTransaction } from '../context';
+import { suspendMember } from '../moderation/suspension';
 import { applyDueTimers } from './lifecycle/timers';
 
 const { server, driver, advanceAndSweep, listEmails, readProcessorRecord } =
@@ -190,6 +192,19 @@ describe('reading orders', () => {
     const trade = await driver.createPaidSale();
     const stranger = await server.createMember();
     await expect(readOrder({ ...trade, buyer: stranger })).rejects.toMatchObject({ status: 404 });
+  });
+
+  it('lets a suspended user read an order and its receipt, with no actions', async () => {
+    const trade = await driver.createCompletedSale();
+    await runTransaction(server.context, (transaction) =>
+      suspendMember(transaction, trade.buyer.id),
+    );
+    const { id, actions, receipts } = await readOrder(trade);
+    const receipt = await trade.buyer.call(orderEndpoints.getReceipt, {
+      params: { id, receiptId: receipts[0].id },
+    });
+    expect(actions).toEqual([]);
+    expect(receipt.heading).toBe('Payment receipt');
   });
 
   it('filters the list by role and by state', async () => {

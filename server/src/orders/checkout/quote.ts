@@ -37,18 +37,17 @@ async function assertBookable(
   listing: QuotedListing,
   range: DateRange,
 ): Promise<void> {
+  const { bookings, isOverdue } = await getListingAvailability(context, listing.id, user.timeZone);
   const problem = findBookingProblem(range, {
     today: getCalendarDate(context.clock.now(), user.timeZone),
     minDays: listing.minDays ?? 1,
     maxDays: listing.maxDays ?? MAX_RENTAL_DAYS,
     blockedDates: await listBlockedDates(context, user, listing.id),
-    // The `orders_no_overlap` constraint rejects an overlap with another order.
-    bookedRanges: [],
+    // Holds are left to the `orders_no_overlap` constraint, because one may be the renter's own.
+    bookedRanges: bookings.filter((booking) => !booking.isHold),
   });
   if (problem === DATES_TAKEN_MESSAGE) throw createDatesTakenError();
   if (problem) throw createFieldError({ startDate: problem });
-
-  const { isOverdue } = await getListingAvailability(context, listing.id, user.timeZone);
   if (isOverdue) {
     throw createConflictError(
       'rental_overdue',

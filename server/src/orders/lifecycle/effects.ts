@@ -22,7 +22,7 @@ import { getOpenDispute } from './orderState';
 
 export type OrderChanges = Partial<typeof orders.$inferInsert>;
 
-export type NewDispute = Pick<
+type NewDispute = Pick<
   typeof disputes.$inferInsert,
   'reason' | 'openedBy' | 'claimCents' | 'statements'
 >;
