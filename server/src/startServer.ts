@@ -13,6 +13,7 @@ import type { Settings } from './platform/settings';
 import type { Registry } from './registry';
 import { registerHealthRoutes } from './transport/healthRoutes';
 import { createHttpServer } from './transport/httpServer';
+import { registerOpenApiRoute } from './transport/openApi';
 import { createRouter } from './transport/router';
 import { createClientEventRouter, createSocketServer } from './transport/socketServer';
 
@@ -67,6 +68,7 @@ export async function startServer(options: ServerOptions) {
   };
   registry.addJob(sendEmailJob, mailer.sendEmail);
   registerHealthRoutes(registry, context);
+  registerOpenApiRoute(registry);
   registerFeatures(registry, context);
 
   /** Runs every sweep once. Returns the errors, because one failure must not skip the rest. */

@@ -87,7 +87,11 @@ export async function createHttpServer({
   await app.register(formbody);
   await app.register(multipart);
   await app.register(swagger, {
-    openapi: { openapi: '3.1.0', info: { title: 'Quadside API', version: '1' } },
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Quadside API', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
     transform: jsonSchemaTransform,
   });
   return app;

@@ -48,9 +48,17 @@ export function getRequestsPerMinute(endpoint: Endpoint): number {
   return endpoint.method === 'GET' ? READS_PER_MINUTE : WRITES_PER_MINUTE;
 }
 
-function buildRouteSchema({ summary, params, query, body, response }: Endpoint): FastifySchema {
+function buildRouteSchema({
+  summary,
+  access,
+  params,
+  query,
+  body,
+  response,
+}: Endpoint): FastifySchema {
   return {
     summary,
+    security: access === 'public' ? [] : [{ session: [] }],
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),

@@ -1,6 +1,6 @@
 import type { Photo } from '@quadside/core/media';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { createStyles, radius, spacing } from '../../theme';
 import { Row, Touchable } from '../ui';
 import { PhotoImage } from './PhotoImage';
@@ -30,7 +30,16 @@ export function PhotoCarousel({ photos, height }: { photos: Photo[]; height: num
             aria-label={`Open photo ${index + 1} of ${photos.length}`}
             onPress={() => setIsViewerOpen(true)}
           >
-            <PhotoImage photo={photo} size="full" style={{ width, height }} />
+            {/* The feed has cached the cover's thumbnail, so it shows before the full file loads. */}
+            {index === 0 && (
+              <PhotoImage photo={photo} size="thumbnail" style={StyleSheet.absoluteFill} />
+            )}
+            <PhotoImage
+              photo={photo}
+              hasPlaceholder={index > 0}
+              size="full"
+              style={{ width, height }}
+            />
           </Touchable>
         ))}
       </ScrollView>

@@ -10,6 +10,7 @@ interface PhotoImageProps {
   size: PhotoSize;
   style: StyleProp<ImageStyle>;
   contentFit?: ImageContentFit;
+  hasPlaceholder?: boolean;
   /** The accessible label. Omit it when adjacent text already names the subject. */
   label?: string;
 }
@@ -19,6 +20,7 @@ export function PhotoImage({
   size,
   style,
   contentFit = 'cover',
+  hasPlaceholder = true,
   label = '',
 }: PhotoImageProps) {
   const { apiUrl } = useAppServices();
@@ -27,7 +29,7 @@ export function PhotoImage({
   return (
     <Image
       source={{ uri: apiUrl + getPhotoPath(photo, size), headers }}
-      placeholder={{ thumbhash: photo.thumbhash }}
+      placeholder={hasPlaceholder ? { thumbhash: photo.thumbhash } : undefined}
       placeholderContentFit={contentFit}
       contentFit={contentFit}
       recyclingKey={photo.id}
