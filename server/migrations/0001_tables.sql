@@ -261,6 +261,7 @@ CREATE TABLE "reports" (
 	"reason" "report_reason" NOT NULL,
 	"note" text NOT NULL,
 	"snapshot" jsonb NOT NULL,
+	"received_messages" text[] DEFAULT '{}' NOT NULL,
 	"status" "report_status" NOT NULL,
 	"action_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL

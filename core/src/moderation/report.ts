@@ -33,6 +33,9 @@ export const SAFETY_REASONS: readonly ReportReason[] = ['harassment', 'unsafe'];
 /** A report and its copy of the content are deleted this long after the decision. */
 export const REPORT_RETENTION_DAYS = 180;
 
+/** A report of a member copies this many of their messages to the reporter, which a block hides. */
+export const REPORTED_MESSAGE_COUNT = 10;
+
 export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
 
 const reportTargetSchema = z.object({ type: z.enum(REPORT_TARGET_TYPES), id: idSchema });

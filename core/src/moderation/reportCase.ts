@@ -37,6 +37,7 @@ export const reportCaseSchema = z.object({
       id: idSchema,
       reason: z.enum(REPORT_REASONS),
       note: z.string(),
+      receivedMessages: z.array(z.string()),
       source: z.enum(['member', 'self', 'automatic']),
       createdAt: timestampSchema,
     }),

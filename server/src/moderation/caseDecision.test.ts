@@ -1,9 +1,13 @@
 import { accountEndpoints } from '@quadside/core/accounts';
+import { housingEndpoints } from '@quadside/core/housing';
 import { listingEndpoints } from '@quadside/core/listings';
-import { safetyEndpoints } from '@quadside/core/moderation';
+import { moderationEndpoints, safetyEndpoints } from '@quadside/core/moderation';
+import { requestEndpoints } from '@quadside/core/requests';
 import { afterAll, describe, expect, it } from 'vitest';
+import { insertStreetTable, publishHousing } from '../../../test/support/housing';
 import { editListing, publishListing } from '../../../test/support/listings';
 import { createOrderDriver, readListingStatus, readOrder } from '../../../test/support/orders';
+import { saveRequest } from '../../../test/support/requests';
 import { decideCase, fileReport, listActions, undoAction } from '../../../test/support/safety';
 import { createTestPayments } from '../../../test/support/testPayments';
 import { startTestServer } from '../../../test/support/testServer';
@@ -12,6 +16,7 @@ const payments = createTestPayments();
 const server = await startTestServer({ payments });
 const driver = createOrderDriver(server, payments);
 const moderator = await server.createMember({ role: 'moderator' });
+await insertStreetTable(server.context, server.campus.id);
 afterAll(server.stop);
 
 /** Reports a target, applies `action` to it and returns the log entry. */
@@ -141,6 +146,41 @@ describe('hiding', () => {
   });
 });
 
+describe.each([
+  {
+    type: 'housing',
+    savePost: (owner, id) => publishHousing(owner, { id }),
+    readEndpoint: housingEndpoints.getHousing,
+  },
+  {
+    type: 'request',
+    savePost: (owner, id) => saveRequest(owner, {}, id),
+    readEndpoint: requestEndpoints.getRequest,
+  },
+])('a hidden $type post', ({ type, savePost, readEndpoint }) => {
+  async function createHiddenPost() {
+    const owner = await server.createMember();
+    const { id } = await savePost(owner, undefined);
+    return { owner, id, action: await moderateTarget(type, id, 'hide') };
+  }
+
+  async function getResponseStatus(id) {
+    return (await (await server.createMember()).send(readEndpoint, { params: { id } })).status;
+  }
+
+  it('stays out of view when its owner saves it again', async () => {
+    const { owner, id } = await createHiddenPost();
+    await expect(savePost(owner, id)).rejects.toThrow();
+    expect(await getResponseStatus(id)).toBe(404);
+  });
+
+  it('is back in view after an undo', async () => {
+    const { id, action } = await createHiddenPost();
+    await undoAction(moderator, action.id);
+    expect(await getResponseStatus(id)).toBe(200);
+  });
+});
+
 describe('suspending', () => {
   it('closes the open sockets of the member', async () => {
     const member = await server.createMember();
@@ -184,6 +224,17 @@ describe('undoing', () => {
     const action = await moderateTarget('listing', trade.listing.id, 'hide');
     await undoAction(moderator, action.id);
     expect(await readListingStatus(trade)).toBe(expectedStatus);
+  });
+
+  it('restores a sale that was refunded while hidden as a draft', async () => {
+    const trade = await driver.createDisputedSale();
+    const action = await moderateTarget('listing', trade.listing.id, 'hide');
+    await moderator.call(moderationEndpoints.decideDispute, {
+      params: { id: trade.order.disputes[0].id },
+      body: { decision: { type: 'refund' }, reason: 'Not as described.' },
+    });
+    await undoAction(moderator, action.id);
+    expect(await readListingStatus(trade)).toBe('draft');
   });
 
   it("brings a suspended member's posts back", async () => {

@@ -1,8 +1,9 @@
 import { OPEN_ORDER_STATUSES } from '@quadside/core/orders';
-import { and, eq, isNotNull, notInArray, sql } from 'drizzle-orm';
+import { and, eq, ne, notInArray, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { housingListings } from '../housing/tables';
 import { listings } from '../listings/tables';
+import { hasActiveOrder } from '../orders/availability';
 import { cancelUncollectedOrders } from '../orders/moderation';
 import { orders } from '../orders/tables';
 import { requests } from '../requests/tables';
@@ -14,7 +15,7 @@ function announcePostChange({ realtime }: Context, post: PostReference, campusId
   if (post.type === 'housing') realtime.emit(`campus:${campusId}`, 'housing.update', {});
 }
 
-/** Hides `post` and returns its previous status, or null if it was already hidden or deleted. */
+/** Hides `post` and returns the status to restore, or null if it was already hidden or deleted. */
 export async function hidePost(transaction: Context, post: PostReference): Promise<string | null> {
   const table = POST_TABLES[post.type];
   const [row] = await transaction.db
@@ -25,19 +26,22 @@ export async function hidePost(transaction: Context, post: PostReference): Promi
   if (!row) return null;
 
   await transaction.db.update(table).set({ status: 'hidden' }).where(eq(table.id, post.id));
-  if (post.type === 'listing') await cancelUncollectedOrders(transaction, { listingId: post.id });
   announcePostChange(transaction, post, row.campusId);
-  return row.status;
+  if (post.type !== 'listing') return row.status;
+
+  await cancelUncollectedOrders(transaction, { listingId: post.id });
+  const isReleased = row.status === 'reserved' && !(await hasActiveOrder(transaction, post.id));
+  return isReleased ? 'active' : row.status;
 }
 
-/** The order that reserved a listing can be cancelled or settled while the listing is hidden. */
-async function resolveReservedStatus({ db }: Context, listingId: string) {
-  const paidOrders = await db
+/** The order of a reserved or sold listing can change status while the listing is hidden. */
+async function resolveSaleStatus({ db }: Context, listingId: string) {
+  const saleOrders = await db
     .select({ status: orders.status })
     .from(orders)
-    .where(and(eq(orders.listingId, listingId), isNotNull(orders.paidAt)))
-    .orderBy(orders.paidAt);
-  const status = paidOrders.at(-1)?.status ?? 'cancelled';
+    .where(and(eq(orders.listingId, listingId), ne(orders.status, 'cancelled')))
+    .orderBy(orders.createdAt);
+  const status = saleOrders.at(-1)?.status ?? 'cancelled';
   if (OPEN_ORDER_STATUSES.includes(status)) return 'reserved';
   if (status === 'completed') return 'sold';
   return status === 'refunded' ? 'draft' : 'active';
@@ -50,10 +54,9 @@ export async function unhidePost(
   previousStatus: string,
 ): Promise<void> {
   const table = POST_TABLES[post.type];
-  const status =
-    previousStatus === 'reserved'
-      ? await resolveReservedStatus(transaction, post.id)
-      : previousStatus;
+  const status = ['reserved', 'sold'].includes(previousStatus)
+    ? await resolveSaleStatus(transaction, post.id)
+    : previousStatus;
   const [row] = await transaction.db
     .update(table)
     .set({ status: sql`${status}` })

@@ -72,6 +72,7 @@ export async function getReportCase(
       id: row.id,
       reason: row.reason,
       note: row.note,
+      receivedMessages: row.receivedMessages,
       source: getReportSource(row, moderator),
       createdAt: row.createdAt.toISOString(),
     })),

@@ -2,7 +2,7 @@ import type { Photo } from '@quadside/core/media';
 import type { PostType, ReportSnapshot, ReportTarget } from '@quadside/core/moderation';
 import { and, eq, isNull, notInArray, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import { messages, threadMembers } from '../chat/tables';
+import { messages } from '../chat/tables';
 import type { Context } from '../context';
 import { housingListings } from '../housing/tables';
 import { listings } from '../listings/tables';
@@ -107,20 +107,6 @@ async function findMessageContent(
     priceCents: null,
     photos: photo ? [photo] : [],
   };
-}
-
-/** Returns true if `userId` is a member of the thread of `messageId`. */
-export async function canReadMessage(
-  { db }: Context,
-  userId: string,
-  messageId: string,
-): Promise<boolean> {
-  const rows = await db
-    .select({ id: messages.id })
-    .from(messages)
-    .innerJoin(threadMembers, eq(threadMembers.threadId, messages.threadId))
-    .where(and(eq(messages.id, messageId), eq(threadMembers.userId, userId)));
-  return rows.length > 0;
 }
 
 /** Reads the current content of `target`. It ignores blocks, so a report can follow one. */

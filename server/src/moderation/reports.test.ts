@@ -4,6 +4,7 @@ import { mediaEndpoints } from '@quadside/core/media';
 import { moderationEndpoints } from '@quadside/core/moderation';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { openThread, sendMessage } from '../../../test/support/chat';
+import { insertStreetTable, publishHousing } from '../../../test/support/housing';
 import { editListing, publishListing } from '../../../test/support/listings';
 import { saveRequest } from '../../../test/support/requests';
 import { blockMember, decideCase, fileReport, listActions } from '../../../test/support/safety';
@@ -67,6 +68,13 @@ describe('filing a report', () => {
     expect(await getPhotoStatus(moderator, listing.photos[0])).toBe(200);
   });
 
+  it('copies a housing post', async () => {
+    await insertStreetTable(server.context, subject.campusId);
+    const { id, photos } = await publishHousing(subject);
+    await fileReport(reporter, 'housing', id);
+    expect((await getCase(id)).snapshots).toMatchObject([{ priceCents: 80_000, photos }]);
+  });
+
   it('copies a request', async () => {
     const { id } = await saveRequest(subject, { title: 'Bar fridge' });
     await fileReport(reporter, 'request', id);
@@ -81,6 +89,20 @@ describe('filing a report', () => {
     await blockMember(reporter, subject);
     await fileReport(reporter, 'message', message.id);
     expect((await getCase(message.id)).snapshots).toMatchObject([{ text: 'You will regret this' }]);
+  });
+
+  it("copies a blocked member's messages to the reporter, and no others", async () => {
+    const { threadId } = await receiveMessage('You will regret this');
+    await sendMessage(reporter, threadId, 'Please stop');
+    const otherListing = await publishListing(await createMember());
+    const otherThread = await openThread(subject, { listingId: otherListing.id });
+    await sendMessage(subject, otherThread.id, 'Is it available?');
+    await blockMember(reporter, subject);
+
+    await fileReport(reporter, 'user', subject.id);
+
+    const [report] = (await getCase(subject.id)).reports;
+    expect(report.receivedMessages).toEqual(['You will regret this']);
   });
 
   it('opens a chat photo to moderators', async () => {

@@ -12,12 +12,12 @@ import { getFirstRow } from '../platform/database';
 import { createConflictError, createNotFoundError } from '../platform/errors';
 import { notifyModerators } from './notices';
 import {
-  canReadMessage,
   findPostContent,
   findReportedContent,
   type PostReference,
   type ReportedContent,
 } from './reportedContent';
+import { canReadMessage, listReceivedMessages } from './reporterChats';
 import { reports } from './tables';
 
 const MAX_OPEN_REPORTS_PER_TARGET = 3;
@@ -28,6 +28,10 @@ async function insertReport(
   { target, reason, note }: ReportInput,
   { campusId, subjectId, ...snapshot }: ReportedContent,
 ): Promise<void> {
+  const receivedMessages =
+    reporterId && target.type === 'user'
+      ? await listReceivedMessages(transaction, reporterId, subjectId)
+      : [];
   const report = getFirstRow(
     await transaction.db
       .insert(reports)
@@ -40,6 +44,7 @@ async function insertReport(
         reason,
         note,
         snapshot,
+        receivedMessages,
         status: 'open',
         createdAt: transaction.clock.now(),
       })

@@ -60,6 +60,8 @@ export const reports = pgTable(
     reason: reportReason().notNull(),
     note: text().notNull(),
     snapshot: jsonb().$type<ReportSnapshot>().notNull(),
+    /** For a report of a member, their latest messages to the reporter, oldest first. */
+    receivedMessages: text().array().notNull().default([]),
     status: reportStatus().notNull(),
     /** The decision. Null while the report is open. */
     actionId: uuid().references(() => moderationActions.id),

@@ -1,6 +1,6 @@
 import { type Page, PAGE_SIZE } from '@quadside/core/common';
 import { type MemberProfile, type Review, STAR_VALUES } from '@quadside/core/reviews';
-import { and, count, countDistinct, desc, eq, isNotNull, or, sql } from 'drizzle-orm';
+import { and, count, countDistinct, desc, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { getMemberSummaryColumns } from '../accounts/users';
@@ -37,7 +37,8 @@ async function countTradingPartners({ db }: Context, memberId: string): Promise<
     .from(orders)
     .where(
       and(
-        eq(orders.status, 'completed'),
+        isNotNull(orders.completedAt),
+        ne(orders.status, 'refunded'),
         or(eq(orders.buyerId, memberId), eq(orders.sellerId, memberId)),
       ),
     );

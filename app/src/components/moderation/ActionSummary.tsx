@@ -35,7 +35,7 @@ export function ActionSummary({ action }: { action: ModerationAction }) {
         </Text>
         <Text variant="small">“{action.reason}”</Text>
         <Text variant="caption" color="muted">
-          {action.moderatorName} · {formatTimestamp(action.createdAt)}
+          {`By ${action.moderatorName}\n${formatTimestamp(action.createdAt)}`}
         </Text>
       </Column>
     </Row>

@@ -2,7 +2,7 @@ import { formatCount } from '@quadside/core/common';
 import type { ReportCase } from '@quadside/core/moderation';
 import { Fragment } from 'react';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
-import { Card, Column, Divider, Row, SectionTitle, Text } from '../ui';
+import { Banner, Card, Column, Divider, Row, SectionTitle, Text } from '../ui';
 import { ReasonPill } from './ReasonPill';
 
 const SOURCE_LABELS = { member: 'A member', self: 'You', automatic: 'Automatic check' };
@@ -12,7 +12,7 @@ export function CaseReportsCard({ reports }: Pick<ReportCase, 'reports'>) {
   return (
     <Card>
       <SectionTitle icon="flag-outline" title={formatCount(reports.length, 'report')} />
-      {reports.map(({ id, reason, note, source, createdAt }, index) => (
+      {reports.map(({ id, reason, note, receivedMessages, source, createdAt }, index) => (
         <Fragment key={id}>
           {index > 0 && <Divider />}
           <Column gap="sm">
@@ -23,6 +23,13 @@ export function CaseReportsCard({ reports }: Pick<ReportCase, 'reports'>) {
               </Text>
             </Row>
             {note ? <Text>{note}</Text> : null}
+            {receivedMessages.length > 0 && (
+              <Banner
+                icon="chatbubbles-outline"
+                title="Their last messages to the reporter"
+                message={receivedMessages.map((message) => `“${message}”`).join('\n')}
+              />
+            )}
           </Column>
         </Fragment>
       ))}

@@ -69,6 +69,7 @@ export function DecisionSheet({
         control={control}
         name="reason"
         label="Reason"
+        placeholder="What you found, in a sentence or two"
         hint={wording.reasonHint}
         multiline
       />

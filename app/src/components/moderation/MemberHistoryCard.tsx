@@ -1,13 +1,12 @@
 import type { MemberHistory } from '@quadside/core/moderation';
 import { Fragment } from 'react';
-import { useAccount } from '../../hooks/useAccount';
+import { useFormatMonth } from '../../hooks/reviews/useFormatMonth';
 import { MemberRow } from '../members';
-import { formatJoinMonth } from '../reviews/formatJoinMonth';
 import { Card, Divider, Pill, SectionTitle, ValueRow } from '../ui';
 import { ActionSummary } from './ActionSummary';
 
 export function MemberHistoryCard({ history }: { history: MemberHistory }) {
-  const { timeZone } = useAccount().campus;
+  const formatMonth = useFormatMonth();
   return (
     <Card>
       <SectionTitle
@@ -16,7 +15,7 @@ export function MemberHistoryCard({ history }: { history: MemberHistory }) {
         trailing={history.isSuspended && <Pill tone="danger" label="Suspended" />}
       />
       <MemberRow member={history.member} />
-      <ValueRow label="Joined" value={formatJoinMonth(history.joinedAt, timeZone)} />
+      <ValueRow label="Joined" value={formatMonth(history.joinedAt)} />
       <ValueRow
         label="Upheld reports"
         value={String(history.upheldReportCount)}

@@ -27,10 +27,8 @@ export function SnapshotCard({ reportCase }: { reportCase: ReportCase }) {
           {index > 0 && <Divider />}
           <PhotoStrip photos={photos} size={92} />
           <Column gap="xs">
-            <Text variant="label">
-              {title}
-              {priceCents !== null && ` · ${formatPrice(priceCents)}`}
-            </Text>
+            {priceCents !== null && <Text variant="title">{formatPrice(priceCents)}</Text>}
+            <Text variant="label">{title}</Text>
             {text ? <Text selectable>{text}</Text> : null}
           </Column>
         </Fragment>

@@ -1,22 +1,21 @@
 import { formatCount } from '@quadside/core/common';
 import type { MemberProfile } from '@quadside/core/reviews';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../hooks/useAccount';
+import { useFormatMonth } from '../../hooks/reviews/useFormatMonth';
 import { radius, spacing } from '../../theme';
 import { Avatar, TierPill } from '../members';
 import { BrandSurface, Column, Row, StatRow, Text } from '../ui';
-import { formatJoinMonth } from './formatJoinMonth';
 
 function buildStats({ ratingAvg, ratingCount, completedTrades, partnerCount }: MemberProfile) {
   return [
     { value: ratingCount > 0 ? `★ ${ratingAvg.toFixed(1)}` : '–', label: 'Rating' },
-    { value: formatCount(completedTrades, 'trade'), label: 'Completed' },
+    { value: String(completedTrades), label: completedTrades === 1 ? 'Trade' : 'Trades' },
     { value: formatCount(partnerCount, 'person', 'people'), label: 'Traded with' },
   ];
 }
 
 export function ProfileCard({ profile }: { profile: MemberProfile }) {
-  const { timeZone } = useAccount().campus;
+  const formatMonth = useFormatMonth();
   return (
     <BrandSurface style={styles.card}>
       <Row gap="lg">
@@ -33,7 +32,7 @@ export function ProfileCard({ profile }: { profile: MemberProfile }) {
           <Row wrap gap="sm">
             <TierPill tier={profile.trustTier} />
             <Text variant="caption" color="onFillMuted">
-              Joined {formatJoinMonth(profile.createdAt, timeZone)}
+              Joined {formatMonth(profile.createdAt)}
             </Text>
           </Row>
         </Column>

@@ -1,5 +1,5 @@
 import type { Review } from '@quadside/core/reviews';
-import { useCampusFormat } from '../../hooks/useCampusFormat';
+import { useFormatMonth } from '../../hooks/reviews/useFormatMonth';
 import { Avatar } from '../members';
 import { Column, IconTile, Row, Text } from '../ui';
 import { Stars } from './Stars';
@@ -15,7 +15,7 @@ const ROLE_LABELS: Record<Review['authorRole'], string> = {
 
 /** One review's author, stars and text. Place it in a `Card`. */
 export function ReviewContent({ review }: { review: Review }) {
-  const { formatDay } = useCampusFormat();
+  const formatMonth = useFormatMonth();
   const { author, authorRole, stars, text, createdAt } = review;
   return (
     <Column gap="sm">
@@ -30,7 +30,7 @@ export function ReviewContent({ review }: { review: Review }) {
             {author?.displayName ?? 'A student'}
           </Text>
           <Text variant="caption" color="muted">
-            {ROLE_LABELS[authorRole]} · {formatDay(createdAt)}
+            {ROLE_LABELS[authorRole]} · {formatMonth(createdAt)}
           </Text>
         </Column>
         <Stars rating={stars} />

@@ -3,6 +3,7 @@ import {
   REPORT_REASON_LABELS,
   REPORT_REASONS,
   REPORT_TARGET_NOUNS,
+  REPORTED_MESSAGE_COUNT,
   reportInputSchema,
   type ReportReason,
   type ReportTarget,
@@ -39,6 +40,11 @@ export function ReportSheet({ isOpen, target, memberName, onClose }: ReportSheet
     defaultValues: { target, note: '' },
   });
   const reason = useWatch({ control, name: 'reason' });
+  const noun = REPORT_TARGET_NOUNS[target.type];
+  const evidenceNote =
+    target.type === 'user'
+      ? `A moderator will see their last ${REPORTED_MESSAGE_COUNT} messages to you.`
+      : `A moderator will see a copy of the ${noun}.`;
 
   const submitReport = handleSubmit((input) =>
     createReport.mutate(input, {
@@ -59,7 +65,7 @@ export function ReportSheet({ isOpen, target, memberName, onClose }: ReportSheet
   return (
     <Sheet
       isOpen={isOpen}
-      title={`Report this ${REPORT_TARGET_NOUNS[target.type]}`}
+      title={`Report this ${noun}`}
       onClose={onClose}
       footer={
         <>
@@ -93,7 +99,7 @@ export function ReportSheet({ isOpen, target, memberName, onClose }: ReportSheet
         name="note"
         label="What happened?"
         placeholder="Details help a moderator decide faster"
-        hint={`We never tell ${memberName} who sent a report.`}
+        hint={`We never tell ${memberName} who sent a report. ${evidenceNote}`}
         multiline
       />
     </Sheet>

@@ -24,10 +24,10 @@ const SECTION_LABELS = {
 function buildStats(overview: ModerationOverview | undefined) {
   const formatFigure = (key: keyof ModerationOverview) => String(overview?.[key] ?? '–');
   return [
-    { label: 'Urgent', value: formatFigure('safetyCaseCount') },
     { label: 'Reported', value: formatFigure('caseCount') },
     { label: 'Disputed', value: formatFigure('disputeCount') },
     { label: 'Stuck', value: formatFigure('failingTransferCount') },
+    { label: 'Urgent', value: formatFigure('safetyCaseCount') },
   ];
 }
 
