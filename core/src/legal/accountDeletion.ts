@@ -30,7 +30,7 @@ export const KEPT_ON_DELETION = {
 } satisfies Record<string, DeletionEffect>;
 
 export const DELETION_PRECONDITION =
-  'You can delete your account once your orders are finished, the time to dispute them has passed, and every refund and payout has gone through.';
+  'You can delete your account once your orders can no longer be disputed, and every refund and payout has gone through.';
 
 function buildSection(heading: string, effects: Record<string, DeletionEffect>): LegalSection {
   return {

@@ -37,7 +37,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
         "Your campus's moderators see what is reported, and the chat and photos of a disputed order.",
         'The payment processor handles your payments, and our mail provider delivers your emails.',
         'Google draws the maps, so it learns which area you are looking at.',
-        'Your school learns that you signed in to Quadside, and nothing about what you do here.',
+        'Your school learns that you signed in. We tell it nothing else, though our emails go to your school mailbox.',
       ],
     },
     {

@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { buildEndpointPath } from '@quadside/core/common';
+import { legalEndpoints } from '@quadside/core/legal';
 import { readFile } from 'node:fs/promises';
 import {
   chooseLibraryPhotos,
@@ -72,6 +74,11 @@ test('account tour: a visitor is refused, confirms an address and sets up a prof
   expect(await readFile(await download.path(), 'utf8')).toContain(LONG_NAME);
   await requestDeletion(page);
   await expect(findText(page, 'Choose your campus')).toBeVisible();
+
+  await page.goto(
+    stack.addresses.api.url + buildEndpointPath(legalEndpoints.getAccountDeletionPage),
+  );
+  await inspectScreen(page, 'public-page');
 });
 
 test('account tour: a member edits their profile, reads the rules and signs out', async ({
@@ -112,8 +119,12 @@ test('account tour: a member edits their profile, reads the rules and signs out'
   await pressButton(page, 'Back');
   await inspectScreen(page, 'me-scrolled');
 
+  const token = await page.evaluate(() => localStorage.getItem('sessionToken'));
+  const sameSessionPage = await openApp({ token });
+  await expect(sameSessionPage.getByRole('tab', { name: 'Me' })).toBeVisible();
   await pressButton(page, 'Sign out');
   await expect(findText(page, 'Sign out?')).toBeVisible();
   await pressButton(page, 'Sign out');
   await expect(findText(page, 'Choose your campus')).toBeVisible();
+  await expect(findText(sameSessionPage, 'Choose your campus')).toBeVisible();
 });

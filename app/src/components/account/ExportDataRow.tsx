@@ -17,7 +17,7 @@ export function ExportDataRow() {
     <MenuRow
       icon="download-outline"
       title="Export my data"
-      subtitle="Everything we store about you"
+      subtitle="Save a copy as a file"
       hasChevron={false}
       trailing={
         exportData.isPending && <ActivityIndicator aria-label="Exporting" color={colors.brand} />

@@ -1,6 +1,7 @@
-import { ERASED_ON_DELETION, KEPT_ON_DELETION } from '@quadside/core/legal';
+import { DELETION_PRECONDITION, ERASED_ON_DELETION, KEPT_ON_DELETION } from '@quadside/core/legal';
 import { ExportDataRow } from '../../components/account/ExportDataRow';
 import {
+  Banner,
   Button,
   ErrorBanner,
   ListRow,
@@ -32,26 +33,31 @@ export function DeleteAccountScreen() {
     if (isConfirmed) deleteAccount.mutate();
   }
 
-  const footer = (
+  function openOrders() {
+    deleteAccount.reset();
+    navigation.navigate('Orders');
+  }
+
+  const footer = hasErrorCode(deleteAccount.error, 'unsettled_orders') ? (
+    <>
+      <Banner
+        tone="danger"
+        icon="time-outline"
+        title="You still have an open order"
+        message={DELETION_PRECONDITION}
+      />
+      <Button label="View my orders" onPress={openOrders} />
+    </>
+  ) : (
     <>
       <ErrorBanner error={deleteAccount.error} />
-      {hasErrorCode(deleteAccount.error, 'unsettled_orders') ? (
-        <Button
-          label="View my orders"
-          onPress={() => {
-            deleteAccount.reset();
-            navigation.navigate('Orders');
-          }}
-        />
-      ) : (
-        <Button
-          variant="danger"
-          label="Delete my account"
-          disabled={!isOnline}
-          isLoading={deleteAccount.isPending}
-          onPress={confirmDeletion}
-        />
-      )}
+      <Button
+        variant="danger"
+        label="Delete my account"
+        disabled={!isOnline}
+        isLoading={deleteAccount.isPending}
+        onPress={confirmDeletion}
+      />
     </>
   );
 

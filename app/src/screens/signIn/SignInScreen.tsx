@@ -61,7 +61,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
                 icon="people-outline"
                 tone="good"
                 title="Students only"
-                subtitle="Everyone signs in the same way."
+                subtitle="Every member has a school account."
               />
               <ListRow
                 icon="lock-closed-outline"
@@ -73,7 +73,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
                 icon="eye-off-outline"
                 tone="good"
                 title="Your email stays private"
-                subtitle="Others see only the name that you choose."
+                subtitle="Others see only your display name."
               />
             </RowGroup>
           </>

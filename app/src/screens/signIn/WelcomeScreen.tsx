@@ -35,7 +35,7 @@ export function WelcomeScreen() {
           <Touchable onPress={() => navigate('Contact')}>
             <Banner
               title="Don't see your school?"
-              message="We haven't opened there yet. Ask for it."
+              message="It isn't supported yet. Ask us to add it."
               trailing={<Icon name="chevron-forward" size={18} color="brand" />}
             />
           </Touchable>

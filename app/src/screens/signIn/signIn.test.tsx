@@ -90,6 +90,15 @@ async function launchAndDismissBrowser() {
   return tokenStore;
 }
 
+async function launchToEmailStep(email: string | null) {
+  let resolveExchange;
+  completeSignIn.mockReturnValue(new Promise((resolve) => (resolveExchange = resolve)));
+  const tokenStore = await launchAndSignIn();
+  await waitFor(() => expect(completeSignIn).toHaveBeenCalled());
+  await act(async () => resolveExchange({ status: 'email_required', ticket: 'ticket', email }));
+  return tokenStore;
+}
+
 function emitLink(url: string) {
   const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
   return act(async () => listener({ url }));
@@ -168,8 +177,7 @@ it('disables signing in while offline', async () => {
 });
 
 it('asks for an address and then a code when the provider gave no address', async () => {
-  completeSignIn.mockResolvedValue({ status: 'email_required', ticket: 'ticket', email: null });
-  const tokenStore = await launchAndSignIn();
+  const tokenStore = await launchToEmailStep(null);
   fireEvent.changeText(await screen.findByLabelText('Student email'), 'Sam@campus.test ');
   await pressButton('Email me a code');
   fireEvent.changeText(await screen.findByLabelText('Code'), '123 456');
@@ -184,15 +192,10 @@ it('asks for an address and then a code when the provider gave no address', asyn
 
 it('shows a wrong code at its field and keeps the input', async () => {
   const message = "That code isn't right. 4 tries left.";
-  completeSignIn.mockResolvedValue({
-    status: 'email_required',
-    ticket: 'ticket',
-    email: 'sam@campus.test',
-  });
   confirmEmailCode.mockRejectedValue(
     new RequestError(400, { code: 'invalid_input', message, fields: { code: message } }),
   );
-  await launchAndSignIn();
+  await launchToEmailStep('sam@campus.test');
   fireEvent.changeText(await screen.findByLabelText('Code'), '123456');
   await pressButton('Confirm');
   expect(await screen.findByText(message)).toBeOnTheScreen();
