@@ -115,7 +115,7 @@ CREATE TABLE "offers" (
 	"thread_id" uuid NOT NULL,
 	"sender_id" uuid NOT NULL,
 	"amount_cents" integer NOT NULL,
-	"is_counter" boolean NOT NULL,
+	"countered_cents" integer,
 	"status" "offer_status" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone

@@ -1,9 +1,17 @@
+import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
-import { calendarDateSchema, createTextSchema, DAY_MS, idSchema, timestampSchema } from '../common';
+import {
+  calendarDateSchema,
+  createTextSchema,
+  DAY_MS,
+  getCalendarDate,
+  idSchema,
+  timestampSchema,
+} from '../common';
 
 export const MEETUP_SPOT_MAX_LENGTH = 80;
 /** Covers the return of the longest rental that starts on the last bookable day. */
-export const MEETUP_MAX_DAYS_AHEAD = 125;
+const MEETUP_MAX_DAYS_AHEAD = 125;
 
 export const MEETUP_PURPOSES = ['pickup', 'return', 'viewing'] as const;
 export type MeetupPurpose = (typeof MEETUP_PURPOSES)[number];
@@ -53,6 +61,13 @@ export type Meetup = z.infer<typeof meetupSchema>;
 export type MeetupProposal = z.infer<typeof meetupProposalSchema>;
 export type MeetupAnswer = z.infer<typeof meetupAnswerSchema>;
 export type MeetupPlan = z.infer<typeof meetupPlanSchema>;
+
+/** Returns the date and the time of day at which `meetup` starts in `timeZone`. */
+export function getMeetupStart(meetup: Meetup, timeZone: string) {
+  const start = new TZDate(meetup.startsAt, timeZone);
+  const time = { hour: start.getHours(), minute: start.getMinutes() };
+  return { date: getCalendarDate(start, timeZone), time };
+}
 
 /** Returns the message that explains why `startsAt` cannot be proposed at `now`, if any. */
 export function findMeetupTimeProblem(startsAt: Date, now: Date): string | undefined {

@@ -14,7 +14,8 @@ export const offerSchema = z.object({
   id: idSchema,
   senderId: idSchema,
   amountCents: z.int(),
-  isCounter: z.boolean(),
+  /** For a counter-offer, the amount of the offer that it answers. */
+  counteredCents: z.int().nullable(),
   status: z.enum(OFFER_STATUSES),
   /** When an accepted offer stops being the buyer's checkout price. */
   expiresAt: timestampSchema.nullable(),

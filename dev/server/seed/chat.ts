@@ -71,16 +71,16 @@ export async function seedChat(seed: Seed): Promise<void> {
       ),
   );
 
-  await seedThread(seed, { housingId: place.id }, 27, [
+  await seedThread(seed, { housingId: place.id }, 49, [
     ['buyer', 'Hi Amélie! Are utilities included in the rent?'],
     ['amelie', "Heat and water are. Internet is $15 each. You're welcome to come and see it."],
     ['buyer', "Great, I'll check my lab schedule and suggest a time."],
   ]);
-  await seedThread(seed, { requestId: request.id }, 9, [
+  await seedThread(seed, { requestId: request.id }, 23, [
     ['sofia', 'I have one that lived under my desk in first year. Still looking?'],
     ['buyer', 'Yes! How tall is it?'],
   ]);
-  await seedThread(seed, await getListingTarget('Laser printer'), 5, [
+  await seedThread(seed, await getListingTarget('Laser printer'), 2, [
     ['wei', 'Does it come with toner? I could pick it up tonight.', { kind: 'offer', cents: 4500 }],
   ]);
   await seedThread(seed, await getListingTarget('Organic Chemistry, 8th ed.'), 1.5, [

@@ -26,9 +26,9 @@ const cursorSchema = z.tuple([sequenceSchema]);
 export type MessageCards = Partial<Pick<Message, 'listing' | 'offer' | 'meetup'>>;
 
 export function toOffer(row: OfferRow): Offer {
-  const { id, senderId, amountCents, isCounter, status } = row;
+  const { id, senderId, amountCents, counteredCents, status } = row;
   const expiresAt = row.expiresAt?.toISOString() ?? null;
-  return { id, senderId, amountCents, isCounter, status, expiresAt };
+  return { id, senderId, amountCents, counteredCents, status, expiresAt };
 }
 
 export function toMeetup(row: MeetupRow): Meetup {

@@ -57,7 +57,7 @@ export function makeOffer(
         threadId,
         senderId: user.id,
         amountCents,
-        isCounter,
+        counteredCents: isCounter ? replacedOffer.amountCents : null,
         status: 'pending',
         createdAt: clock.now(),
       })

@@ -7,7 +7,6 @@ import {
 import type { Photo } from '@quadside/core/media';
 import { sql } from 'drizzle-orm';
 import {
-  boolean,
   check,
   index,
   integer,
@@ -89,7 +88,7 @@ export const offers = pgTable(
     threadId: createThreadIdColumn(),
     senderId: createUserIdColumn(),
     amountCents: integer().notNull(),
-    isCounter: boolean().notNull(),
+    counteredCents: integer(),
     status: offerStatus().notNull(),
     createdAt: createTimestampColumn().notNull(),
     /** Set on acceptance. */

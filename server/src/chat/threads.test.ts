@@ -9,6 +9,7 @@ import {
   openThread,
   sendMessage,
 } from '../../../test/support/chat';
+import { insertStreetTable, publishHousing } from '../../../test/support/housing';
 import { publishListing } from '../../../test/support/listings';
 import { setUpOrderTests } from '../../../test/support/orderTestServer';
 import { saveRequest } from '../../../test/support/requests';
@@ -45,6 +46,16 @@ describe('opening', () => {
       id: thread.threadId,
       subject: { status: 'reserved' },
       order: { id: order.id, isOpen: true },
+    });
+  });
+
+  it('pins a housing post, and plans a viewing at its address', async () => {
+    await insertStreetTable(server.context, server.campus.id);
+    const post = await publishHousing(await server.createMember());
+    const thread = await openThread(await server.createMember(), { housingId: post.id });
+    expect(thread).toMatchObject({
+      subject: { type: 'housing', title: post.address, priceCents: post.rentCents },
+      meetupPlan: { purpose: 'viewing', suggestedSpots: [post.address, 'Main library'] },
     });
   });
 

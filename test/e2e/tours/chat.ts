@@ -76,12 +76,12 @@ test('chat tour', async ({ stack, openApp }) => {
 
   const { id: threadId } = await openThread(buyer, { listingId: listing.id });
   for (let index = 1; index <= 22; index++) await sendMessage(buyer, threadId, `Question ${index}`);
-  await answerOffer(buyer, (await makeOffer(seller, threadId, 999_950)).id);
   const meetup = await proposeMeetup(seller, threadId, {
     startsAt: new Date(stack.clock.now().getTime() + 3 * DAY_MS).toISOString(),
     spot: 'The loading dock behind the music building, beside the freight elevator',
   });
   await answerMeetup(buyer, meetup.id);
+  await answerOffer(buyer, (await makeOffer(seller, threadId, 999_950)).id);
   await openInboxThread(page, `Theo Lindqvist, ${LONG_TITLE}`);
   await expect(findButton(page, 'Buy for $9,999.50')).toBeVisible();
   await expect(findButton(page, 'Dismiss')).toBeHidden();

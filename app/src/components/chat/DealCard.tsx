@@ -31,6 +31,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   card: {
     width: 280,
     maxWidth: '100%',
+    marginVertical: 2,
     padding: spacing.md,
     borderWidth: 1,
     borderColor: colors.line,

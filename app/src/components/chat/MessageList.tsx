@@ -24,14 +24,14 @@ interface MessageListProps extends MessageHandlers {
 
 export function MessageList({ thread, query, ...handlers }: MessageListProps) {
   const styles = useStyles();
-  const { timeZone } = useAccount().campus;
+  const account = useAccount();
   const { formatDay } = useCampusFormat();
   const entries = useOutboxEntries(thread.id);
   const listRef = useRef<FlatList<TimelineItem>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const items = useMemo(
-    () => buildTimeline(query.data ?? [], entries, timeZone),
-    [query.data, entries, timeZone],
+    () => buildTimeline(query.data ?? [], entries, account),
+    [query.data, entries, account],
   );
 
   const newestLocalId = entries.at(-1)?.localId;

@@ -1,6 +1,8 @@
 import { findNegotiablePriceCents, type Offer, type Thread } from '@quadside/core/chat';
+import { formatDateTime } from '@quadside/core/common';
 import { StyleSheet } from 'react-native';
 import { useAnswerOffer } from '../../hooks/chat/useOffers';
+import { useAccount } from '../../hooks/useAccount';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getServerTime } from '../../services/serverClock';
@@ -8,7 +10,7 @@ import { Button, type PillProps, Row, Text } from '../ui';
 import { DealCard } from './DealCard';
 
 const STATUS_PILLS: Record<Offer['status'], PillProps> = {
-  pending: { label: 'Waiting', tone: 'warning' },
+  pending: { label: 'Open', tone: 'warning' },
   accepted: { label: 'Accepted', tone: 'good' },
   declined: { label: 'Declined', tone: 'danger' },
   replaced: { label: 'Replaced', tone: 'muted' },
@@ -33,7 +35,7 @@ export function OfferCard({ offer, thread, onCounter }: OfferCardProps) {
     <DealCard
       icon="pricetag-outline"
       tone={isVoid ? 'muted' : 'accent'}
-      title={offer.isCounter ? 'Counter-offer' : 'Offer'}
+      title={offer.counteredCents === null ? 'Offer' : 'Counter-offer'}
       status={isPending && isVoid ? CLOSED_PILL : STATUS_PILLS[offer.status]}
     >
       <Row wrap gap="sm" align="baseline">
@@ -53,14 +55,14 @@ export function OfferCard({ offer, thread, onCounter }: OfferCardProps) {
 }
 
 function AcceptanceNote({ thread, expiresAt }: { thread: Thread; expiresAt: string }) {
-  const { formatTimestamp } = useCampusFormat();
+  const { timeZone } = useAccount().campus;
   const isSuperseded = thread.agreedPrice !== null && thread.agreedPrice.expiresAt > expiresAt;
   const hasExpired = new Date(expiresAt) <= getServerTime();
   return (
     <Text variant="small" color="muted">
       {isSuperseded || hasExpired
         ? 'This price no longer applies.'
-        : `Price ends: ${formatTimestamp(expiresAt)}. The item isn't reserved until it's paid for.`}
+        : `This price lasts until ${formatDateTime(new Date(expiresAt), timeZone)}. The item isn't reserved until it's paid for.`}
     </Text>
   );
 }

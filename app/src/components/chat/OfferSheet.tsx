@@ -35,11 +35,12 @@ export function OfferSheet({ thread, askingCents, onClose }: OfferSheetProps) {
   const typedCents = amountSchema.safeParse(useWatch({ control, name: 'amountCents' })).data;
 
   const { pendingOffer, otherMember, isOwner } = thread;
-  const receivedCents =
-    pendingOffer?.senderId === otherMember.id ? pendingOffer.amountCents : undefined;
+  const receivedOffer = pendingOffer?.senderId === otherMember.id ? pendingOffer : undefined;
+  const receivedCents = receivedOffer?.amountCents;
+  const ownCents = receivedOffer?.counteredCents ?? undefined;
   const suggestedAmounts = isOwner
-    ? suggestOfferAmounts(askingCents, receivedCents)
-    : suggestOfferAmounts(receivedCents ?? askingCents);
+    ? suggestOfferAmounts(ownCents ?? askingCents, receivedCents)
+    : suggestOfferAmounts(receivedCents ?? askingCents, ownCents);
 
   function describeAmount(unitPriceCents: number): string {
     if (isOwner) return `You'd receive ${formatPrice(unitPriceCents)}.`;

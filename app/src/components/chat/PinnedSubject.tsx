@@ -18,22 +18,23 @@ interface PinnedSubjectProps {
 export function PinnedSubject({ thread, onOpenSheet }: PinnedSubjectProps) {
   const styles = useStyles();
   const { formatTimestamp } = useCampusFormat();
-  // While the user types, the bar keeps only its first row and leaves the space to messages.
+  // While the user types, the bar shows only the post and leaves the space to messages.
   const isExpanded = useKeyboardState((state) => !state.isVisible);
   const actions = useNextActions(thread, onOpenSheet);
-  const hasButtonRow = actions.length > 1;
-  const buttons = actions.map((action) => (
-    <Button key={action.label} isCompact grow={hasButtonRow} {...action} />
-  ));
   const meetup = thread.meetupPlan?.agreed;
 
   return (
     <Column style={styles.bar}>
-      <Row gap="sm">
+      <Row wrap gap="sm">
         <SubjectLink thread={thread} />
-        {!hasButtonRow && buttons}
+        {isExpanded && actions.length > 0 && (
+          <Row gap="sm" style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} isCompact grow {...action} />
+            ))}
+          </Row>
+        )}
       </Row>
-      {isExpanded && hasButtonRow && <Row gap="sm">{buttons}</Row>}
       {isExpanded && meetup && (
         <Row gap="sm">
           <Icon name="calendar" size={15} color="good" />
@@ -82,10 +83,13 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
     borderTopWidth: 1,
-    borderTopColor: colors.line,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  // Buttons that do not fit beside the link wrap to a row of their own, and fill it.
+  actions: { flexGrow: 1, maxWidth: '100%' },
+  link: { flexGrow: 100, flexBasis: 190, flexDirection: 'row', alignItems: 'center', gap: 10 },
   priceRow: { columnGap: 6, paddingTop: 2 },
 }));

@@ -1,4 +1,9 @@
-import { findMeetupTimeProblem, type MeetupPlan, meetupProposalSchema } from '@quadside/core/chat';
+import {
+  findMeetupTimeProblem,
+  getMeetupStart,
+  type MeetupPlan,
+  meetupProposalSchema,
+} from '@quadside/core/chat';
 import {
   addCalendarDays,
   calendarDateSchema,
@@ -28,20 +33,25 @@ export function createMeetupFormSchema(timeZone: string) {
     });
 }
 
-/** Returns the first daytime slot, at least an hour away, on the day that `plan` points to. */
-export function getMeetupFormDefaults(plan: MeetupPlan, now: Date, timeZone: string) {
-  const meetup = plan.proposed ?? plan.agreed;
+/** Returns the first daytime slot that is at least an hour away and not before `earliestDate`. */
+function getDefaultStart(earliestDate: string | null, now: Date, timeZone: string) {
   const today = getCalendarDate(now, timeZone);
-  const plannedDate = meetup
-    ? getCalendarDate(new Date(meetup.startsAt), timeZone)
-    : plan.suggestedDate;
-  const date = plannedDate && plannedDate > today ? plannedDate : today;
+  const date = earliestDate && earliestDate > today ? earliestDate : today;
   const hour = DEFAULT_HOURS.find(
     (candidate) => getZonedInstant(date, timeZone, candidate).getTime() >= now.getTime() + HOUR_MS,
   );
   return {
     date: hour === undefined ? addCalendarDays(date, 1) : date,
     time: { hour: hour ?? NOON, minute: 0 },
-    spot: meetup?.spot ?? plan.suggestedSpots[0] ?? '',
   };
+}
+
+/** The form starts from the current suggestion, so changing one part of it takes one step. */
+export function getMeetupFormDefaults(plan: MeetupPlan, now: Date, timeZone: string) {
+  const meetup = plan.proposed ?? plan.agreed;
+  const start =
+    meetup && new Date(meetup.startsAt) > now
+      ? getMeetupStart(meetup, timeZone)
+      : getDefaultStart(plan.suggestedDate, now, timeZone);
+  return { ...start, spot: meetup?.spot ?? plan.suggestedSpots[0] ?? '' };
 }

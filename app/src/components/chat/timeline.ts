@@ -1,10 +1,11 @@
+import type { Account } from '@quadside/core/accounts';
 import type { Message } from '@quadside/core/chat';
 import { getCalendarDate, MINUTE_MS } from '@quadside/core/common';
 import type { OutboxEntry } from '../../services/outboxStorage';
 
 const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
 
-export interface MessageItem {
+interface MessageItem {
   type: 'message';
   key: string;
   message: Message;
@@ -29,12 +30,15 @@ function isSameGroup(message: Message, nextMessage: Message | undefined): boolea
 export function buildTimeline(
   messages: Message[],
   entries: OutboxEntry[],
-  timeZone: string,
+  account: Account,
 ): TimelineItem[] {
+  const { timeZone } = account.campus;
+  // An own message keeps the key of its outbox entry, so its row stays mounted when it is stored.
+  const getKey = ({ id, senderId, localId }: Message) => (senderId === account.id && localId) || id;
   // A message whose acknowledgement was lost is in the history and still in the outbox.
-  const storedLocalIds = new Set(messages.map((message) => message.localId));
+  const storedKeys = new Set(messages.map(getKey));
   const items = entries
-    .filter((entry) => !storedLocalIds.has(entry.localId))
+    .filter((entry) => !storedKeys.has(entry.localId))
     .map((entry): TimelineItem => ({ type: 'outbox', key: entry.localId, entry }))
     .reverse();
 
@@ -42,7 +46,7 @@ export function buildTimeline(
   messages.forEach((message, index) => {
     const isLastInGroup =
       dates[index] !== dates[index - 1] || !isSameGroup(message, messages[index - 1]);
-    items.push({ type: 'message', key: message.id, message, isLastInGroup });
+    items.push({ type: 'message', key: getKey(message), message, isLastInGroup });
     if (dates[index] !== dates[index + 1])
       items.push({ type: 'day', key: `day:${message.id}`, timestamp: message.sentAt });
   });

@@ -1,7 +1,7 @@
 import type { Message, ReadMark, Thread } from '@quadside/core/chat';
 import type { Page } from '@quadside/core/common';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
-import { getMessagesKey, getThreadKey, INBOX_KEY } from './queryKeys';
+import { getMessagesKey, getThreadKey } from './queryKeys';
 
 type MessageHistory = InfiniteData<Page<Message>>;
 
@@ -29,7 +29,6 @@ export function cacheMessage(queryClient: QueryClient, message: Message): void {
   const cachedMessages = state?.data?.pages.flatMap((page) => page.items) ?? [];
   if (cachedMessages.some(({ id }) => id === message.id)) return;
 
-  void refreshQueries(queryClient, INBOX_KEY);
   if (state?.data) queryClient.setQueryData(queryKey, insertMessage(state.data, message));
   // setQueryData() clears `isInvalidated`, so a history that was stale is invalidated again.
   const wasCurrent = state?.data && state.fetchStatus === 'idle' && !state.isInvalidated;

@@ -41,6 +41,7 @@ export function useChatEvents(): void {
 
   useServerEvent('message.new', (message) => {
     receiveMessage(message);
+    refresh(INBOX_KEY);
     // The listing's own screen shows the agreed price.
     if (message.offer?.status === 'accepted') refresh(['listings']);
   });
