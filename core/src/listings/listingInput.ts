@@ -17,7 +17,7 @@ import {
 import { normalizeCourseCode, normalizeIsbn } from './textbook';
 
 export const LISTING_TITLE_MAX_LENGTH = 80;
-export const LISTING_DESCRIPTION_MAX_LENGTH = 2000;
+const LISTING_DESCRIPTION_MAX_LENGTH = 2000;
 export const MEET_LABEL_MAX_LENGTH = 80;
 const MAX_BLOCKED_DATE_COUNT = 366;
 
@@ -35,7 +35,7 @@ const dayCountSchema = z
   .max(MAX_RENTAL_DAYS, `A rental lasts at most ${MAX_RENTAL_DAYS} days.`);
 
 /** The rules for the fields of every published listing. */
-export const listingFields = {
+const listingFields = {
   title: createTextSchema({
     maxLength: LISTING_TITLE_MAX_LENGTH,
     requiredMessage: 'Enter a title.',
@@ -63,7 +63,7 @@ export const listingFields = {
 };
 
 /** The rules for the additional fields of a published rental. */
-export const rentalFields = {
+const rentalFields = {
   depositCents: createCentsSchema(MAX_DEPOSIT_CENTS),
   minDays: dayCountSchema,
   maxDays: dayCountSchema,
@@ -79,7 +79,7 @@ const publishedInputSchema = z.object({
 });
 
 /** A draft may omit any value, but the values that it has follow the same rules. */
-export const draftInputSchema = publishedInputSchema.extend({
+const draftInputSchema = publishedInputSchema.extend({
   isDraft: z.literal(true),
   type: z.enum(LISTING_TYPES),
   title: createTextSchema({ maxLength: LISTING_TITLE_MAX_LENGTH }).default(''),

@@ -1,5 +1,4 @@
-import type { MeetSpot } from '@quadside/core/campuses';
-import type { Category, Condition, ListingDetail } from '@quadside/core/listings';
+import type { ListingDetail } from '@quadside/core/listings';
 import { OPEN_ORDER_STATUSES, type OrderStatus } from '@quadside/core/orders';
 import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
@@ -12,6 +11,7 @@ import { isExpiredHold, isOverdue } from '../orders/availability';
 import { orders } from '../orders/tables';
 import { definePreparedQuery } from '../platform/database';
 import { createConflictError, createNotFoundError } from '../platform/errors';
+import { findMeetSpot } from './ownListings';
 import { listings } from './tables';
 
 interface OpenOrder {
@@ -55,16 +55,18 @@ const getDetailQuery = definePreparedQuery((db) => {
       status: listings.status,
       title: listings.title,
       description: listings.description,
-      category: sql<Category>`${listings.category}`,
-      condition: sql<Condition>`${listings.condition}`,
+      category: listings.category,
+      condition: listings.condition,
       courseCode: listings.courseCode,
       isbn: listings.isbn,
-      unitPriceCents: sql<number>`${listings.unitPriceCents}`,
+      unitPriceCents: listings.unitPriceCents,
       depositCents: listings.depositCents,
       minDays: listings.minDays,
       maxDays: listings.maxDays,
       photos: listings.photos,
-      meetSpot: sql<MeetSpot>`json_build_object('lat', ${listings.meetLat}, 'lng', ${listings.meetLng}, 'label', ${listings.meetLabel})`,
+      meetLat: listings.meetLat,
+      meetLng: listings.meetLng,
+      meetLabel: listings.meetLabel,
       publishedAt: listings.publishedAt,
       owner: getMemberSummaryColumns(users),
       agreedPriceCents: selectAgreedPriceCents(listings.id, viewer.id, now),
@@ -89,8 +91,14 @@ export async function getListingDetail(
     now: clock.now(),
   });
   if (!row) throw createNotFoundError('listing');
-  if (row.status === 'draft' || !row.publishedAt)
+  if (row.status === 'draft')
     throw createConflictError('listing_is_draft', "This listing isn't published.");
+
+  const { category, condition, unitPriceCents, publishedAt } = row;
+  const meetSpot = findMeetSpot(row);
+  // A moderator can hide a listing after its owner has turned it into an incomplete draft.
+  if (!category || !condition || unitPriceCents === null || !publishedAt || !meetSpot)
+    throw createNotFoundError('listing');
 
   const openOrders = row.openOrders ?? [];
   const isSellerOfReserved = row.status === 'reserved' && row.owner.id === user.id;
@@ -100,7 +108,11 @@ export async function getListingDetail(
   );
   return {
     ...row,
-    publishedAt: row.publishedAt.toISOString(),
+    category,
+    condition,
+    unitPriceCents,
+    meetSpot,
+    publishedAt: publishedAt.toISOString(),
     isHeldByOther: row.type === 'sale' && hasOtherHold,
     isOverdue: openOrders.some((order) => order.isOverdue),
     viewerOrder: viewerOrder ?? null,

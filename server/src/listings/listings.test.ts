@@ -147,6 +147,20 @@ describe('drafts', () => {
     await expect(viewer.call(getListing, request)).rejects.toMatchObject(NOT_FOUND);
   });
 
+  it('tells the owner who opens a draft that it is one', async () => {
+    const request = toRequest(await saveDraft(owner));
+    await expect(owner.call(getListing, request)).rejects.toMatchObject({
+      code: 'listing_is_draft',
+    });
+  });
+
+  it('has no detail for an incomplete draft that a moderator hid', async () => {
+    const listing = await publishListing(owner);
+    await editListing(owner, listing.id, { isDraft: true, unitPriceCents: null });
+    await setStatus(listing, 'hidden');
+    await expect(owner.call(getListing, toRequest(listing))).rejects.toMatchObject(NOT_FOUND);
+  });
+
   it('keeps the first publication time when a listing is published again', async () => {
     const listing = await publishListing(owner);
     await owner.call(unpublishListing, toRequest(listing));

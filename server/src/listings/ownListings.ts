@@ -1,3 +1,4 @@
+import type { MeetSpot } from '@quadside/core/campuses';
 import { type Page, PAGE_SIZE } from '@quadside/core/common';
 import type {
   EditableListing,
@@ -17,11 +18,19 @@ function isOwnedBy(user: SessionUser): SQL | undefined {
   return and(eq(listings.ownerId, user.id), ne(listings.status, 'deleted'));
 }
 
-export function toOwnListing({ meetLat, meetLng, meetLabel, ...row }: ListingRow): OwnListing {
-  const hasMeetSpot = meetLat !== null && meetLng !== null && meetLabel !== null;
+export function findMeetSpot({
+  meetLat,
+  meetLng,
+  meetLabel,
+}: Pick<ListingRow, 'meetLat' | 'meetLng' | 'meetLabel'>): MeetSpot | null {
+  if (meetLat === null || meetLng === null || meetLabel === null) return null;
+  return { lat: meetLat, lng: meetLng, label: meetLabel };
+}
+
+export function toOwnListing(row: ListingRow): OwnListing {
   return {
     ...row,
-    meetSpot: hasMeetSpot ? { lat: meetLat, lng: meetLng, label: meetLabel } : null,
+    meetSpot: findMeetSpot(row),
     publishedAt: row.publishedAt?.toISOString() ?? null,
   };
 }

@@ -78,9 +78,13 @@ test('listings tour: detail, My listings and the form', async ({ stack, openApp 
   await inspectScreen(page, 'listing-bookings');
   await pressButton(page, 'More options');
   await pressButton(page, /^Unpublish/);
-  await chooseOption(page, 'Drafts · 2');
+  await chooseOption(page, /^Drafts/);
   await expect(findText(page, 'Mini fridge')).toBeVisible();
   await inspectScreen(page, 'my-listings-drafts');
+  await pressButton(page, 'Options for Mini fridge');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete listing');
+  await expect(findText(page, 'Mini fridge')).toBeHidden();
   await pressButton(page, 'Back');
 
   await fillListingForm(page, {

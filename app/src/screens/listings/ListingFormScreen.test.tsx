@@ -1,6 +1,6 @@
 import { PHOTO_LIMIT_MESSAGE } from '@quadside/core/media';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { Modal } from 'react-native';
 import { buildAccount, buildPhoto } from '../../../../test/app/builders';
@@ -10,6 +10,7 @@ import { writeUnfinishedForm } from '../../hooks/listings/useUnfinishedForm';
 import { listingsApi } from '../../services/listingsApi';
 import { uploadPhoto } from '../../services/photoUpload';
 import { createConnectionError, RequestError } from '../../services/requestError';
+import { recordServerTime } from '../../services/serverClock';
 import { ListingFormScreen } from './ListingFormScreen';
 
 jest.mock('expo-image-picker');
@@ -149,6 +150,45 @@ describe('steps', () => {
     await screen.unmountAsync();
     await renderForm();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Mini fridge');
+  });
+
+  it('clears a restored form on "Start over"', async () => {
+    await writeUnfinishedForm('sale', { listingId: LISTING.id, values: toFormValues(LISTING) });
+    await renderForm();
+    await userEvent.press(screen.getByText('Start over'));
+    await pressText('Clear the form');
+    await waitFor(() => expect(screen.getByLabelText('Title')).toHaveDisplayValue(''));
+  });
+});
+
+describe('blocking dates of a published rental', () => {
+  beforeEach(async () => {
+    recordServerTime(Date.parse('2027-03-02T15:00:00Z'));
+    const blockedDates = ['2027-03-20'];
+    const bookedRanges = [{ startDate: '2027-03-05', endDate: '2027-03-07' }];
+    jest
+      .spyOn(listingsApi, 'getOwnListing')
+      .mockResolvedValue({
+        ...LISTING,
+        type: 'rental',
+        publishedAt: '2027-02-20T15:00:00.000Z',
+        blockedDates,
+      });
+    jest.spyOn(listingsApi, 'getAvailability').mockResolvedValue({ blockedDates, bookedRanges });
+    await renderScreen(ListingFormScreen, { params: { listingId: LISTING.id, step: 'dates' } });
+    await screen.findByLabelText('Friday 5 March 2027, booked');
+  });
+
+  it('disables a booked date', () => {
+    expect(screen.getByLabelText('Sunday 7 March 2027, booked')).toBeDisabled();
+  });
+
+  it('saves the toggled dates', async () => {
+    await pressText('20');
+    await pressText('12');
+    await pressText('Save changes');
+    await screen.findByText('Changes saved');
+    expect(saveListing.mock.lastCall[0].body.blockedDates).toEqual(['2027-03-12']);
   });
 });
 
