@@ -5,6 +5,7 @@ import { mediaEndpoints } from '@quadside/core/media';
 import { notificationEndpoints } from '@quadside/core/notifications';
 import { signInEndpoints } from '@quadside/core/signIn';
 import { healthEndpoints } from '@quadside/server/transport/healthRoutes';
+import { openApiEndpoint } from '@quadside/server/transport/openApi';
 import { createJpeg } from '../support/apiClient';
 import type { RouteEntry } from './entry';
 import type { Records } from './records';
@@ -23,6 +24,7 @@ export async function listAccountEntries({
   return [
     [healthEndpoints.checkHealth, 'public'],
     [healthEndpoints.checkReadiness, 'public'],
+    [openApiEndpoint, 'public'],
     [campusEndpoints.listCampuses, 'public'],
     [legalEndpoints.getContact, 'public'],
     [legalEndpoints.getPrivacyPage, 'public'],
