@@ -20,7 +20,7 @@ import { hashIdentity } from '../signIn/identity';
 import { deleteAccountJob } from './jobs';
 import { PERSONAL_DATA_SOURCES } from './sources';
 
-const { server, payments, driver, advanceAndSweep, listSubjects } = await setUpOrderTests();
+const { server, payments, driver, advanceAndSweep } = await setUpOrderTests();
 const { db } = server.context;
 const oidcCampus = await startOidcCampus(server);
 afterAll(oidcCampus.stop);
@@ -191,7 +191,9 @@ describe('after deletion', () => {
 it("deletes an account from the operator's job, and confirms it by email", async () => {
   const member = await server.createMember();
   await enqueueJob(db, deleteAccountJob, { userId: member.id });
-  expect(await listSubjects(member)).toEqual(['Your Quadside account was deleted']);
+  expect(await server.listEmailsTo(member.email)).toMatchObject([
+    { subject: 'Your Quadside account was deleted' },
+  ]);
 });
 
 it('lets either a deletion or a concurrent checkout succeed, never both', async () => {
