@@ -8,7 +8,7 @@ import { useStore } from 'react-redux';
 import { buildAccount, buildMember } from './builders';
 import { createTestSocket, renderScreen } from './renderScreen';
 
-export function buildThread(overrides = {}) {
+function buildThread(overrides = {}) {
   return {
     id: randomUUID(),
     subject: {

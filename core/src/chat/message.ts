@@ -5,6 +5,9 @@ import { photoSchema } from '../media';
 import { meetupSchema } from './meetup';
 import { offerSchema } from './offer';
 
+/** Shown for an empty `body`, which the deletion of the sender's account leaves. */
+export const DELETED_MESSAGE_TEXT = 'Message deleted';
+
 /** A `notice` records the answer to an offer or a meet-up. */
 export const MESSAGE_KINDS = ['text', 'photo', 'listing', 'offer', 'meetup', 'notice'] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];

@@ -26,7 +26,7 @@ export const threadTargetSchema = z.union([
 ]);
 
 /** The current state of the post that a thread is about. */
-export const threadSubjectSchema = z.object({
+const threadSubjectSchema = z.object({
   type: z.enum(['sale', 'rental', 'housing', 'request']),
   id: idSchema,
   title: z.string(),

@@ -71,6 +71,11 @@ test('chat tour', async ({ stack, openApp }) => {
   await inspectScreen(page, 'chat-add-menu');
   await chooseLibraryPhotos(page, ['lab-coat']);
   await expect(findButton(page, 'Your photo')).toBeVisible();
+  await fillField(
+    page,
+    'Message',
+    'It has one small ink mark on the pocket. I can bring it to the library tomorrow.',
+  );
   await inspectScreen(page, 'chat-request');
   await pressButton(page, 'Back');
 
@@ -104,4 +109,9 @@ test('chat tour', async ({ stack, openApp }) => {
   await expect(findText(page, /^Not sent\./)).toBeVisible();
   await expect(findButton(page, 'Send')).toBeHidden();
   await inspectScreen(page, 'chat-unavailable');
+
+  const moderatorPage = await openApp(await stack.signInMember('moderator'));
+  await openTab(moderatorPage, 'Inbox');
+  await expect(findText(moderatorPage, 'No chats yet')).toBeVisible();
+  await inspectScreen(moderatorPage, 'inbox-empty');
 });

@@ -1,4 +1,4 @@
-import type { Message, Thread } from '@quadside/core/chat';
+import { DELETED_MESSAGE_TEXT, type Message, type Thread } from '@quadside/core/chat';
 import type { Photo } from '@quadside/core/media';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -31,13 +31,11 @@ export const MessageRow = memo(function MessageRow(props: MessageContentProps) {
   const time = useCampusFormat().formatTime(message.sentAt);
   const isOwn = message.senderId !== thread.otherMember.id;
 
+  const { body } = message;
+  if (body === '') return <Notice text={DELETED_MESSAGE_TEXT} />;
   if (message.kind === 'notice') {
     const actor = isOwn ? 'You' : thread.otherMember.displayName;
-    return (
-      <Text variant="smallMedium" color="muted" align="center" style={styles.notice}>
-        {`${actor} ${message.body.charAt(0).toLowerCase()}${message.body.slice(1)}`}
-      </Text>
-    );
+    return <Notice text={`${actor} ${body.charAt(0).toLowerCase()}${body.slice(1)}`} />;
   }
 
   function getFootnote(): Footnote {
@@ -54,6 +52,14 @@ export const MessageRow = memo(function MessageRow(props: MessageContentProps) {
     </MessageFrame>
   );
 });
+
+function Notice({ text }: { text: string }) {
+  return (
+    <Text variant="smallMedium" color="muted" align="center" style={styles.notice}>
+      {text}
+    </Text>
+  );
+}
 
 function MessageContent({
   message,

@@ -1,4 +1,4 @@
-import type { ThreadSummary } from '@quadside/core/chat';
+import { DELETED_MESSAGE_TEXT, type ThreadSummary } from '@quadside/core/chat';
 import { formatCalendarDate, getCalendarDate } from '@quadside/core/common';
 import { View } from 'react-native';
 import { useDraft, useOutboxEntries } from '../../hooks/chat/useOutbox';
@@ -34,7 +34,7 @@ function usePreview({ id, lastMessage, otherMember, unreadCount }: ThreadSummary
   if (draft.trim() && unreadCount === 0)
     return { prefix: 'Draft', prefixColor: 'accent', text: draft };
   const isOwn = lastMessage.senderId !== otherMember.id;
-  return { prefix: isOwn ? 'You' : undefined, text: lastMessage.body };
+  return { prefix: isOwn ? 'You' : undefined, text: lastMessage.body || DELETED_MESSAGE_TEXT };
 }
 
 function useShortTimestamp(timestamp: string): string {

@@ -60,6 +60,14 @@ describe('outbox', () => {
     expect(bubbles.map((bubble) => bubble.props.children)).toEqual(backend.listBodies());
   });
 
+  it('holds back later messages while it retries one that timed out', async () => {
+    const backend = stubChatBackend();
+    const app = await backend.startApp();
+    app.socket.emitWithAck.mockRejectedValueOnce(new Error('operation has timed out'));
+    await sendTexts('First', 'Second');
+    await waitFor(() => expect(backend.listBodies()).toEqual(['First', 'Second']));
+  });
+
   it('marks a refused message as not sent, and sends the rest of the queue', async () => {
     const backend = stubChatBackend();
     const app = await backend.startApp({ isConnected: false });
@@ -146,6 +154,13 @@ describe('receiving', () => {
     await backend.startApp();
     expect(await screen.findByText('Wed 5 March')).toBeOnTheScreen();
     expect(screen.getByText('Thu 6 March')).toBeOnTheScreen();
+  });
+
+  it('labels a message that an account deletion erased', async () => {
+    const backend = stubChatBackend();
+    backend.addMessage({ kind: 'photo', body: '' });
+    await backend.startApp();
+    expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
   });
 
   it('offers to report a message on a long press', async () => {
