@@ -2,7 +2,7 @@ import { formatDateRange, formatPrice } from '../common';
 import { CATEGORY_LABELS, CONDITION_LABELS } from '../listings';
 import type { SearchCriteria } from './criteria';
 
-export interface ActiveFilter {
+interface ActiveFilter {
   label: string;
   /** The change to the criteria that removes this filter. */
   removal: Partial<SearchCriteria>;

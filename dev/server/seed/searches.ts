@@ -9,6 +9,7 @@ const FAVOURITE_TITLES = [
   'Over-ear headphones',
   "Winter parka, women's M",
   'Human Anatomy and Physiology',
+  'Thermodynamics, 8th ed.',
   'Teapot and four cups',
 ];
 

@@ -16,7 +16,7 @@ interface Term {
 }
 
 /** Two `to_tsquery` inputs for one search text. Text without words gives '', which matches nothing. */
-export interface TextQuery {
+interface TextQuery {
   /** Matches every word in full, in its singular or plural form. */
   wholeWords: string;
   /** Also matches longer words, so "calc" finds "calculus". */

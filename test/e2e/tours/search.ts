@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { PAGE_SIZE } from '@quadside/core/common';
 import { renderPicture } from '../../../dev/server/seed/pictures';
 import { insertCampus, insertMember } from '../../support/accounts';
@@ -23,6 +23,11 @@ const ON_CAMPUS = {
 };
 const LONG_FEED_CARD_COUNT = 2000;
 const MAX_MOUNTED_TILE_COUNT = 60;
+
+async function uploadIconPhoto(member, icon: string) {
+  const picture = await renderPicture({ icons: [icon], backgroundIndex: 0 });
+  return (await member.uploadPhoto('public', picture.full)).id;
+}
 
 const findTiles = (page: Page) => page.getByTestId('listing-tile');
 
@@ -63,7 +68,13 @@ test('search tour: feeds, search, filters, favourites and saved searches', async
   await expect(findButton(page, 'Saved')).toBeVisible();
   await expect(findText(page, 'Search saved')).toBeHidden();
 
+  const heldRoutes: Route[] = [];
+  await page.route(/\/feed\?type=rental&sort=relevance$/, (route) => heldRoutes.push(route));
   await openTab(page, 'Rentals');
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await inspectScreen(page, 'search-loading');
+  await heldRoutes[0].continue();
+  await page.unrouteAll();
   await expect(findText(page, 'Three-person tent')).toBeVisible();
   await inspectScreen(page, 'search-rentals');
   await pressButton(page, 'Dates');
@@ -80,15 +91,14 @@ test('search tour: feeds, search, filters, favourites and saved searches', async
   await inspectScreen(page, 'search-favourites');
   await pressButton(page, 'Back');
 
-  const picture = await renderPicture({ icons: ['musical-keyboard'], backgroundIndex: 0 });
   await publishListing(seller, {
     title: LONG_TITLE,
     unitPriceCents: 1_000_000,
-    photoIds: [(await seller.uploadPhoto('public', picture.full)).id],
+    photoIds: [await uploadIconPhoto(seller, 'musical-keyboard')],
   });
   await stack.advanceClock(0);
   await expect(findText(page, '1 new match for “walnut piano”')).toBeVisible();
-  await pressButton(page, 'Dismiss');
+  await expect(findButton(page, 'Dismiss')).toBeHidden();
   await pressButton(page, 'Saved searches');
   await expect(findButton(page, /walnut piano.*1 new/)).toBeVisible();
   await inspectScreen(page, 'search-saved-searches');
@@ -127,7 +137,10 @@ test('search tour: a feed that is empty, then very long, then offline', async ({
   await expect(findText(page, 'Nothing here yet — be the first to list')).toBeVisible();
   await inspectScreen(page, 'search-empty');
 
-  const { id } = await publishListing(member, { title: 'Book 1' });
+  const { id } = await publishListing(member, {
+    title: 'Book 1',
+    photoIds: [await uploadIconPhoto(member, 'books')],
+  });
   const olderListings = Array.from({ length: LONG_FEED_CARD_COUNT - 1 }, (_value, index) => ({
     title: `Book ${index + 2}`,
     publishedAt: new Date(Date.UTC(2020, 0, 1) - index),
