@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
 import { Pressable, View } from 'react-native';
 
 /**
- * Renders each marker as a button, and reports a viewport 512 points wide around the camera.
+ * Renders the markers in a list, and reports a viewport 512 points wide around the camera.
  * A test taps the map with `fireEvent.press(screen.getByLabelText(label), { lat, lng })`.
  */
 export function TestMapView({
@@ -33,7 +33,7 @@ export function TestMapView({
       {markers.map((marker, index) => (
         <Pressable
           key={marker.key}
-          role="button"
+          role={onMarkerPress ? 'button' : 'img'}
           aria-label={marker.label}
           onPress={() => onMarkerPress?.(index)}
         >

@@ -2,8 +2,11 @@ import { housingEndpoints } from '@quadside/core/housing';
 import { CAMPUSES_DIRECTORY } from '@quadside/server/bundledPaths';
 import { readCampusDirectory } from '@quadside/server/campuses/campusDirectory';
 import type { Context } from '@quadside/server/context';
+import { importAddresses } from '@quadside/server/geocoding/addressImport';
 import { streets } from '@quadside/server/geocoding/tables';
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 /** Gives a test campus the bundled Kingston street table, which `publishHousing` needs. */
@@ -32,4 +35,21 @@ export async function publishHousing(member, { id = randomUUID(), ...overrides }
       ...overrides,
     },
   });
+}
+
+/** Imports `content` as an address file. Returns the import's report. */
+export async function importAddressFile(
+  { db }: Context,
+  campus,
+  content: string | Buffer,
+  onProgress?,
+) {
+  const directory = await mkdtemp(join(tmpdir(), 'quadside-addresses-'));
+  try {
+    const path = join(directory, 'addresses');
+    await writeFile(path, content);
+    return await importAddresses(db, campus, path, onProgress);
+  } finally {
+    await rm(directory, { recursive: true });
+  }
 }

@@ -20,3 +20,7 @@ export const housingFiltersSchema = z
   .partial();
 
 export type HousingFilters = z.infer<typeof housingFiltersSchema>;
+
+export function hasActiveFilters(filters: HousingFilters): boolean {
+  return Object.values(filters).some((value) => value !== undefined);
+}

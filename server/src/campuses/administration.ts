@@ -81,19 +81,21 @@ export async function activateCampus(db: Database, campus: CampusRow): Promise<v
   await db.update(campuses).set({ active: true }).where(eq(campuses.id, campus.id));
 }
 
-export async function setUserRole(
-  db: Database,
-  campus: CampusRow,
-  email: string,
-  role: UserRole,
-): Promise<void> {
-  const updated = await db
-    .update(users)
-    .set({ role })
-    .where(and(eq(users.campusId, campus.id), sql`lower(${users.email}) = lower(${email.trim()})`))
-    .returning({ id: users.id });
-  if (updated.length === 0)
+export async function getUserIdByEmail(db: Database, slug: string, email: string): Promise<string> {
+  const campus = await getCampusBySlug(db, slug);
+  const [user, ...others] = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.campusId, campus.id), sql`lower(${users.email}) = lower(${email.trim()})`));
+  if (!user) throw new SetupError(`Campus "${campus.slug}" has no account for ${email}.`);
+  // Accounts are keyed on the sign-on identity, and a school can reassign an address.
+  if (others.length > 0)
     throw new SetupError(
-      `Campus "${campus.slug}" has no account for ${email}. They must sign in once first.`,
+      `Campus "${campus.slug}" has more than one account for ${email}. Nothing was changed.`,
     );
+  return user.id;
+}
+
+export async function setUserRole(db: Database, userId: string, role: UserRole): Promise<void> {
+  await db.update(users).set({ role }).where(eq(users.id, userId));
 }

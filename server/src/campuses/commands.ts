@@ -1,9 +1,12 @@
 import { formatCount } from '@quadside/core/common';
 import { importAddresses } from '../geocoding/addressImport';
+import { deleteAccountJob } from '../personalData/jobs';
 import type { Database } from '../platform/database';
+import { enqueueJob } from '../platform/jobs';
 import {
   activateCampus,
   getCampusBySlug,
+  getUserIdByEmail,
   listAllCampuses,
   saveCampus,
   setUserRole,
@@ -59,7 +62,7 @@ export const CAMPUS_COMMANDS: Command[] = [
     parameters: ['CAMPUS', 'EMAIL'],
     summary: 'Give an account the moderator role',
     async run({ db, print }, slug, email) {
-      await setUserRole(db, await getCampusBySlug(db, slug), email, 'moderator');
+      await setUserRole(db, await getUserIdByEmail(db, slug, email), 'moderator');
       print(`${email} is a moderator.`);
     },
   },
@@ -68,8 +71,20 @@ export const CAMPUS_COMMANDS: Command[] = [
     parameters: ['CAMPUS', 'EMAIL'],
     summary: 'Remove the moderator role from an account',
     async run({ db, print }, slug, email) {
-      await setUserRole(db, await getCampusBySlug(db, slug), email, 'member');
+      await setUserRole(db, await getUserIdByEmail(db, slug, email), 'member');
       print(`${email} is not a moderator.`);
+    },
+  },
+  {
+    name: 'delete-account',
+    parameters: ['CAMPUS', 'EMAIL'],
+    summary: "Delete an account at its owner's request",
+    async run({ db, print }, slug, email) {
+      await enqueueJob(db, deleteAccountJob, { userId: await getUserIdByEmail(db, slug, email) });
+      print(
+        `Queued. The running server deletes the account of ${email} and emails a confirmation.`,
+      );
+      print('While an order is unsettled, it logs the refusal and retries.');
     },
   },
   {

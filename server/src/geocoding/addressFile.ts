@@ -40,7 +40,7 @@ const STREET_PART_COLUMNS = ['strname', 'strtype', 'strdir'];
 
 const propertySchema = z.union([z.string(), z.number()]).nullish();
 const featureSchema = z.object({
-  geometry: z.object({ coordinates: z.array(z.number()) }).nullable(),
+  geometry: z.object({ coordinates: z.array(propertySchema) }).nullable(),
   properties: z.object({ number: propertySchema, street: propertySchema }),
 });
 
@@ -99,7 +99,8 @@ async function* readCsvRows(
     const getCells = (names: string[]) =>
       names.map((name) => record[columns.indexOf(name)]).filter(Boolean);
     const getField = (field: keyof AddressFields) => getCells(COLUMN_NAMES[field])[0] ?? '';
-    const street = getField('street') || getCells(STREET_PART_COLUMNS).join(' ');
+    const streetParts = getCells(['strname']).length > 0 ? getCells(STREET_PART_COLUMNS) : [];
+    const street = getField('street') || streetParts.join(' ');
     yield {
       lineNumber: info.lines,
       fields: { lat: getField('lat'), lng: getField('lng'), number: getField('number'), street },
@@ -109,7 +110,8 @@ async function* readCsvRows(
 
 function parseFeature(line: string): AddressFields | undefined {
   try {
-    const { geometry, properties } = featureSchema.parse(JSON.parse(line));
+    // In a FeatureCollection that has one feature on each line, the lines end with a comma.
+    const { geometry, properties } = featureSchema.parse(JSON.parse(line.replace(/,\s*$/, '')));
     const [lng = '', lat = ''] = geometry?.coordinates.map(String) ?? [];
     return {
       lat,

@@ -34,7 +34,7 @@ export interface ImportReport {
 
 function parseDegrees(text: string): number {
   // Degrees have no thousands separator, so a comma is always a decimal comma.
-  return Number(text.replace(',', '.').replace('−', '-'));
+  return Number(text.normalize('NFKC').replace(',', '.').replace('−', '-'));
 }
 
 function parseFields(
@@ -76,7 +76,7 @@ async function insertBatch(db: Database, campusId: string, batch: ImportedAddres
   const streetRows = [...nameByKey].map(([key, name]) => ({
     campusId,
     key,
-    name: formatStreetName(name.normalize()),
+    name: formatStreetName(name.normalize().replaceAll('’', "'")),
     source: 'address_file' as const,
     points: [],
   }));

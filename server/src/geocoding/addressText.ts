@@ -22,7 +22,7 @@ const REGION_WORDS = 'canada ab bc mb nb nl ns nt nu on ont pe qc sk yt'.split('
 
 /** Splits `text` into its leading house number and the remainder. */
 export function parseHouseNumber(text: string): (HouseNumber & { remainder: string }) | undefined {
-  const plainText = text.replace(/\s*½/, ' 1/2');
+  const plainText = text.replace(/\s*½/, ' 1/2').normalize('NFKC');
   const match = HOUSE_NUMBER.exec(plainText);
   if (!match) return undefined;
   const [matchedText, digits, ...suffixes] = match;

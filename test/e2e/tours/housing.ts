@@ -1,5 +1,12 @@
 import { publishHousing } from '../../support/housing';
-import { fillField, findButton, findText, openTab, pressButton } from '../support/actions';
+import {
+  chooseOption,
+  fillField,
+  findButton,
+  findText,
+  openTab,
+  pressButton,
+} from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { inspectScreen } from '../support/inspectScreen';
 
@@ -43,8 +50,10 @@ test('housing tour', async ({ stack, openApp }) => {
   await pressButton(page, 'Clear filters');
 
   await expect(findButton(page, 'Pin, $990 a month')).toBeVisible();
+  await expect(findText(page, '165 King St W')).toBeVisible();
   await page.context().setOffline(true);
-  await expect(findText(page, 'Offline')).toBeVisible();
+  await expect(findText(page, 'Reconnect to list every place here')).toBeVisible();
+  await expect(findText(page, '165 King St W')).toBeVisible();
   await inspectScreen(page, 'housing-offline');
   await page.context().setOffline(false);
 
@@ -59,4 +68,10 @@ test('housing tour', async ({ stack, openApp }) => {
   await inspectScreen(page, 'housing-form-errors');
   await pressButton(page, 'Back');
   await pressButton(page, 'Discard');
+
+  await openTab(page, 'Me');
+  await pressButton(page, 'My listings');
+  await chooseOption(page, 'Housing');
+  await expect(findText(page, '$10,000')).toBeVisible();
+  await inspectScreen(page, 'housing-own');
 });

@@ -1,4 +1,4 @@
-import type { HousingFilters } from '@quadside/core/housing';
+import { hasActiveFilters, type HousingFilters } from '@quadside/core/housing';
 import { Button, ListRow } from '../ui';
 
 interface EmptyAreaProps {
@@ -18,7 +18,7 @@ export function EmptyArea({ hasPlacesElsewhere, filters, onClearFilters, onPost 
         subtitle="Move the map or zoom out to see more places."
       />
     );
-  if (Object.values(filters).some((value) => value !== undefined)) {
+  if (hasActiveFilters(filters)) {
     return (
       <ListRow
         icon="options-outline"

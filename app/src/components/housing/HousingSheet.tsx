@@ -1,10 +1,12 @@
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetFlatList,
+  type BottomSheetFlatListMethods,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import type { HousingCard } from '@quadside/core/housing';
-import { type ReactElement, type Ref, useMemo, useState } from 'react';
+import { formatCount } from '@quadside/core/common';
+import type { HousingCard, HousingPin } from '@quadside/core/housing';
+import { type ReactElement, type Ref, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
@@ -12,6 +14,7 @@ import {
   Button,
   Divider,
   Icon,
+  ListRow,
   QueryFallback,
   Row,
   Text,
@@ -51,8 +54,24 @@ function SheetHandle() {
   return <View style={useStyles().handle} />;
 }
 
+function OfflineRow() {
+  return (
+    <ListRow
+      icon="cloud-offline-outline"
+      tone="warning"
+      title="Reconnect to list every place here"
+    />
+  );
+}
+
+function formatTitle(pins: HousingPin[] | undefined): string {
+  if (!pins) return 'Places in this area';
+  return `${pins.length === 0 ? 'No places' : formatCount(pins.length, 'place')} in this area`;
+}
+
 interface HousingSheetProps {
-  title: string;
+  /** The pins in the visible map area. */
+  pins: HousingPin[] | undefined;
   query: PagedQuery<HousingCard>;
   emptyState: ReactElement;
   restingHeight: number;
@@ -60,13 +79,23 @@ interface HousingSheetProps {
 }
 
 /** The draggable list of the places in the visible map area. */
-export function HousingSheet({ title, query, emptyState, restingHeight, ref }: HousingSheetProps) {
+export function HousingSheet({ pins, query, emptyState, restingHeight, ref }: HousingSheetProps) {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [restingHeight, '100%'], [restingHeight]);
-  // Offline, the previous area's places would otherwise stay listed under the new area's title.
-  const cards = query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  // Offline, a new area cannot load, so the previous area's places that are in view are listed.
+  const isPartial = query.isPaused && (query.isPlaceholderData || !query.data);
+  const cards = isPartial
+    ? query.data?.filter((card) => pins?.some((pin) => pin.id === card.id))
+    : query.data;
+  const fallback = cards ? emptyState : <QueryFallback query={query} />;
+
+  // Placeholder data means that the area or the filters have just changed.
+  useEffect(() => {
+    if (query.isPlaceholderData) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query.isPlaceholderData]);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -87,8 +116,9 @@ export function HousingSheet({ title, query, emptyState, restingHeight, ref }: H
       backgroundComponent={SheetSurface}
       onChange={(index) => setIsExpanded(index > 0)}
     >
-      <SheetHeader title={title} isExpanded={isExpanded} />
+      <SheetHeader title={formatTitle(pins)} isExpanded={isExpanded} />
       <BottomSheetFlatList<HousingCard>
+        ref={listRef}
         data={cards}
         renderItem={({ item }: { item: HousingCard }) => (
           <View style={styles.row}>
@@ -96,7 +126,8 @@ export function HousingSheet({ title, query, emptyState, restingHeight, ref }: H
           </View>
         )}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={cards ? emptyState : <QueryFallback query={query} />}
+        ListHeaderComponent={isPartial ? OfflineRow : null}
+        ListEmptyComponent={isPartial ? null : fallback}
         ListFooterComponent={
           query.isFetchNextPageError ? (
             <Button variant="plain" label="Load more" onPress={loadNextPage} />
@@ -114,7 +145,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     borderTopLeftRadius: radius.header,
     borderTopRightRadius: radius.header,
     backgroundColor: colors.card,
-    boxShadow: shadows.floating,
+    boxShadow: `0 0 0 1px ${colors.line}, ${shadows.floating}`,
     pointerEvents: 'none',
   },
   handle: {

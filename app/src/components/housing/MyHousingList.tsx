@@ -1,15 +1,13 @@
-import type { ReactElement } from 'react';
 import { useOwnHousing } from '../../hooks/housing/useHousing';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PagedList, StateMessage } from '../ui';
 import { OwnHousingCard } from './OwnHousingCard';
 
-export function MyHousingList({ header }: { header?: ReactElement }) {
+export function MyHousingList() {
   const navigation = useAppNavigation();
   return (
     <PagedList
       query={useOwnHousing()}
-      header={header}
       renderItem={(card) => <OwnHousingCard card={card} />}
       emptyState={
         <StateMessage

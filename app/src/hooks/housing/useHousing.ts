@@ -1,8 +1,9 @@
 import type { Bounds } from '@quadside/core/campuses';
-import type { HousingFilters } from '@quadside/core/housing';
+import { hasActiveFilters, type HousingFilters } from '@quadside/core/housing';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 import { housingApi } from '../../services/housingApi';
+import { CACHE_MAX_AGE_MS } from '../../services/queryClient';
 import { usePagedQuery } from '../usePagedQuery';
 
 export function buildHousingQueryOptions(housingId: string) {
@@ -21,9 +22,9 @@ export function useHousingPins(filters: HousingFilters) {
     queryKey: ['housing', 'pins', filters],
     queryFn: ({ signal }) => housingApi.listPins({ query: filters, signal }),
     placeholderData: keepPreviousData,
-    // The response can hold thousands of pins. Only the current one is cached, and it is
+    // The response can hold thousands of pins. Only the unfiltered one stays cached, and it is
     // refetched only while the map is on screen.
-    gcTime: 0,
+    gcTime: hasActiveFilters(filters) ? 0 : CACHE_MAX_AGE_MS,
     subscribed: useIsFocused(),
   });
 }
@@ -35,6 +36,8 @@ export function useHousingInBounds(filters: HousingFilters, bounds: Bounds | und
       housingApi.listHousing({ query: { ...filters, ...bounds, cursor }, signal }),
     enabled: bounds !== undefined,
     keepPreviousItems: true,
+    // Each pan creates a new key, so earlier areas are not kept.
+    gcTime: 0,
   });
 }
 

@@ -1,7 +1,6 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { isInsideBounds } from '@quadside/core/campuses';
-import { formatCount } from '@quadside/core/common';
-import type { HousingFilters, HousingPin } from '@quadside/core/housing';
+import type { HousingFilters } from '@quadside/core/housing';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyArea } from '../../components/housing/EmptyArea';
@@ -20,12 +19,6 @@ import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 const LIST_ROW_HEIGHT = 108;
 /** In a shorter body, the resting sheet shows only its title, which leaves room for the map. */
 const MIN_BODY_HEIGHT_FOR_ROW = 600;
-
-function formatSheetTitle(pins: HousingPin[] | undefined, viewport: MapViewport | undefined) {
-  if (!pins || !viewport) return 'Places in this area';
-  const pinCount = pins.filter((pin) => isInsideBounds(pin, viewport.bounds)).length;
-  return `${pinCount === 0 ? 'No places' : formatCount(pinCount, 'place')} in this area`;
-}
 
 export function HousingScreen() {
   const navigation = useAppNavigation();
@@ -98,7 +91,7 @@ export function HousingScreen() {
         )}
         <HousingSheet
           ref={sheetRef}
-          title={formatSheetTitle(pins, viewport)}
+          pins={viewport && pins?.filter((pin) => isInsideBounds(pin, viewport.bounds))}
           query={listQuery}
           restingHeight={sheetHeight}
           emptyState={

@@ -83,6 +83,12 @@ export function GoogleMapView({
     });
   }
 
+  function handleMapReady() {
+    setIsReady(true);
+    // `onMapLoaded` waits for tiles, so it does not fire while the device is offline.
+    void reportViewport();
+  }
+
   function reportPress({ latitude, longitude }: LatLng) {
     onPress?.({ lat: latitude, lng: longitude });
   }
@@ -115,7 +121,7 @@ export function GoogleMapView({
       toolbarEnabled={false}
       showsIndoors={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={handleMapReady}
       onMapLoaded={reportViewport}
       onRegionChangeComplete={reportViewport}
       onPress={handleMapPress}
