@@ -3,12 +3,14 @@ import { publishListing } from '../support/listings';
 import { readListingStatus } from '../support/orders';
 import { chooseOption, fillField, findText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { inspectScreen } from './support/inspectScreen';
 import { openListing } from './support/listingForm';
 import {
   chooseCard,
   completePickup,
   findHeading,
   listReceipts,
+  openControlPage,
   openOrder,
   prepareTrading,
   pressOrderCard,
@@ -49,6 +51,7 @@ test('a slow payment, a locked code and a withdrawn dispute', async ({ stack, op
     await submitPickupCode(buyerPage, wrongCode);
     await expect(findHeading(buyerPage, 'The code is locked')).toBeVisible();
     await expect(findHeading(sellerPage, 'Your code is locked')).toBeVisible();
+    await inspectScreen(sellerPage, 'order-code-locked');
   });
 
   await test.step('a new code completes the sale', async () => {
@@ -118,9 +121,7 @@ test('an abandoned checkout, a cancellation and the 7-day refund', async ({ stac
     await pressOrderCard(page, 'Ironing board');
     await expect(findText(page, '6 days 23 h left to pick it up')).toBeVisible();
 
-    const controlPage = await page.context().newPage();
-    await controlPage.goto(stack.addresses.controlPage.url);
-    await pressRow(controlPage, 'Forward 7 days');
+    await pressRow(await openControlPage(page, stack), 'Forward 7 days');
 
     await expect(
       findText(page, "It wasn't picked up in time. $42.00 was refunded to your card."),

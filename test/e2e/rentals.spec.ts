@@ -2,6 +2,7 @@ import { addCalendarDays, HOUR_MS } from '@quadside/core/common';
 import { addPhotos, fillField, findText, openTab, pressButton } from './support/actions';
 import { pressCalendarDate } from './support/calendar';
 import { expect, test } from './support/fixtures';
+import { inspectScreen } from './support/inspectScreen';
 import { openListing, postListing } from './support/listingForm';
 import {
   completePickup,
@@ -9,7 +10,6 @@ import {
   listReceipts,
   openOrder,
   prepareTrading,
-  pressOrderCard,
 } from './support/orderScreens';
 
 const CAMERA = 'Film camera with 50 mm lens';
@@ -20,7 +20,7 @@ test('a deposit comes back by itself, and a damage claim is settled', async ({
   openApp,
 }) => {
   const { buyer, seller, driver } = await prepareTrading(stack);
-  const ownerPage = await openApp(seller);
+  const ownerPage = await openApp(seller, { viewport: { width: 360, height: 640 } });
   await postListing(ownerPage, { type: 'rental', title: CAMERA, price: '10', deposit: '50' });
   const renterPage = await openApp(buyer);
 
@@ -31,6 +31,7 @@ test('a deposit comes back by itself, and a damage claim is settled', async ({
     await pressCalendarDate(renterPage, addCalendarDays(driver.getToday(), 2));
     await pressButton(renterPage, /^Request rental/);
     await expect(findText(renterPage, 'Your $50 comes back by itself')).toBeVisible();
+    await inspectScreen(renterPage, 'checkout-rental');
     await pressButton(renterPage, 'Pay $81.50');
     await expect(findHeading(renterPage, 'Ready for pickup')).toBeVisible();
   });
@@ -55,8 +56,8 @@ test('a deposit comes back by itself, and a damage claim is settled', async ({
   await test.step('a second rental comes back damaged', async () => {
     await driver.createPickedUpRental({ buyer, seller, listingOverrides: { title: TRIPOD } });
     for (const page of [renterPage, ownerPage]) {
-      await pressButton(page, 'Back');
-      await pressOrderCard(page, TRIPOD);
+      await page.reload();
+      await openOrder(page, TRIPOD);
     }
     await pressButton(renterPage, 'I returned it');
     await pressButton(renterPage, 'Yes, I returned it');
@@ -65,6 +66,8 @@ test('a deposit comes back by itself, and a damage claim is settled', async ({
     await pressButton(ownerPage, 'Report damage');
     await fillField(ownerPage, 'Amount to claim', '$12,50');
     await fillField(ownerPage, 'What happened?', 'One leg clamp is cracked.');
+    await pressButton(ownerPage, 'Send claim');
+    await expect(findText(ownerPage, 'Add at least 1 photo.')).toBeInViewport();
     await addPhotos(ownerPage, ['clamp']);
     await pressButton(ownerPage, 'Send claim');
     await expect(findText(renterPage, 'One leg clamp is cracked.')).toBeVisible();

@@ -22,7 +22,8 @@ test('one student sells a textbook to another', async ({ stack, openApp }) => {
     await signInThroughProvider(sellerPage, 'newcomer');
     await finishProfileSetup(sellerPage);
     await fillListingForm(sellerPage, { title: TITLE, price: '40' });
-    await pressButton(sellerPage, 'Publish');
+    await pressButton(sellerPage, 'Set up payouts');
+    await expect(findHeading(sellerPage, 'Payout setup')).toBeVisible();
     await pressButton(await openProcessorPage(sellerPage, 'Set up payouts'), 'Use this account');
     await publishListingForm(sellerPage);
   });

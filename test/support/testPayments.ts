@@ -1,7 +1,7 @@
 import { DAY_MS } from '@quadside/core/common';
+import type { TransferKind } from '@quadside/core/payments';
 import type { Payments } from '@quadside/server/payments/payments';
 import { createProcessor } from '../../dev/server/processor/processor';
-import type { TransferKind } from '../../dev/server/processor/records';
 
 export type PaymentsMethod = keyof Payments;
 

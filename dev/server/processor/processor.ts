@@ -1,3 +1,4 @@
+import type { TransferKind } from '@quadside/core/payments';
 import type {
   PaymentIntent,
   Payments,
@@ -11,7 +12,6 @@ import {
   createRecords,
   type IntentRecord,
   type ProcessorRecords,
-  type TransferKind,
   type TransferRecord,
 } from './records';
 import { DECLINE_MESSAGE, SLOW_CARD_DELAY_MS, TEST_CARDS } from './testCards';
@@ -24,7 +24,7 @@ interface ProcessorOptions {
 }
 
 /** What a link to one of the processor's pages stands for. */
-export interface SetupSession {
+interface SetupSession {
   userId: string;
   returnUrl: string;
 }

@@ -1,3 +1,4 @@
+import type { TransferKind } from '@quadside/core/payments';
 import type {
   PaymentIntent,
   PayoutAccount,
@@ -8,7 +9,7 @@ import type {
 export const CARD_BEHAVIORS = ['succeeds', 'declines', 'slow'] as const;
 export type CardBehavior = (typeof CARD_BEHAVIORS)[number];
 
-export interface CardRecord extends SavedCard {
+interface CardRecord extends SavedCard {
   behavior: CardBehavior;
 }
 
@@ -20,8 +21,6 @@ export interface IntentRecord extends PaymentIntent {
   settlesAtMs: number | null;
 }
 
-export type TransferKind = 'refund' | 'payout';
-
 export interface TransferRecord extends Transfer {
   kind: TransferKind;
   orderId: string;
@@ -29,13 +28,13 @@ export interface TransferRecord extends Transfer {
 }
 
 /** A keyed collection. `set` is visible to `get` at once, and resolves when the write is durable. */
-export interface Collection<Value> {
+interface Collection<Value> {
   get(key: string): Value | undefined;
   set(key: string, value: Value): Promise<void>;
   values(): Iterable<Value>;
 }
 
-export type CollectionFactory = <Value>(name: string) => Collection<Value>;
+type CollectionFactory = <Value>(name: string) => Collection<Value>;
 
 export function createMemoryCollection<Value>(entries: [string, Value][] = []): Collection<Value> {
   const valueByKey = new Map(entries);

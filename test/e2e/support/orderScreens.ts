@@ -57,7 +57,14 @@ export async function openProcessorPage(page: Page, buttonName: string) {
   return popup;
 }
 
-export async function readPickupCode(sellerPage: Page) {
+/** Opens the "Clock and faults" page in a new tab beside `page`. */
+export async function openControlPage(page: Page, stack: JourneyStack) {
+  const controlPage = await page.context().newPage();
+  await controlPage.goto(stack.addresses.controlPage.url);
+  return controlPage;
+}
+
+export function readPickupCode(sellerPage: Page) {
   return findHeading(sellerPage, /^Pickup code/).innerText();
 }
 

@@ -10,6 +10,7 @@ import { inspectScreen } from '../support/inspectScreen';
 import { openListing } from '../support/listingForm';
 import {
   findHeading,
+  openControlPage,
   openFromMe,
   openOrder,
   openProcessorPage,
@@ -66,16 +67,21 @@ test('orders tour: a first purchase of $10,000', async ({ stack, openApp }) => {
   await inspectState(page, 'order-open-dispute', 'Choose a reason.');
   await pressButton(page, 'Back');
 
-  stack.processor.failingTransferKinds.add('refund');
+  const controlPage = await openControlPage(page, stack);
+  await pressRow(controlPage, 'Make refunds fail');
+  await inspectState(controlPage, 'control-page', 'Make refunds succeed');
+  await controlPage.close();
   await pressButton(page, 'Cancel order');
   await pressButton(page, 'Yes, cancel it');
   await inspectState(page, 'order-cancelled', 'refund is on its way');
+  await pressRow(page, 'Cancellation receipt');
+  await inspectState(page, 'receipt-cancelled', 'Order number');
   await page.reload();
   await openFromMe(page, 'Money');
   await inspectState(page, 'money-pending', /^Refund pending/);
   await pressButton(page, 'Back');
   await pressButton(page, 'Cards');
-  await inspectState(page, 'cards', 'Visa ending 0002');
+  await inspectState(page, 'cards', '•••• 0002');
   await pressButton(page, 'Remove Visa ending 0002');
   await pressButton(page, 'Remove card');
   await expect(findButton(page, 'Remove Visa ending 0002')).toBeHidden();

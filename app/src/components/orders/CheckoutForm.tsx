@@ -1,6 +1,6 @@
 import type { Order } from '@quadside/core/orders';
 import { useState } from 'react';
-import { usePayOrder } from '../../hooks/orders/useCheckout';
+import type { usePayOrder } from '../../hooks/orders/useCheckout';
 import { useAddCard, useCards } from '../../hooks/payments/useCards';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -12,20 +12,19 @@ import { OrderItemCard } from './OrderItemCard';
 import { PriceBreakdown } from './PriceBreakdown';
 import { formatMinutesLeft } from './wording/timeLeft';
 
-/** Checkout while the hold lasts. */
-export function CheckoutForm({
-  order,
-  holdRemainingMs,
-}: {
+interface CheckoutFormProps {
   order: Order;
+  payment: ReturnType<typeof usePayOrder>;
   holdRemainingMs: number;
-}) {
+}
+
+/** Checkout while the hold lasts. */
+export function CheckoutForm({ order, payment, holdRemainingMs }: CheckoutFormProps) {
   const { formatMoney } = useCampusFormat();
   const isOnline = useIsOnline();
   const isFree = order.totalCents === 0;
   const cards = useCards(!isFree);
   const cardSetup = useAddCard();
-  const payment = usePayOrder(order);
   const [chosenCardId, setChosenCardId] = useState<string>();
 
   const card = cards.data?.find(({ id }) => id === chosenCardId) ?? cards.data?.[0];

@@ -50,14 +50,6 @@ export function ConfirmPickupSheet({ order, onClose }: { order: Order; onClose()
       }
     >
       <OfflineBar detail="Reconnect to confirm" />
-      <Text color="muted">
-        {joinSentences(
-          `Check the item, then enter the ${PICKUP_CODE_LENGTH} digits that ${getPartner(order).displayName} shows you.`,
-          isSellerPaid
-            ? "This pays them, and you can't cancel afterwards."
-            : "You can't cancel afterwards.",
-        )}
-      </Text>
       <Field label="Pickup code" error={fieldState.error?.message}>
         <View
           style={[inputStyles.box, fieldState.error ? inputStyles.invalid : inputStyles.focused]}
@@ -74,6 +66,14 @@ export function ConfirmPickupSheet({ order, onClose }: { order: Order; onClose()
           />
         </View>
       </Field>
+      <Text color="muted">
+        {joinSentences(
+          `Check the item, then enter the ${PICKUP_CODE_LENGTH} digits that ${getPartner(order).displayName} shows you.`,
+          isSellerPaid
+            ? "This pays them, and you can't cancel afterwards."
+            : "You can't cancel afterwards.",
+        )}
+      </Text>
     </Sheet>
   );
 }

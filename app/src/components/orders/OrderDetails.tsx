@@ -64,11 +64,11 @@ export function OrderDetails({ order, listButtons }: OrderDetailsProps) {
           ))}
         </Row>
       )}
-      <OrderMoneyCard order={order} />
       <ConditionPhotosCard
         order={order}
         addButtons={listButtons('add_pickup_photos', 'add_return_photos')}
       />
+      <OrderMoneyCard order={order} />
       {order.disputes
         .filter((dispute) => dispute !== openDispute)
         .map((dispute) => (

@@ -1,14 +1,16 @@
 import { MAX_STATEMENT_LENGTH, type Order, type StatementInput } from '@quadside/core/orders';
 import type { Photo } from '@quadside/core/media';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import {
+  type FieldErrors,
   type FieldValues,
   FormProvider,
   useController,
   useFormContext,
   type UseFormReturn,
 } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsUploadingPhotos } from '../../hooks/usePhotoUpload';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -47,16 +49,22 @@ export function OrderForm<Values extends FieldValues, Input>({
   const isOnline = useIsOnline();
   const isUploading = useIsUploadingPhotos();
   const markSaved = useDiscardGuard(form.formState.isDirty);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
-  const submitForm = form.handleSubmit((input) =>
+  function sendInput(input: Input) {
     mutation.mutate(input, {
       onSuccess() {
         markSaved();
         navigation.goBack();
       },
       onError: (error) => applyServerErrors(error, form.setError),
-    }),
-  );
+    });
+  }
+
+  // An invalid text field takes focus, which reveals it. The photo field is last and cannot.
+  function revealPhotoError({ photoIds, ...otherErrors }: FieldErrors<Values>) {
+    if (photoIds && Object.keys(otherErrors).length === 0) scrollRef.current?.scrollToEnd();
+  }
 
   const footer = (
     <>
@@ -65,14 +73,14 @@ export function OrderForm<Values extends FieldValues, Input>({
         label={isUploading ? 'Uploading photos' : submitLabel}
         isLoading={mutation.isPending || isUploading}
         disabled={!isOnline}
-        onPress={submitForm}
+        onPress={() => form.handleSubmit(sendInput, revealPhotoError)()}
       />
     </>
   );
 
   return (
     <Screen title={title} offlineDetail="Reconnect to send this">
-      <ScrollBody footer={footer}>
+      <ScrollBody ref={scrollRef} footer={footer}>
         <Banner {...notice} />
         <Card>
           <Column gap="lg">

@@ -1,21 +1,32 @@
 import { formatDateRange } from '@quadside/core/common';
 import { findRentalRange, type OrderSummary } from '@quadside/core/orders';
-import { useCampusFormat } from '../../hooks/useCampusFormat';
+import { type CampusFormat, useCampusFormat } from '../../hooks/useCampusFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Thumbnail } from '../photos';
 import { Card, Column, Divider, Row, Text } from '../ui';
 import { OrderStatusPill } from './OrderStatusPill';
-import { getPartner } from './wording/orderFacts';
+import { formatLastDay, getPartner } from './wording/orderFacts';
 
 const RELATION_LABELS = {
   sale: { buyer: 'Bought from', seller: 'Sold to' },
   rental: { buyer: 'Rented from', seller: 'Lent to' },
 };
 
+/** Returns the next date that matters for an open order, and otherwise when it took place. */
+function describeTiming(order: OrderSummary, { formatDay }: CampusFormat): string {
+  const { status, deadlineAt } = order;
+  const range = findRentalRange(order);
+  if (status === 'picked_up') return `Due: ${formatLastDay(order)}`;
+  if (status === 'returned' && deadlineAt) return `Completes: ${formatDay(deadlineAt)}`;
+  if (range) return formatDateRange(range);
+  return status === 'paid' && deadlineAt
+    ? `Until: ${formatDay(deadlineAt)}`
+    : formatDay(order.createdAt);
+}
+
 export function OrderSummaryCard({ order }: { order: OrderSummary }) {
   const navigation = useAppNavigation();
-  const { formatMoney, formatDay } = useCampusFormat();
-  const range = findRentalRange(order);
+  const format = useCampusFormat();
   const amountCents = order.role === 'buyer' ? order.totalCents : order.itemCents;
 
   return (
@@ -36,10 +47,10 @@ export function OrderSummaryCard({ order }: { order: OrderSummary }) {
         <Row grow wrap gap="sm">
           <OrderStatusPill order={order} />
           <Text variant="caption" color="muted">
-            {range ? formatDateRange(range) : formatDay(order.createdAt)}
+            {describeTiming(order, format)}
           </Text>
         </Row>
-        <Text variant="label">{amountCents > 0 ? formatMoney(amountCents) : 'Free'}</Text>
+        <Text variant="label">{amountCents > 0 ? format.formatMoney(amountCents) : 'Free'}</Text>
       </Row>
     </Card>
   );

@@ -3,12 +3,17 @@ import { useRemoveCard } from '../../hooks/payments/useCards';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { IconButton } from '../ui';
 
-export function RemoveCardButton({ card }: { card: SavedCard }) {
+interface RemoveCardButtonProps {
+  card: SavedCard;
+  variant?: 'plain' | 'onFill';
+}
+
+export function RemoveCardButton({ card, variant = 'plain' }: RemoveCardButtonProps) {
   const removeCard = useRemoveCard();
   const isOnline = useIsOnline();
   return (
     <IconButton
-      variant="plain"
+      variant={variant}
       icon="trash-outline"
       label={`Remove ${formatCard(card)}`}
       disabled={!isOnline}

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { paymentsApi } from '../../services/paymentsApi';
 import { usePagedQuery } from '../usePagedQuery';
 
+// Both queries are in the `orders` scope, because they change whenever an order does.
 export function useMoneySummary() {
   return useQuery({
     queryKey: ['orders', 'moneySummary'],

@@ -2,9 +2,10 @@ import { findRentalRange, HOLD_MINUTES, type Order } from '@quadside/core/orders
 import { useEffect } from 'react';
 import { CardStackSkeleton } from '../../components/orders/CardStackSkeleton';
 import { CheckoutForm } from '../../components/orders/CheckoutForm';
+import { joinSentences } from '../../components/orders/wording/orderFacts';
 import { PaymentsOffMessage } from '../../components/payments/PaymentsOffMessage';
 import { QueryView, Screen, ScrollBody, StateMessage } from '../../components/ui';
-import { useReleaseHoldOnLeave } from '../../hooks/orders/useCheckout';
+import { usePayOrder, useReleaseHoldOnLeave } from '../../hooks/orders/useCheckout';
 import { useOrder } from '../../hooks/orders/useOrder';
 import { useStartCheckout } from '../../hooks/orders/useStartCheckout';
 import { useAccount } from '../../hooks/useAccount';
@@ -35,15 +36,17 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
 function UnpaidCheckout({ order }: { order: Order }) {
   const { paymentsAvailable } = useAccount();
   const now = useServerTime(1000);
+  const payment = usePayOrder(order);
   useReleaseHoldOnLeave(order);
 
   const holdRemainingMs = order.deadlineAt ? Date.parse(order.deadlineAt) - now.getTime() : 0;
   const isHeld =
-    order.status === 'pending_payment' && (holdRemainingMs > 0 || order.isPaymentProcessing);
+    order.status === 'pending_payment' &&
+    (holdRemainingMs > 0 || payment.isPending || order.isPaymentProcessing);
 
   if (order.totalCents > 0 && !paymentsAvailable) return <PaymentsOffMessage />;
   return isHeld ? (
-    <CheckoutForm order={order} holdRemainingMs={holdRemainingMs} />
+    <CheckoutForm order={order} payment={payment} holdRemainingMs={holdRemainingMs} />
   ) : (
     <EndedHold order={order} />
   );
@@ -58,7 +61,10 @@ function EndedHold({ order }: { order: Order }) {
         icon="time-outline"
         tone="warning"
         title="Your hold has ended"
-        message={`No payment went through. If it's still available, we'll hold it for another ${HOLD_MINUTES} minutes.`}
+        message={joinSentences(
+          order.status === 'cancelled' && 'No payment went through.',
+          `If it's still available, we'll hold it for another ${HOLD_MINUTES} minutes.`,
+        )}
         action={{
           label: 'Start again',
           isLoading: startCheckout.isPending,

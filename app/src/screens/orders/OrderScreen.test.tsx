@@ -98,6 +98,24 @@ describe('pickup', () => {
     await waitFor(() => expect(notificationAsync.mock.calls).toEqual([['success']]));
   });
 
+  it('says "Picked up" to the seller when a dispute was withdrawn before pickup', async () => {
+    await renderOrder({
+      ...PICKED_UP_SALE,
+      role: 'seller',
+      disputes: [
+        {
+          id: 'dispute-1',
+          reason: 'no_show',
+          outcome: 'withdrawn',
+          claimCents: null,
+          statements: [],
+        },
+      ],
+      timeline: [{ action: 'complete_sale', actor: 'system', createdAt: getTimestampIn(0) }],
+    });
+    expect(await screen.findByText('Picked up')).toBeOnTheScreen();
+  });
+
   it('draws six new digits on the phone for a locked code', async () => {
     const renewCode = jest.spyOn(ordersApi, 'renewCode').mockResolvedValue(buildOrder());
     await renderOrder({

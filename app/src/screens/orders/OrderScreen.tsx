@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { CardStackSkeleton } from '../../components/orders/CardStackSkeleton';
 import { ConfirmPickupSheet } from '../../components/orders/ConfirmPickupSheet';
 import { OrderDetails } from '../../components/orders/OrderDetails';
+import { PartnerSafetyButton } from '../../components/orders/PartnerSafetyButton';
 import { getRoleVerb } from '../../components/orders/wording/orderFacts';
 import { Button, QueryView, Row, Screen, ScrollBody } from '../../components/ui';
 import { useOpenThread } from '../../hooks/chat/useOpenThread';
@@ -19,6 +20,7 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
     <Screen
       title="Order"
       subtitle={orderQuery.data && `You are ${getRoleVerb(orderQuery.data).toLowerCase()}`}
+      headerAction={orderQuery.data && <PartnerSafetyButton order={orderQuery.data} />}
       offlineDetail="Reconnect to update this order"
     >
       <QueryView query={orderQuery} skeleton={<CardStackSkeleton heights={[164, 88, 72, 172]} />}>
@@ -59,8 +61,12 @@ function OrderBody({ order, onRefresh }: { order: Order; onRefresh(): unknown })
 
   return (
     <>
-      {/* The key scrolls back to the status card when the status changes. */}
-      <ScrollBody key={order.status} onRefresh={onRefresh} footer={!suspended && footer}>
+      {/* The key scrolls back to the top card when the status or the code changes. */}
+      <ScrollBody
+        key={`${order.status} ${order.pickupCode}`}
+        onRefresh={onRefresh}
+        footer={!suspended && footer}
+      >
         <OrderDetails order={order} listButtons={listButtons} />
       </ScrollBody>
       {isEnteringCode && (

@@ -1,12 +1,10 @@
-import { formatCard, type SavedCard } from '@quadside/core/payments';
+import type { SavedCard } from '@quadside/core/payments';
 import { PaymentsOffMessage } from '../../components/payments/PaymentsOffMessage';
-import { RemoveCardButton } from '../../components/payments/RemoveCardButton';
+import { SavedCardTile } from '../../components/payments/SavedCardTile';
 import {
   Banner,
   Button,
-  ListRow,
   QueryView,
-  RowGroup,
   Screen,
   ScrollBody,
   SkeletonRows,
@@ -63,16 +61,5 @@ function CardList({ cards }: { cards: SavedCard[] }) {
         message="Add one now, and checkout takes a single tap."
       />
     );
-  return (
-    <RowGroup>
-      {cards.map((card) => (
-        <ListRow
-          key={card.id}
-          icon="card-outline"
-          title={formatCard(card)}
-          trailing={<RemoveCardButton card={card} />}
-        />
-      ))}
-    </RowGroup>
-  );
+  return cards.map((card) => <SavedCardTile key={card.id} card={card} />);
 }

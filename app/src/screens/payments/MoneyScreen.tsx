@@ -22,6 +22,11 @@ export function MoneyScreen({ navigation }: ScreenProps<'Money'>) {
   const summaryQuery = useMoneySummary();
   const lines = useMoneyLines(kind);
 
+  function refetchAll() {
+    void summaryQuery.refetch();
+    return lines.refetch();
+  }
+
   const emptyState = (
     <StateMessage
       icon="wallet-outline"
@@ -56,7 +61,7 @@ export function MoneyScreen({ navigation }: ScreenProps<'Money'>) {
       <QueryView query={summaryQuery} skeleton={<CardStackSkeleton heights={[200, 44, 76, 76]} />}>
         {(summary) => (
           <PagedList
-            query={lines}
+            query={{ ...lines, refetch: refetchAll }}
             header={
               <Column gap="md">
                 <View style={styles.overview}>

@@ -24,7 +24,7 @@ export function getClaimCents(order: OrderRecord): number {
   return findOpenDispute(order)?.claimCents ?? 0;
 }
 
-export function formatLastDay({ endDate }: OrderRecord): string {
+export function formatLastDay({ endDate }: Pick<OrderRecord, 'endDate'>): string {
   return endDate ? formatCalendarDate(endDate) : '';
 }
 

@@ -153,7 +153,7 @@ function describeSettlement({ funds, transfers }: Order, wording: Wording): stri
 
 function describeCompleted(order: Order, wording: Wording): StatusNotice {
   const { isBuyer, partnerName, deadline } = wording;
-  const isHandedOverSale = order.kind === 'sale' && order.disputes.length === 0;
+  const isHandedOverSale = order.timeline.at(-1)?.action === 'complete_sale';
   const handover = isBuyer
     ? "It's yours."
     : `${partnerName} entered your code, so the item is theirs.`;
