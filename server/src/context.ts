@@ -4,6 +4,7 @@ import type { Database } from './platform/database';
 import type { Logger } from './platform/logger';
 import { createBufferedRealtime, type Realtime } from './platform/realtime';
 import type { Settings } from './platform/settings';
+import { runDatabaseTransaction } from './platform/transactions';
 
 /** The dependencies of an operation, passed as its first argument. */
 export interface Context {
@@ -25,7 +26,9 @@ export async function runTransaction<Result>(
   operation: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {
   const realtime = createBufferedRealtime(context.realtime);
-  const result = await context.db.transaction((db) => operation({ ...context, db, realtime }));
+  const result = await runDatabaseTransaction(context.db, (db) =>
+    operation({ ...context, db, realtime }),
+  );
   realtime.flush();
   return result;
 }

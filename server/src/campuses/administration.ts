@@ -4,6 +4,7 @@ import { users } from '../accounts/tables';
 import { streets } from '../geocoding/tables';
 import { type Database, getFirstRow } from '../platform/database';
 import { SetupError } from '../platform/settings';
+import { runDatabaseTransaction } from '../platform/transactions';
 import type { CampusData } from './campusDirectory';
 import { type CampusRow, campuses } from './tables';
 
@@ -49,7 +50,7 @@ async function assertUpdateAllowed(db: Database, { slug, ssoProvider, currency }
 export function saveCampus(db: Database, data: CampusData): Promise<CampusRow> {
   const { center, streets: streetTable, ...fields } = data;
   const values = { ...fields, centerLat: center.lat, centerLng: center.lng };
-  return db.transaction(async (transaction) => {
+  return runDatabaseTransaction(db, async (transaction) => {
     await assertDomainsUnused(transaction, data);
     await assertUpdateAllowed(transaction, data);
     const campus = getFirstRow(

@@ -8,6 +8,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { type CampusRow, campuses } from '../campuses/tables';
 import type { Database } from '../platform/database';
 import { SetupError } from '../platform/settings';
+import { runDatabaseTransaction } from '../platform/transactions';
 import { type AddressFields, readAddressRows } from './addressFile';
 import { type HouseNumber, parseHouseNumber } from './addressText';
 import { SkippedRows } from './skippedRows';
@@ -105,7 +106,7 @@ export function importAddresses(
   path: string,
   onProgress?: (rowCount: number) => void,
 ): Promise<ImportReport> {
-  return db.transaction(async (transaction) => {
+  return runDatabaseTransaction(db, async (transaction) => {
     await deleteImportedAddresses(transaction, campus.id);
     const skippedRows = new SkippedRows();
     const batch: ImportedAddress[] = [];

@@ -1,19 +1,18 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from './logger';
 
-/** The connection pool, or one transaction on it. */
-export type Database = PgDatabase<NodePgQueryResultHKT>;
+/** The connection pool, or one transaction on it from `runDatabaseTransaction`. */
+export type Database = Omit<NodePgDatabase, 'transaction'> & { $client: pg.Pool | pg.PoolClient };
 
 const CONNECTION_TIMEOUT_MS = 20_000;
 const RELEASE_DELAY_MS = 500;
 
 /**
- * drizzle (when BEGIN fails) and the socket.io adapter do not release a client whose connection
- * has closed. Each PostgreSQL restart would shrink the pool, until every query waited forever.
+ * The socket.io adapter does not release a client whose connection has closed. Each PostgreSQL
+ * restart would shrink its pool, until every event waited forever.
  */
 function releaseClosedClients(pool: pg.Pool): void {
   const acquiredClients = new WeakSet<pg.PoolClient>();
@@ -43,8 +42,8 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
   return pool;
 }
 
-export function createDatabase(pool: pg.Pool): Database {
-  return drizzle({ client: pool, casing: 'snake_case' });
+export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
+  return drizzle({ client, casing: 'snake_case' });
 }
 
 /** Returns the name of the constraint that `error` violated, if it is a constraint violation. */

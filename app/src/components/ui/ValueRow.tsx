@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -13,10 +14,14 @@ interface ValueRowProps {
 export function ValueRow({ label, value, isTotal, valueColor }: ValueRowProps) {
   return (
     <Row accessible gap="md" justify="space-between">
-      <Text variant={isTotal ? 'title' : 'body'}>{label}</Text>
+      <Text variant={isTotal ? 'title' : 'body'} style={styles.label}>
+        {label}
+      </Text>
       <Text variant={isTotal ? 'title' : 'label'} color={valueColor} align="right">
         {value}
       </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ label: { flexShrink: 0, maxWidth: '65%' } });
