@@ -91,6 +91,21 @@ test('safety: review, report, block, hide, suspend, split a damage dispute, dele
     );
   });
 
+  await test.step('lifting the suspension gives the app back', async () => {
+    await openTab(moderatorPage, 'Log');
+    await pressButton(moderatorPage, 'Lift suspension');
+    await confirmDecision(moderatorPage, 'Lift suspension', 'He has apologised.');
+    await expect(liamPage.getByRole('tab', { name: 'Marketplace' })).toBeVisible();
+  });
+
+  await test.step('a member unblocks under Me', async () => {
+    await buyerPage.reload();
+    await openFromMe(buyerPage, 'Blocked users');
+    await pressButton(buyerPage, 'Unblock Liam Gallagher');
+    await pressButton(buyerPage, 'Unblock');
+    await expect(findText(buyerPage, "You haven't blocked anyone")).toBeVisible();
+  });
+
   await test.step("a deleted account's review stays, without its name", async () => {
     const ameliePage = await openApp(amelie);
     await openFromMe(ameliePage, 'Delete account');

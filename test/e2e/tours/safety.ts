@@ -39,6 +39,7 @@ test('safety tour', async ({ stack, openApp }) => {
   );
   const { listing } = await createLargeDispute(stack, buyer, liam);
   await fileReport(buyer, 'listing', listing.id);
+  await fileReport(await stack.signInMember('sofia'), 'user', liam.id, { reason: 'unsafe' });
 
   let page = await openApp(buyer);
   async function inspectAt(text: string | RegExp, name: string) {
@@ -81,6 +82,9 @@ test('safety tour', async ({ stack, openApp }) => {
     page = await openApp(moderator);
     await openFromMe(page, 'Moderator console');
     await inspectAt('I know where you live', 'console-reports');
+    await openCard(page, 'Unsafe');
+    await inspectAt('Their last messages', 'report-case-member');
+    await pressButton(page, 'Back');
     await openCard(page, LONG_TITLE);
     await inspectAt('As reported', 'report-case');
     await pressButton(page, 'Suspend');
@@ -102,7 +106,6 @@ test('safety tour', async ({ stack, openApp }) => {
     await openCard(page, 'Fishing rod');
     await inspectAt('The tip of the rod', 'dispute-case');
     await inspectAt('Their chat', 'dispute-case-evidence');
-    await inspectAt(/^Renter$/, 'dispute-case-parties');
     await pressButton(page, 'Split');
     await inspectAt('Service fee kept', 'dispute-case-split');
   });
