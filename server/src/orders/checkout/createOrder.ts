@@ -75,6 +75,34 @@ const getActiveHoldsQuery = definePreparedQuery((db) =>
     .prepare('list_active_holds'),
 );
 
+const getHoldInsertQuery = definePreparedQuery((db) =>
+  db
+    .insert(orders)
+    .values({
+      status: 'pending_payment',
+      campusId: sql.placeholder('campusId'),
+      listingId: sql.placeholder('listingId'),
+      buyerId: sql.placeholder('buyerId'),
+      sellerId: sql.placeholder('sellerId'),
+      kind: sql.placeholder('kind'),
+      title: sql.placeholder('title'),
+      description: sql.placeholder('description'),
+      photos: sql.placeholder('photos'),
+      meetSpot: sql.placeholder('meetSpot'),
+      itemCents: sql.placeholder('itemCents'),
+      depositCents: sql.placeholder('depositCents'),
+      feeCents: sql.placeholder('feeCents'),
+      totalCents: sql.placeholder('totalCents'),
+      createdAt: sql.placeholder('createdAt'),
+      deadlineAt: sql.placeholder('deadlineAt'),
+      startDate: sql.placeholder('startDate'),
+      endDate: sql.placeholder('endDate'),
+    })
+    .onConflictDoNothing()
+    .returning({ id: orders.id })
+    .prepare('insert_hold'),
+);
+
 async function lockListing({ db }: Context, user: SessionUser, listingId: string) {
   const [listing] = await getListingLockQuery(db).execute({ listingId, buyerId: user.id });
   if (!listing) throw createNotFoundError('listing');
@@ -107,7 +135,7 @@ async function resolveExistingHolds(
     );
   }
 
-  const hasSameDates = hold.startDate === (startDate ?? null) && hold.endDate === (endDate ?? null);
+  const hasSameDates = hold.startDate === startDate && hold.endDate === endDate;
   if (hold.isPaymentProcessing || (hasSameDates && hold.totalCents <= totalCents)) return hold.id;
   await cancelHold(transaction, hold.id);
   return undefined;
@@ -125,22 +153,17 @@ async function placeHold(transaction: Context, user: SessionUser, input: Checkou
   if (resumedOrderId) return resumedOrderId;
 
   const createdAt = transaction.clock.now();
-  const [order] = await transaction.db
-    .insert(orders)
-    .values({
-      ...listing.snapshot,
-      ...quote,
-      campusId: user.campusId,
-      listingId: listing.id,
-      buyerId: user.id,
-      sellerId: listing.ownerId,
-      kind: listing.type,
-      status: 'pending_payment',
-      createdAt,
-      deadlineAt: computeHoldDeadline(createdAt),
-    })
-    .onConflictDoNothing()
-    .returning({ id: orders.id });
+  const [order] = await getHoldInsertQuery(transaction.db).execute({
+    ...listing.snapshot,
+    ...quote,
+    campusId: user.campusId,
+    listingId: listing.id,
+    buyerId: user.id,
+    sellerId: listing.ownerId,
+    kind: listing.type,
+    createdAt,
+    deadlineAt: computeHoldDeadline(createdAt),
+  });
   if (!order) {
     throw listing.type === 'rental'
       ? createDatesTakenError()

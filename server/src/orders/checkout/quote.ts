@@ -15,9 +15,10 @@ import { listBlockedDates } from '../../listings/blockedDates';
 import type { ListingRow } from '../../listings/tables';
 import { type ApiError, createConflictError, createFieldError } from '../../platform/errors';
 import { getListingAvailability } from '../availability';
+import type { OrderRow } from '../tables';
 
 /** The amounts of a checkout and, for a rental, its dates. */
-export type Quote = OrderAmounts & Partial<DateRange>;
+export type Quote = OrderAmounts & Pick<OrderRow, 'startDate' | 'endDate'>;
 
 type QuotedListing = Pick<ListingRow, 'id' | 'type' | 'depositCents' | 'minDays' | 'maxDays'> & {
   unitPriceCents: number;
@@ -64,7 +65,8 @@ export async function buildQuote(
 ): Promise<Quote> {
   if (listing.type === 'sale') {
     const agreedCents = await findAgreedPriceCents(context, listing.id, user.id);
-    return computeOrderAmounts({ unitPriceCents: agreedCents ?? listing.unitPriceCents });
+    const amounts = computeOrderAmounts({ unitPriceCents: agreedCents ?? listing.unitPriceCents });
+    return { ...amounts, startDate: null, endDate: null };
   }
 
   const range = findRentalRange(input);

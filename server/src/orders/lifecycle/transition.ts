@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { listings } from '../../listings/tables';
 import { detachPhotos } from '../../media/attachments';
 import { recordFundsChange } from '../../payments/ledger';
-import { getFirstRow } from '../../platform/database';
+import { definePreparedQuery, getFirstRow } from '../../platform/database';
 import { notifyParties } from '../messages/notifyParties';
 import { findNextReminderTime } from '../messages/reminderSchedule';
 import { emitOrderUpdate } from '../orderRow';
@@ -16,6 +16,19 @@ import { emailReceipts } from '../receipts/receipts';
 import { disputes, orderEvents, orders } from '../tables';
 import { computeEffects, type Effects, type OrderChanges, type TransitionRequest } from './effects';
 import { assertActionAllowed, getFunds, getOpenDispute, getOrderState } from './orderState';
+
+const getListingUpdateQuery = definePreparedQuery((db) =>
+  db
+    .update(listings)
+    .set({ status: sql`${sql.placeholder('status')}` })
+    .where(
+      and(
+        eq(listings.id, sql.placeholder('listingId')),
+        notInArray(listings.status, ['hidden', 'deleted']),
+      ),
+    )
+    .prepare('update_sale_listing_status'),
+);
 
 /** Writes `changes` to a locked order and tells both parties' devices. */
 export async function updateOrder(
@@ -29,10 +42,7 @@ export async function updateOrder(
 }
 
 async function updateListingStatus({ db }: Context, listingId: string, status: ListingStatus) {
-  await db
-    .update(listings)
-    .set({ status })
-    .where(and(eq(listings.id, listingId), notInArray(listings.status, ['hidden', 'deleted'])));
+  await getListingUpdateQuery(db).execute({ listingId, status });
 }
 
 async function updateDisputes(
