@@ -13,6 +13,7 @@ import type { Settings } from './platform/settings';
 import type { Registry } from './registry';
 import { registerHealthRoutes } from './transport/healthRoutes';
 import { createHttpServer } from './transport/httpServer';
+import { createMemberCache } from './transport/memberCache';
 import { registerOpenApiRoute } from './transport/openApi';
 import { createRouter } from './transport/router';
 import { createClientEventRouter, createSocketServer } from './transport/socketServer';
@@ -44,18 +45,19 @@ export async function startServer(options: ServerOptions) {
 
   const adapterPool = createPool(settings.databaseUrl, ADAPTER_POOL_SIZE, logger);
   const io = createSocketServer(adapterPool, logger);
+  const memberCache = createMemberCache();
   const context: Context = {
     settings,
     db: createDatabase(pool),
     clock,
     logger,
-    realtime: createRealtime(io),
+    realtime: createRealtime(io, memberCache.clear),
     payments,
   };
   const app = await createHttpServer(context);
   const mailer = createMailer(settings);
 
-  const { endpoints, ...router } = createRouter(app, context);
+  const { endpoints, ...router } = createRouter(app, context, memberCache);
   const { clientEvents, addClientEvent } = createClientEventRouter(io, context);
   const jobHandlers: JobHandlers = new Map();
   const sweeps = new Map<string, () => Promise<void>>();

@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
@@ -31,7 +31,8 @@ export const timestampSchema = z.iso
 
 /** Returns the calendar date that `instant` falls on in `timeZone`. */
 export function getCalendarDate(instant: Date, timeZone: string): CalendarDate {
-  return format(new TZDate(instant, timeZone), CALENDAR_DATE_FORMAT);
+  const wallClockMs = instant.getTime() + tzOffset(timeZone, instant) * MINUTE_MS;
+  return new Date(wallClockMs).toISOString().slice(0, CALENDAR_DATE_FORMAT.length);
 }
 
 /** Returns the instant at which clocks in `timeZone` read `hour`:`minute` on `date`. */

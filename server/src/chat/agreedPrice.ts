@@ -3,6 +3,7 @@ import { and, desc, eq, gt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Context } from '../context';
 import { listings } from '../listings/tables';
+import { definePreparedQuery } from '../platform/database';
 import { offers, threads } from './tables';
 
 // The alias lets an outer query on `listings` pass its own id column.
@@ -45,12 +46,22 @@ export function selectAgreedPriceCents(
   return sql`(select ${agreedOffer.amountCents} from ${agreedOffer})`;
 }
 
+const getAgreedOfferQuery = definePreparedQuery((db) => {
+  const { placeholder } = sql;
+  const agreedOffer = buildAgreedOfferQuery(
+    placeholder('listingId'),
+    placeholder('buyerId'),
+    placeholder('now'),
+  );
+  return db.select().from(agreedOffer).prepare('find_agreed_offer');
+});
+
 export async function findAgreedPrice(
   { db, clock }: Context,
   listingId: string,
   buyerId: string,
 ): Promise<Thread['agreedPrice']> {
-  const [offer] = await db.select().from(buildAgreedOfferQuery(listingId, buyerId, clock.now()));
+  const [offer] = await getAgreedOfferQuery(db).execute({ listingId, buyerId, now: clock.now() });
   if (!offer?.expiresAt) return null;
   return { amountCents: offer.amountCents, expiresAt: offer.expiresAt.toISOString() };
 }

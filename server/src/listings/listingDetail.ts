@@ -11,6 +11,7 @@ import { isExpiredHold, isOverdue } from '../orders/availability';
 import { orders } from '../orders/tables';
 import { definePreparedQuery } from '../platform/database';
 import { createConflictError, createNotFoundError } from '../platform/errors';
+import { selectAsJson } from '../platform/jsonRow';
 import { findMeetSpot } from './ownListings';
 import { listings } from './tables';
 
@@ -50,25 +51,27 @@ const getDetailQuery = definePreparedQuery((db) => {
   )`;
   return db
     .select({
-      id: listings.id,
-      type: listings.type,
-      status: listings.status,
-      title: listings.title,
-      description: listings.description,
-      category: listings.category,
-      condition: listings.condition,
-      courseCode: listings.courseCode,
-      isbn: listings.isbn,
-      unitPriceCents: listings.unitPriceCents,
-      depositCents: listings.depositCents,
-      minDays: listings.minDays,
-      maxDays: listings.maxDays,
-      photos: listings.photos,
-      meetLat: listings.meetLat,
-      meetLng: listings.meetLng,
-      meetLabel: listings.meetLabel,
+      listing: selectAsJson({
+        id: listings.id,
+        type: listings.type,
+        status: listings.status,
+        title: listings.title,
+        description: listings.description,
+        category: listings.category,
+        condition: listings.condition,
+        courseCode: listings.courseCode,
+        isbn: listings.isbn,
+        unitPriceCents: listings.unitPriceCents,
+        depositCents: listings.depositCents,
+        minDays: listings.minDays,
+        maxDays: listings.maxDays,
+        photos: listings.photos,
+        meetLat: listings.meetLat,
+        meetLng: listings.meetLng,
+        meetLabel: listings.meetLabel,
+      }),
       publishedAt: listings.publishedAt,
-      owner: getMemberSummaryColumns(users),
+      owner: selectAsJson(getMemberSummaryColumns(users)),
       agreedPriceCents: selectAgreedPriceCents(listings.id, viewer.id, now),
       openOrders,
     })
@@ -91,29 +94,32 @@ export async function getListingDetail(
     now: clock.now(),
   });
   if (!row) throw createNotFoundError('listing');
-  if (row.status === 'draft')
+  const { listing, owner, publishedAt, agreedPriceCents } = row;
+  if (listing.status === 'draft')
     throw createConflictError('listing_is_draft', "This listing isn't published.");
 
-  const { category, condition, unitPriceCents, publishedAt } = row;
-  const meetSpot = findMeetSpot(row);
+  const { category, condition, unitPriceCents } = listing;
+  const meetSpot = findMeetSpot(listing);
   // A moderator can hide a listing after its owner has turned it into an incomplete draft.
   if (!category || !condition || unitPriceCents === null || !publishedAt || !meetSpot)
     throw createNotFoundError('listing');
 
   const openOrders = row.openOrders ?? [];
-  const isSellerOfReserved = row.status === 'reserved' && row.owner.id === user.id;
+  const isSellerOfReserved = listing.status === 'reserved' && owner.id === user.id;
   const viewerOrder = openOrders.find((order) => isSellerOfReserved || order.buyerId === user.id);
   const hasOtherHold = openOrders.some(
     (order) => order.status === 'pending_payment' && order.buyerId !== user.id,
   );
   return {
-    ...row,
+    ...listing,
+    owner,
+    agreedPriceCents,
     category,
     condition,
     unitPriceCents,
     meetSpot,
     publishedAt: publishedAt.toISOString(),
-    isHeldByOther: row.type === 'sale' && hasOtherHold,
+    isHeldByOther: listing.type === 'sale' && hasOtherHold,
     isOverdue: openOrders.some((order) => order.isOverdue),
     viewerOrder: viewerOrder ?? null,
   };

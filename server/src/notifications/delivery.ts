@@ -4,10 +4,10 @@ import {
   type NotificationKind,
   type NotificationTarget,
 } from '@quadside/core/notifications';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
-import { getFirstRow } from '../platform/database';
+import { definePreparedQuery, getFirstRow } from '../platform/database';
 import type { EmailContent } from '../platform/emailTemplate';
 import { enqueueEmail } from '../platform/mail';
 import { toNotification } from './activity';
@@ -27,8 +27,8 @@ export interface NewNotification {
 
 type Recipient = NonNullable<Awaited<ReturnType<typeof findRecipient>>>;
 
-async function findRecipient({ db }: Context, userId: string, kind: NotificationKind) {
-  const [recipient] = await db
+const getRecipientQuery = definePreparedQuery((db) =>
+  db
     .select({
       address: users.email,
       unsubscribeToken: users.unsubscribeToken,
@@ -38,9 +38,17 @@ async function findRecipient({ db }: Context, userId: string, kind: Notification
     .from(users)
     .leftJoin(
       notificationSettings,
-      and(eq(notificationSettings.userId, users.id), eq(notificationSettings.kind, kind)),
+      and(
+        eq(notificationSettings.userId, users.id),
+        eq(notificationSettings.kind, sql.placeholder('kind')),
+      ),
     )
-    .where(and(eq(users.id, userId), isNull(users.deletedAt)));
+    .where(and(eq(users.id, sql.placeholder('userId')), isNull(users.deletedAt)))
+    .prepare('find_notification_recipient'),
+);
+
+async function findRecipient({ db }: Context, userId: string, kind: NotificationKind) {
+  const [recipient] = await getRecipientQuery(db).execute({ userId, kind });
   return recipient;
 }
 

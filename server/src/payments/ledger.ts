@@ -3,8 +3,20 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { type OrderRow, orders } from '../orders/tables';
 import { getFirstRow } from '../platform/database';
+import { definePreparedInsert } from '../platform/preparedInsert';
 import { ledgerEntries } from './tables';
 import { createTransfer } from './transfers';
+
+const insertLedgerEntry = definePreparedInsert(ledgerEntries, [
+  'orderId',
+  'chargedCents',
+  'heldCents',
+  'refundedCents',
+  'sellerCents',
+  'feeCents',
+  'debtRepaidCents',
+  'createdAt',
+]);
 
 /** Returns what refunds after payout have taken from `sellerId`, less what they have repaid. */
 export async function getSellerDebtCents({ db }: Context, sellerId: string): Promise<number> {
@@ -47,9 +59,12 @@ export async function recordFundsChange(
     order.sellerId,
     change.sellerCents,
   );
-  await transaction.db
-    .insert(ledgerEntries)
-    .values({ ...change, debtRepaidCents, orderId: order.id, createdAt: transaction.clock.now() });
+  await insertLedgerEntry(transaction.db, {
+    ...change,
+    debtRepaidCents,
+    orderId: order.id,
+    createdAt: transaction.clock.now(),
+  });
 
   const payoutCents = change.sellerCents - debtRepaidCents;
   if (payoutCents > 0) await createTransfer(transaction, order, 'payout', payoutCents);

@@ -22,6 +22,15 @@ const PAGE_STYLES = new Html(`<style>
   button.option small { display: block; font-weight: 400; }
 </style>`);
 
+// Cross-Origin-Opener-Policy is omitted, because it would detach the sign-in pop-up from its opener.
+const PAGE_HEADERS = {
+  'content-type': 'text/html; charset=utf-8',
+  'content-security-policy':
+    "default-src 'none'; style-src 'unsafe-inline'; img-src data:; frame-ancestors 'none'",
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000',
+};
+
 export interface PageContent {
   title: string;
   body: Html;
@@ -52,5 +61,5 @@ export function renderPage({ title, body, siteName = 'Quadside' }: PageContent):
 }
 
 export function sendPage(reply: FastifyReply, content: PageContent): FastifyReply {
-  return reply.type('text/html; charset=utf-8').send(renderPage(content));
+  return reply.headers(PAGE_HEADERS).send(renderPage(content));
 }

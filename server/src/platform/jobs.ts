@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Database } from './database';
 
@@ -18,7 +17,9 @@ export async function enqueueJob<Payload>(
   jobType: JobType<Payload>,
   payload: NoInfer<Payload>,
 ): Promise<void> {
-  await db.execute(
-    sql`select 1 from graphile_worker.add_job(${jobType.name}, ${JSON.stringify(payload)}::json)`,
-  );
+  await db.$client.query({
+    name: 'add_job',
+    text: 'select 1 from graphile_worker.add_job($1, $2)',
+    values: [jobType.name, JSON.stringify(payload)],
+  });
 }

@@ -34,6 +34,8 @@ export function createMailer(settings: Settings) {
       to: { name: '', address: to },
       replyTo: settings.contactEmail,
       subject: content.subject,
+      // Encoding is native for base64, and several times faster than for quoted-printable.
+      textEncoding: 'base64',
       text: renderEmailText(content, settings.contactEmail),
       html: renderEmailHtml(content, settings.contactEmail),
       headers: content.unsubscribeUrl

@@ -11,14 +11,22 @@ export interface Realtime {
     name: Name,
     payload: ServerEvents[Name],
   ): void;
-  /** Clients reconnect afterwards, which authenticates them again. */
+  /** Call it whenever access is revoked. Sockets and reads must then authenticate again. */
   disconnect(room: Room): void;
 }
 
-export function createRealtime(io: Server): Realtime {
+const REVOCATION_EVENT = 'access.revoked';
+
+/** `onRevocation` runs on every server process after each `disconnect`. */
+export function createRealtime(io: Server, onRevocation: () => void): Realtime {
+  io.on(REVOCATION_EVENT, onRevocation);
   return {
     emit: (rooms, name, payload) => io.to(rooms).emit<string>(name, payload),
-    disconnect: (room) => io.in(room).disconnectSockets(true),
+    disconnect(room) {
+      onRevocation();
+      io.serverSideEmit(REVOCATION_EVENT);
+      io.in(room).disconnectSockets(true);
+    },
   };
 }
 

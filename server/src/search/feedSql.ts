@@ -4,6 +4,7 @@ import { users } from '../accounts/tables';
 import { isPostVisibleTo } from '../accounts/visibility';
 import { listingCardColumns } from '../listings/listingCard';
 import { listings } from '../listings/tables';
+import { selectAsJson } from '../platform/jsonRow';
 import type { FeedOrder } from './feedOrder';
 import { type Filter, isListingActive, passesFilters } from './filters';
 import { isOwnerVisible, viewer } from './viewer';
@@ -19,10 +20,7 @@ const MATCH_LIMIT = toLiteral(MAX_SORTED_MATCH_COUNT + 1);
 
 const { placeholder } = sql;
 
-const cardJson = sql`json_build_object(${sql.join(
-  Object.entries(listingCardColumns).map(([key, column]) => sql`'${sql.raw(key)}', ${column}`),
-  sql`, `,
-)})`;
+const cardJson = selectAsJson(listingCardColumns);
 
 function orderBy({ isDescending }: FeedOrder, sortKey: SQLWrapper, id: SQLWrapper): SQL {
   return isDescending ? sql`${sortKey} desc, ${id} desc` : sql`${sortKey}, ${id}`;

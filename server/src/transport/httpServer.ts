@@ -1,6 +1,5 @@
 import cors from '@fastify/cors';
 import formbody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -18,6 +17,12 @@ import { createNotFoundError, createRateLimitError } from '../platform/errors';
 import { parseInput, toApiError } from './errorMapping';
 
 const MAX_BODY_BYTES = 256 * 1024;
+const DEFAULT_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+const OMITTED_RATE_HEADERS = {
+  'x-ratelimit-limit': false,
+  'x-ratelimit-remaining': false,
+  'x-ratelimit-reset': false,
+};
 
 function sendError(reply: FastifyReply, error: unknown): FastifyReply {
   const apiError = toApiError(error, reply.log.child({ route: reply.request.routeOptions.url }));
@@ -35,6 +40,7 @@ export async function createHttpServer({
     loggerInstance,
     // URLs contain sign-in codes and search text, so they are not logged.
     logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: () => loggerInstance,
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: (error, _request, reply) => sendError(reply, error),
@@ -52,24 +58,10 @@ export async function createHttpServer({
   app.setErrorHandler((error, _request, reply) => sendError(reply, error));
   app.setNotFoundHandler((_request, reply) => sendError(reply, createNotFoundError('page')));
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header(SERVER_TIME_HEADER, clock.now().getTime());
+    reply.headers(DEFAULT_HEADERS).header(SERVER_TIME_HEADER, clock.now().getTime());
     done();
   });
 
-  await app.register(helmet, {
-    // `same-origin` would detach the sign-in pop-up from its opener.
-    crossOriginOpenerPolicy: false,
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: "'none'",
-        styleSrc: "'unsafe-inline'",
-        imgSrc: 'data:',
-        frameAncestors: "'none'",
-      },
-    },
-  });
   if (settings.webOrigins.length > 0) {
     await app.register(cors, {
       origin: settings.webOrigins,
@@ -81,6 +73,7 @@ export async function createHttpServer({
   await app.register(rateLimit, {
     global: false,
     timeWindow: MINUTE_MS,
+    addHeadersOnExceeding: OMITTED_RATE_HEADERS,
     keyGenerator: (request) => request.user?.id ?? request.ip,
     errorResponseBuilder: createRateLimitError,
   });

@@ -8,6 +8,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import type { SessionUser } from '../accounts/sessions';
 import type { Context } from '../context';
 import { authorizeToken } from './access';
+import type { MemberCache } from './memberCache';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -69,6 +70,7 @@ function buildRouteSchema({
 export function createRouter(
   app: FastifyInstance,
   context: Context,
+  memberCache: MemberCache,
 ): Router & { endpoints: Endpoint[] } {
   const endpoints: Endpoint[] = [];
   app.decorateRequest('user', undefined);
@@ -78,6 +80,8 @@ export function createRouter(
     const maxRequests = Math.ceil(
       getRequestsPerMinute(endpoint) * context.settings.rateLimitMultiplier,
     );
+    // Writes and moderator routes always check the database.
+    const usesCache = accessLevel === 'member' && endpoint.method === 'GET';
     endpoints.push(endpoint);
     app.route({
       method: endpoint.method,
@@ -86,8 +90,9 @@ export function createRouter(
       config: { rateLimit: { max: maxRequests } },
       async onRequest(request) {
         if (accessLevel === 'public') return;
-        const token = request.headers.authorization?.replace(/^Bearer /i, '');
-        request.user = await authorizeToken(context, token, accessLevel);
+        const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+        const authorize = () => authorizeToken(context, token, accessLevel);
+        request.user = await (usesCache ? memberCache.getOrLoad(token, authorize) : authorize());
       },
       handler(request, reply) {
         const { params, query, body, user } = request;

@@ -7,7 +7,8 @@ import type { Context } from '../../context';
 import { listings } from '../../listings/tables';
 import { detachPhotos } from '../../media/attachments';
 import { recordFundsChange } from '../../payments/ledger';
-import { definePreparedQuery, getFirstRow } from '../../platform/database';
+import { definePreparedQuery } from '../../platform/database';
+import { definePreparedInsert } from '../../platform/preparedInsert';
 import { notifyParties } from '../messages/notifyParties';
 import { findNextReminderTime } from '../messages/reminderSchedule';
 import { emitOrderUpdate } from '../orderRow';
@@ -29,6 +30,17 @@ const getListingUpdateQuery = definePreparedQuery((db) =>
     )
     .prepare('update_sale_listing_status'),
 );
+
+const insertOrderEvent = definePreparedInsert(orderEvents, [
+  'orderId',
+  'action',
+  'actor',
+  'fromStatus',
+  'toStatus',
+  'conditionPhotos',
+  'receipt',
+  'createdAt',
+]);
 
 /** Writes `changes` to a locked order and tells both parties' devices. */
 export async function updateOrder(
@@ -98,21 +110,16 @@ export async function applyTransition(
   if (changes.deadlineAt !== undefined)
     changes.reminderAt = findNextReminderTime({ ...order, ...changes }, now);
   const changedOrder = await updateOrder(transaction, order, changes);
-  const event = getFirstRow(
-    await transaction.db
-      .insert(orderEvents)
-      .values({
-        orderId: order.id,
-        action,
-        actor,
-        fromStatus: order.status,
-        toStatus: status,
-        conditionPhotos,
-        receipt,
-        createdAt: now,
-      })
-      .returning(),
-  );
+  const event = await insertOrderEvent(transaction.db, {
+    orderId: order.id,
+    action,
+    actor,
+    fromStatus: order.status,
+    toStatus: status,
+    conditionPhotos,
+    receipt,
+    createdAt: now,
+  });
 
   await updateDisputes(transaction, order, effects, request.decisionNote);
   if (saleListingStatus && order.kind === 'sale')

@@ -9,6 +9,7 @@ import type { Context } from '../../context';
 import { listings } from '../../listings/tables';
 import { type Database, definePreparedQuery } from '../../platform/database';
 import { createNotFoundError } from '../../platform/errors';
+import { selectAsJson } from '../../platform/jsonRow';
 import { isOverdue } from '../availability';
 import {
   type DisputeRow,
@@ -43,8 +44,8 @@ export function selectJoinedOrders(db: Database, now: Date | Placeholder) {
   return db
     .select({
       ...getTableColumns(orders),
-      buyer: { ...getMemberSummaryColumns(buyers), email: buyers.email },
-      seller: { ...getMemberSummaryColumns(users), email: users.email },
+      buyer: selectAsJson({ ...getMemberSummaryColumns(buyers), email: buyers.email }),
+      seller: selectAsJson({ ...getMemberSummaryColumns(users), email: users.email }),
       timeZone: campuses.timeZone,
       currency: campuses.currency,
       isOverdue: isOverdue(sql`(${now}::timestamptz at time zone ${campuses.timeZone})::date`),
