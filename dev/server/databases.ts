@@ -51,10 +51,10 @@ async function runStatement(connectionString: string, statement: string): Promis
   }
 }
 
-function createDatabase(name: string): Promise<void> {
+function createDatabase(name: string, templateName = 'template0'): Promise<void> {
   return runStatement(
     buildSiblingUrl('postgres'),
-    `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
   );
 }
 
@@ -68,11 +68,12 @@ export async function createDatabaseIfMissing(): Promise<void> {
   }
 }
 
-/** Creates an empty database on the server of DATABASE_URL. */
-export async function createTemporaryDatabase() {
+/** Creates a database on the server of DATABASE_URL: a copy of `templateName`, or else empty. */
+export async function createTemporaryDatabase(templateName?: string) {
   const name = `quadside_test_${randomBytes(6).toString('hex')}`;
-  await createDatabase(name);
+  await createDatabase(name, templateName);
   return {
+    name,
     url: buildSiblingUrl(name),
     drop: () => runStatement(buildSiblingUrl('postgres'), `drop database ${name} with (force)`),
   };

@@ -57,7 +57,6 @@ async function buildListingRow(
   };
 }
 
-/** Inserts the rows in one statement, because every journey runs the seed. */
 export async function seedListings(seed: Seed): Promise<void> {
   const rows = [];
   for (const [index, sale] of sales.entries())

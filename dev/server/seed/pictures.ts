@@ -42,7 +42,7 @@ function buildSvg({ icons, backgroundIndex }: Picture): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="780">${background}${shapes.join('')}</svg>`;
 }
 
-/** Rendering is slow and every journey seeds its own database, so the result is cached on disk. */
+/** Rendering is slow, so the result is cached on disk. */
 export async function renderPicture(picture: Picture): Promise<EncodedPhoto> {
   const cachePath = join(
     CACHE_DIRECTORY,
