@@ -18,7 +18,8 @@ function createAppState({ apiUrl, tokenStore }: AppServices) {
   setApiUrl(apiUrl);
   const queryClient = createQueryClient((error) => {
     const isSignedIn = store.getState().session.token !== null;
-    if (isSignedIn && hasErrorCode(error, 'unauthenticated')) void store.dispatch(endSession());
+    if (isSignedIn && hasErrorCode(error, 'unauthenticated'))
+      void store.dispatch(endSession({ keepDrafts: true }));
     if (hasErrorCode(error, 'suspended'))
       void queryClient.invalidateQueries({ queryKey: ['account'], exact: true });
   });

@@ -1,12 +1,11 @@
 import type { ServerEventName, ServerEvents } from '@quadside/core/realtime';
-import { useCallback, useContext, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import type { Socket } from 'socket.io-client';
 import { SocketContext } from '../services/socket';
+import { useRequiredContext } from './useRequiredContext';
 
 export function useSocket(): Socket {
-  const socket = useContext(SocketContext);
-  if (!socket) throw new Error('useSocket() was called outside SocketContext');
-  return socket;
+  return useRequiredContext(SocketContext, 'SocketContext');
 }
 
 /** Calls `handler` for each `name` event while the component is mounted. */

@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { setApiToken } from '../services/apiClient';
+import { clearStorage } from '../services/deviceStorage';
 import { sessionEnded, sessionStarted } from './sessionSlice';
 import type { AppThunk } from './store';
 
@@ -22,15 +22,18 @@ export function startSession(token: string): AppThunk {
   };
 }
 
-/** Deletes the token and all of the user's data from this device. */
-export function endSession(): AppThunk {
+/**
+ * Deletes the token and the user's data from this device. `keepDrafts` leaves unsent messages and
+ * unfinished listings for that user's next sign-in.
+ */
+export function endSession({ keepDrafts = false } = {}): AppThunk {
   return async (dispatch, _getState, { tokenStore, queryClient }) => {
     setApiToken(null);
     dispatch(sessionEnded());
     await tokenStore.deleteToken();
     // The visitor's screens are mounted by now, and they read only the public campus list.
     queryClient.removeQueries({ predicate: (query) => query.queryKey[0] !== 'campuses' });
-    await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+    await clearStorage({ keepDrafts });
     await Image.clearDiskCache();
   };
 }

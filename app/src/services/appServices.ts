@@ -1,4 +1,5 @@
-import { type ComponentType, createContext, useContext } from 'react';
+import { type ComponentType, createContext } from 'react';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { MapViewProps } from './mapView';
 import type { Notifier } from './notifier';
 
@@ -45,7 +46,5 @@ export interface AppServices {
 export const AppServicesContext = createContext<AppServices | null>(null);
 
 export function useAppServices(): AppServices {
-  const services = useContext(AppServicesContext);
-  if (!services) throw new Error('useAppServices() was called outside AppServicesContext');
-  return services;
+  return useRequiredContext(AppServicesContext, 'AppServicesContext');
 }

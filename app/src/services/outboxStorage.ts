@@ -1,5 +1,5 @@
 import type { ListingCard } from '@quadside/core/listings';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getStorageEntry } from './deviceStorage';
 
 /** A photo is queued by its local URI, and uploaded when its turn comes. */
 export type OutboxContent =
@@ -23,14 +23,11 @@ export interface StoredOutbox {
   drafts: Record<string, string>;
 }
 
-// The key includes the user id, so an interrupted sign-out cannot pass entries to the next user.
-const getStorageKey = (userId: string) => `chatOutbox:${userId}`;
-
 export async function readOutbox(userId: string): Promise<StoredOutbox> {
-  const json = await AsyncStorage.getItem(getStorageKey(userId));
-  return json ? JSON.parse(json) : { entries: [], drafts: {} };
+  const outbox = await getStorageEntry<StoredOutbox>('chatOutbox', userId).read();
+  return outbox ?? { entries: [], drafts: {} };
 }
 
 export function writeOutbox(userId: string, outbox: StoredOutbox): Promise<void> {
-  return AsyncStorage.setItem(getStorageKey(userId), JSON.stringify(outbox));
+  return getStorageEntry('chatOutbox', userId).write(outbox);
 }

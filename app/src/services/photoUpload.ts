@@ -22,14 +22,17 @@ export interface PhotoUpload {
 
 /** Re-encodes any image that the device can read, HEIC included, as a downscaled JPEG. */
 async function convertToJpeg(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
   // The rendered image is upright. The picker's width and height can ignore EXIF orientation.
-  let image = await ImageManipulator.manipulate(uri).renderAsync();
-  if (Math.max(image.width, image.height) > PHOTO_MAX_EDGE_PX) {
-    const size =
-      image.width >= image.height ? { width: PHOTO_MAX_EDGE_PX } : { height: PHOTO_MAX_EDGE_PX };
-    image = await ImageManipulator.manipulate(image).resize(size).renderAsync();
-  }
+  const original = await context.renderAsync();
+  const { width, height } = original;
+  if (Math.max(width, height) > PHOTO_MAX_EDGE_PX)
+    context.resize(width >= height ? { width: PHOTO_MAX_EDGE_PX } : { height: PHOTO_MAX_EDGE_PX });
+
+  const image = await context.renderAsync();
   const file = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // A decoded 12-megapixel photo holds 48 MB of native memory until it is released.
+  for (const nativeObject of [context, original, image]) nativeObject.release();
   return file.uri;
 }
 

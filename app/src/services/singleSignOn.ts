@@ -1,13 +1,12 @@
 import type { CampusSummary } from '@quadside/core/campuses';
 import { SIGN_IN_REFUSALS, signInRefusalSchema, type SignInResult } from '@quadside/core/signIn';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Crypto from 'expo-crypto';
 import * as Linking from 'expo-linking';
 import * as WebBrowser from 'expo-web-browser';
+import { getStorageEntry } from './deviceStorage';
 import { RequestError } from './requestError';
 import { signInApi } from './signInApi';
 
-const STORAGE_KEY = 'pendingSignIn';
 const RETURN_PATH = 'sign-in';
 const REQUEST_TIMEOUT_MS = 12_000;
 
@@ -17,9 +16,7 @@ interface PendingSignIn {
   codeVerifier: string;
 }
 
-async function readPendingSignIn(): Promise<PendingSignIn | null> {
-  return JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? 'null');
-}
+const pendingSignInEntry = getStorageEntry<PendingSignIn>('pendingSignIn');
 
 /** Returns the S256 challenge of RFC 7636. */
 async function computeCodeChallenge(codeVerifier: string): Promise<string> {
@@ -41,10 +38,7 @@ export async function openSignInSession(campus: CampusSummary): Promise<string |
     },
     timeout: REQUEST_TIMEOUT_MS,
   });
-  await AsyncStorage.setItem(
-    STORAGE_KEY,
-    JSON.stringify({ campus, codeVerifier } satisfies PendingSignIn),
-  );
+  await pendingSignInEntry.write({ campus, codeVerifier });
   const result = await WebBrowser.openAuthSessionAsync(authorizationUrl, returnUrl, {
     preferEphemeralSession: true,
   });
@@ -54,13 +48,13 @@ export async function openSignInSession(campus: CampusSummary): Promise<string |
 /** Returns the campus of the pending sign-in if `url` is a return link. */
 export async function findReturnLinkCampus(url: string): Promise<CampusSummary | undefined> {
   if (!url.startsWith(Linking.createURL(RETURN_PATH))) return undefined;
-  return (await readPendingSignIn())?.campus;
+  return (await pendingSignInEntry.read())?.campus;
 }
 
 /** Exchanges the code of `returnLink`. Rejects with the link's refusal if it has no code. */
 export async function exchangeReturnLink(returnLink: string): Promise<SignInResult> {
   const { code, error } = Linking.parse(returnLink).queryParams ?? {};
-  const pending = await readPendingSignIn();
+  const pending = await pendingSignInEntry.read();
   if (!pending || typeof code !== 'string') {
     const refusal = signInRefusalSchema.catch('sign_in_expired').parse(error);
     throw new RequestError(403, { code: refusal, message: SIGN_IN_REFUSALS[refusal].title });
@@ -69,6 +63,6 @@ export async function exchangeReturnLink(returnLink: string): Promise<SignInResu
     body: { code, codeVerifier: pending.codeVerifier },
     timeout: REQUEST_TIMEOUT_MS,
   });
-  await AsyncStorage.removeItem(STORAGE_KEY);
+  await pendingSignInEntry.remove();
   return result;
 }

@@ -1,10 +1,10 @@
-import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
 import {
   calendarDateSchema,
   createTextSchema,
   DAY_MS,
   getCalendarDate,
+  getTimeOfDay,
   idSchema,
   timestampSchema,
 } from '../common';
@@ -64,9 +64,8 @@ export type MeetupPlan = z.infer<typeof meetupPlanSchema>;
 
 /** Returns the date and the time of day at which `meetup` starts in `timeZone`. */
 export function getMeetupStart(meetup: Meetup, timeZone: string) {
-  const start = new TZDate(meetup.startsAt, timeZone);
-  const time = { hour: start.getHours(), minute: start.getMinutes() };
-  return { date: getCalendarDate(start, timeZone), time };
+  const start = new Date(meetup.startsAt);
+  return { date: getCalendarDate(start, timeZone), time: getTimeOfDay(start, timeZone) };
 }
 
 /** Returns the message that explains why `startsAt` cannot be proposed at `now`, if any. */

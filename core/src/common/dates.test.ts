@@ -5,7 +5,9 @@ import {
   formatDateRange,
   formatDateTime,
   getCalendarDate,
+  formatTime,
   getEndOfDate,
+  getZonedInstant,
 } from './dates';
 
 const TIME_ZONE = 'America/Toronto';
@@ -36,6 +38,21 @@ describe('calendar dates', () => {
     ['2027-03-12', '2027-03-12', 'Fri 12 March'],
   ])('formats %s to %s as %j', (startDate, endDate, expected) => {
     expect(formatDateRange({ startDate, endDate })).toBe(expected);
+  });
+
+  it.each([
+    ['a skipped time', '2027-03-14', 2, '2027-03-14T07:30:00.000Z'],
+    ['a time after the change', '2027-03-14', 14, '2027-03-14T18:30:00.000Z'],
+    ['a repeated time', '2027-11-07', 1, '2027-11-07T05:30:00.000Z'],
+  ])('resolves %s on the day of a daylight saving change', (_name, date, hour, expected) => {
+    expect(getZonedInstant(date, TIME_ZONE, hour, 30).toISOString()).toBe(expected);
+  });
+
+  it.each([
+    ['2027-03-06T05:05Z', '12:05 am'],
+    ['2027-03-06T17:00Z', '12:00 pm'],
+  ])('formats the time of %s as %s', (timestamp, expected) => {
+    expect(formatTime(new Date(timestamp), TIME_ZONE)).toBe(expected);
   });
 
   it('formats an instant in the campus time zone', () => {

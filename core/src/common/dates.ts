@@ -1,4 +1,3 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
@@ -20,6 +19,11 @@ export interface DateRange {
   endDate: CalendarDate;
 }
 
+export interface TimeOfDay {
+  hour: number;
+  minute: number;
+}
+
 export const calendarDateSchema = z.iso
   .date('Choose a date.')
   .regex(/^20/, 'Choose a date between 2000 and 2099.');
@@ -29,24 +33,60 @@ export const timestampSchema = z.iso
   .datetime('Choose a date and time.')
   .regex(/^20/, 'Choose a date between 2000 and 2099.');
 
-/** Returns the calendar date that `instant` falls on in `timeZone`. */
-export function getCalendarDate(instant: Date, timeZone: string): CalendarDate {
-  const wallClockMs = instant.getTime() + tzOffset(timeZone, instant) * MINUTE_MS;
-  return new Date(wallClockMs).toISOString().slice(0, CALENDAR_DATE_FORMAT.length);
+const wallClockFormatByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/**
+ * Returns a date whose UTC fields are what clocks in `timeZone` read at `instantMs`, to the minute.
+ * It uses only numeric fields, because Hermes does not support `timeZoneName: 'longOffset'`.
+ */
+function getWallClock(instantMs: number, timeZone: string): Date {
+  let wallClockFormat = wallClockFormatByTimeZone.get(timeZone);
+  if (!wallClockFormat) {
+    wallClockFormat = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+    wallClockFormatByTimeZone.set(timeZone, wallClockFormat);
+  }
+  const [month = NaN, day, year = NaN, hour, minute] = wallClockFormat
+    .format(instantMs)
+    .split(/\D+/)
+    .map(Number);
+  return new Date(Date.UTC(year, month - 1, day, hour, minute));
 }
 
-/** Returns the instant at which clocks in `timeZone` read `hour`:`minute` on `date`. */
+/** Returns the calendar date that `instant` falls on in `timeZone`. */
+export function getCalendarDate(instant: Date, timeZone: string): CalendarDate {
+  return getWallClock(instant.getTime(), timeZone)
+    .toISOString()
+    .slice(0, CALENDAR_DATE_FORMAT.length);
+}
+
+/** Returns the hour, from 0 to 23, and the minute of `instant` in `timeZone`. */
+export function getTimeOfDay(instant: Date, timeZone: string): TimeOfDay {
+  const wallClock = getWallClock(instant.getTime(), timeZone);
+  return { hour: wallClock.getUTCHours(), minute: wallClock.getUTCMinutes() };
+}
+
+/**
+ * Returns the instant at which clocks in `timeZone` read `hour`:`minute` on `date`. At a daylight
+ * saving change, a repeated time gives its first occurrence and a skipped time moves forward.
+ */
 export function getZonedInstant(date: CalendarDate, timeZone: string, hour = 0, minute = 0): Date {
-  const day = parseISO(date);
-  const zoned = new TZDate(
-    day.getFullYear(),
-    day.getMonth(),
-    day.getDate(),
-    hour,
-    minute,
-    timeZone,
+  const wallClockMs = Date.parse(date) + hour * HOUR_MS + minute * MINUTE_MS;
+  const getOffsetMs = (instantMs: number) =>
+    getWallClock(instantMs, timeZone).getTime() - instantMs;
+  const beforeChangeMs = wallClockMs - getOffsetMs(wallClockMs - DAY_MS);
+  const afterChangeMs = wallClockMs - getOffsetMs(wallClockMs + DAY_MS);
+  const matchMs = [beforeChangeMs, afterChangeMs].find(
+    (instantMs) => getWallClock(instantMs, timeZone).getTime() === wallClockMs,
   );
-  return new Date(zoned.getTime());
+  return new Date(matchMs ?? beforeChangeMs);
 }
 
 /** Returns the first instant after `date` in `timeZone`. */
@@ -81,9 +121,14 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   return `${start} – ${formatCalendarDate(endDate)}`;
 }
 
+/** Formats a time of day as "4:30 pm". */
+export function formatTimeOfDay({ hour, minute }: TimeOfDay): string {
+  return `${hour % 12 || 12}:${String(minute).padStart(2, '0')} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
 /** Formats the time of `instant` in `timeZone` as "4:30 pm". */
 export function formatTime(instant: Date, timeZone: string): string {
-  return format(new TZDate(instant, timeZone), 'h:mm aaa');
+  return formatTimeOfDay(getTimeOfDay(instant, timeZone));
 }
 
 /** Formats `instant` in `timeZone` as "Fri 12 March, 4:30 pm". */

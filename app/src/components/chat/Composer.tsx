@@ -1,6 +1,6 @@
 import { messageBodySchema, type Thread } from '@quadside/core/chat';
 import { useState } from 'react';
-import { Keyboard, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDraft, useQueueMessage } from '../../hooks/chat/useOutbox';
 import { createStyles, fonts, MIN_TOUCH_SIZE, spacing, useTheme } from '../../theme';
@@ -23,11 +23,6 @@ export function Composer({ thread, onOpenSheet }: ComposerProps) {
   const { data: body, error } = messageBodySchema.safeParse(draft);
   const errorMessage = draft.trim() ? error?.issues[0]?.message : undefined;
 
-  function openMenu() {
-    Keyboard.dismiss();
-    setIsMenuOpen(true);
-  }
-
   function sendDraft() {
     if (!body) return;
     queueMessage({ kind: 'text', body });
@@ -42,7 +37,12 @@ export function Composer({ thread, onOpenSheet }: ComposerProps) {
         </Text>
       ) : null}
       <Row gap="sm" align="flex-end">
-        <IconButton variant="tinted" icon="add" label="Add to chat" onPress={openMenu} />
+        <IconButton
+          variant="tinted"
+          icon="add"
+          label="Add to chat"
+          onPress={() => setIsMenuOpen(true)}
+        />
         <TextInput
           multiline
           aria-label="Message"

@@ -46,7 +46,7 @@ export function SharedListingCard({ listing }: { listing: ListingCard | null }) 
             variant="tinted"
             label="View listing"
             onPress={() =>
-              navigation.push('ListingDetail', { listingId: listing.id, card: listing })
+              navigation.navigate('ListingDetail', { listingId: listing.id, card: listing })
             }
           />
         </>

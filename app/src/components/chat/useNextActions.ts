@@ -26,7 +26,7 @@ export function useNextActions(
     if (subject.type === 'rental')
       return {
         label: 'Pick dates',
-        onPress: () => navigation.push('ListingDetail', { listingId }),
+        onPress: () => navigation.navigate('ListingDetail', { listingId }),
       };
     if (subject.type !== 'sale') return undefined;
 
@@ -43,7 +43,7 @@ export function useNextActions(
     if (!order) return findPostAction();
     const viewOrder = {
       label: 'View order',
-      onPress: () => navigation.push('Order', { orderId: order.id }),
+      onPress: () => navigation.navigate('Order', { orderId: order.id }),
     };
     return order.isOpen ? viewOrder : (findPostAction() ?? viewOrder);
   }

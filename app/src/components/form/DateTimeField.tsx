@@ -1,4 +1,9 @@
-import { type CalendarDate, formatCalendarDate } from '@quadside/core/common';
+import {
+  type CalendarDate,
+  formatCalendarDate,
+  formatTimeOfDay,
+  type TimeOfDay,
+} from '@quadside/core/common';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
@@ -103,11 +108,6 @@ export function DateField({
   );
 }
 
-export interface TimeOfDay {
-  hour: number;
-  minute: number;
-}
-
 interface TimeFieldProps extends FieldProps {
   value: TimeOfDay;
   onChange(time: TimeOfDay): void;
@@ -120,7 +120,7 @@ export function TimeField({ value, onChange, ...props }: TimeFieldProps) {
     <PickerField
       {...props}
       placeholder="Choose a time"
-      valueText={format(initialValue, 'h:mm aaa')}
+      valueText={formatTimeOfDay(value)}
       picker={{ mode: 'time', initialValue }}
       onPick={(date) => onChange({ hour: date.getHours(), minute: date.getMinutes() })}
     />

@@ -8,6 +8,7 @@ import { formatCount } from '@quadside/core/common';
 import type { HousingCard, HousingPin } from '@quadside/core/housing';
 import { type ReactElement, type Ref, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 import {
@@ -31,6 +32,7 @@ export function SheetSurface({ style }: Pick<BottomSheetBackgroundProps, 'style'
 function SheetHeader({ title, isExpanded }: { title: string; isExpanded: boolean }) {
   const styles = useStyles();
   const { expand, collapse } = useBottomSheet();
+  useHardwareBack(isExpanded, collapse);
   return (
     <Touchable
       aria-expanded={isExpanded}

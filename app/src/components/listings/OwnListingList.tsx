@@ -52,7 +52,7 @@ export function OwnListingList({ status }: { status: OwnListingStatus }) {
   const [menu, setMenu] = useState<{ listing?: OwnListing; isOpen: boolean }>({ isOpen: false });
   const postAction = {
     label: 'Post a listing',
-    onPress: () => navigation.push('ListingForm', { type: 'sale' }),
+    onPress: () => navigation.navigate('ListingForm', { type: 'sale' }),
   };
 
   return (
@@ -64,7 +64,7 @@ export function OwnListingList({ status }: { status: OwnListingStatus }) {
           <View>
             <Card
               onPress={() =>
-                navigation.push(status === 'draft' ? 'ListingForm' : 'ListingDetail', {
+                navigation.navigate(status === 'draft' ? 'ListingForm' : 'ListingDetail', {
                   listingId: listing.id,
                 })
               }

@@ -53,7 +53,7 @@ export const ListingTile = memo(function ListingTile({ card }: { card: ListingCa
 
   function openListing() {
     Keyboard.dismiss();
-    navigation.push('ListingDetail', { listingId: card.id, card });
+    navigation.navigate('ListingDetail', { listingId: card.id, card });
   }
 
   return (

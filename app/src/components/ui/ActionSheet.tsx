@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -22,6 +22,11 @@ interface ActionSheetProps {
 /** A menu that closes, then runs the selected action. It must stay mounted while it closes. */
 export function ActionSheet({ isOpen, title, actions, onClose }: ActionSheetProps) {
   const pendingAction = useRef<SheetAction | null>(null);
+
+  // iOS would otherwise keep the keyboard of the screen below over the menu.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
 
   function selectAction(action: SheetAction) {
     onClose();

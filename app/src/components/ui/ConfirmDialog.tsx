@@ -1,6 +1,7 @@
-import { createContext, type ReactNode, useCallback, useContext, useState } from 'react';
+import { createContext, type ReactNode, useCallback, useState } from 'react';
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { createStyles, radius, spacing } from '../../theme';
 import { Button } from './Button';
 import { Column } from './Layout';
@@ -21,9 +22,7 @@ const ConfirmContext = createContext<Confirm | null>(null);
 
 /** Returns a function that opens the confirmation dialog and resolves to the user's answer. */
 export function useConfirm(): Confirm {
-  const confirm = useContext(ConfirmContext);
-  if (!confirm) throw new Error('useConfirm() was called outside ConfirmProvider');
-  return confirm;
+  return useRequiredContext(ConfirmContext, 'ConfirmContext');
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
@@ -57,7 +56,7 @@ function ConfirmDialog({
 }: DialogProps) {
   const styles = useStyles();
   const content = (
-    <View style={styles.backdrop}>
+    <View onAccessibilityEscape={() => onAnswer(false)} style={styles.backdrop}>
       <Column gap="md" style={styles.dialog}>
         <Text role="heading" variant="title">
           {title}

@@ -70,6 +70,8 @@ export function ScrollBody({
         onScroll={onScroll}
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
+        // The number pads of iOS have no key that closes them.
+        keyboardDismissMode="interactive"
         refreshControl={onRefresh && <RefreshControl {...pullToRefresh} />}
         style={styles.scroll}
         contentContainerStyle={[

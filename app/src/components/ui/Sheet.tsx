@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { ModalToastOutlet } from './Toast';
 
 const SLIDE_ANIMATION = {
   animationName: {
@@ -47,10 +49,13 @@ export function Sheet({ isOpen, title, onClose, onDismiss, footer, children }: S
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home bar, so the bottom inset needs no room above it.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             { paddingBottom: insets.bottom },
@@ -63,12 +68,11 @@ export function Sheet({ isOpen, title, onClose, onDismiss, footer, children }: S
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
+      <ModalToastOutlet />
     </Modal>
   );
 }
@@ -82,7 +86,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   header: { paddingHorizontal: 20, paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  content: { gap: spacing.lg, paddingHorizontal: 20, paddingBottom: spacing.lg },
+
   footer: {
     gap: spacing.sm,
     paddingHorizontal: 20,

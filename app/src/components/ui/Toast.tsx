@@ -1,6 +1,15 @@
-import { createContext, type ReactNode, useContext, useEffect, useMemo, useState } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+} from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { getErrorMessage } from '../../services/requestError';
 import { createStyles, spacing, type Tone } from '../../theme';
 import { Card } from './Card';
@@ -27,16 +36,28 @@ interface ToastControls {
   showError(error: unknown): void;
 }
 
+interface ToastLayers {
+  toast: ReactNode;
+  /** The id of the outlet in the topmost open modal. */
+  topOutletId: string | undefined;
+  /** Returns the function that removes the outlet. */
+  addOutlet(outletId: string): () => void;
+}
+
 const ToastContext = createContext<ToastControls | null>(null);
+const ToastLayersContext = createContext<ToastLayers | null>(null);
 
 export function useToast(): ToastControls {
-  const controls = useContext(ToastContext);
-  if (!controls) throw new Error('useToast() was called outside ToastProvider');
-  return controls;
+  return useRequiredContext(ToastContext, 'ToastContext');
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [content, setContent] = useState<ToastContent | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const addOutlet = useCallback((outletId: string) => {
+    setOutletIds((ids) => [...ids, outletId]);
+    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  }, []);
   const controls = useMemo<ToastControls>(
     () => ({
       showToast: setContent,
@@ -54,12 +75,26 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timer);
   }, [content]);
 
+  const toast = content && <Toast {...content} onDismiss={() => setContent(null)} />;
   return (
     <ToastContext value={controls}>
-      {children}
-      {content && <Toast {...content} onDismiss={() => setContent(null)} />}
+      <ToastLayersContext value={{ toast, topOutletId: outletIds.at(-1), addOutlet }}>
+        {children}
+      </ToastLayersContext>
+      {outletIds.length === 0 && toast}
     </ToastContext>
   );
+}
+
+/** Shows the toast inside a `Modal`, whose native window covers the rest of the app. */
+export function ModalToastOutlet() {
+  const outletId = useId();
+  const { toast, topOutletId, addOutlet } = useRequiredContext(
+    ToastLayersContext,
+    'ToastLayersContext',
+  );
+  useEffect(() => addOutlet(outletId), [addOutlet, outletId]);
+  return topOutletId === outletId ? toast : null;
 }
 
 function Toast({

@@ -4,13 +4,14 @@ import { useEffect } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useAccount } from '../useAccount';
 import { listingFormSchema, type ListingFormValues, parseAmounts } from './listingFormValues';
-import { type UnfinishedForm, writeUnfinishedForm } from './useUnfinishedForm';
+import { type UnfinishedForm, useFormStorage } from './useUnfinishedForm';
 
 export type ListingForm = UseFormReturn<ListingFormValues, unknown, ListingInput>;
 
 /** Creates the form, and stores each change on the device under `formKey`. */
 export function useListingForm(formKey: string, initial: UnfinishedForm): ListingForm {
   const form = useForm({ defaultValues: initial.values, resolver: zodResolver(listingFormSchema) });
+  const formStorage = useFormStorage(formKey);
   const { listingId } = initial;
   const { subscribe, getFieldState, trigger } = form;
 
@@ -19,13 +20,13 @@ export function useListingForm(formKey: string, initial: UnfinishedForm): Listin
       subscribe({
         formState: { values: true },
         callback({ name, values }) {
-          void writeUnfinishedForm(formKey, { listingId, values });
+          void formStorage.write({ listingId, values });
           // react-hook-form revalidates only after a submit, and moving between steps is not one.
           const field = name as keyof ListingFormValues | undefined;
           if (field && getFieldState(field).invalid) void trigger(field);
         },
       }),
-    [subscribe, getFieldState, trigger, formKey, listingId],
+    [subscribe, getFieldState, trigger, formStorage, listingId],
   );
   return form;
 }

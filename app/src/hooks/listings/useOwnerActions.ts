@@ -32,7 +32,7 @@ export function useOwnerActions(onRemoved?: () => void) {
     const edit: SheetAction = {
       label: 'Edit',
       icon: 'create-outline',
-      onPress: () => navigation.push('ListingForm', { listingId: id }),
+      onPress: () => navigation.navigate('ListingForm', { listingId: id }),
     };
     const unpublish: SheetAction = {
       label: 'Unpublish',

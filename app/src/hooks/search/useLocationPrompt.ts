@@ -1,13 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import * as Location from 'expo-location';
+import { getStorageEntry } from '../../services/deviceStorage';
 import { locationPermissionQueryOptions } from './useDistanceBand';
 
-const DISMISSAL_STORAGE_KEY = 'locationPromptDismissed';
+const dismissalEntry = getStorageEntry<boolean>('locationPromptDismissed');
 
 const dismissalQueryOptions = queryOptions({
-  queryKey: ['device', DISMISSAL_STORAGE_KEY],
-  queryFn: async () => (await AsyncStorage.getItem(DISMISSAL_STORAGE_KEY)) !== null,
+  queryKey: ['device', 'locationPromptDismissed'],
+  queryFn: async () => (await dismissalEntry.read()) ?? false,
   networkMode: 'always',
 });
 
@@ -24,7 +24,7 @@ export function useLocationPrompt() {
 
   async function dismissPrompt() {
     queryClient.setQueryData(dismissalQueryOptions.queryKey, true);
-    await AsyncStorage.setItem(DISMISSAL_STORAGE_KEY, 'true');
+    await dismissalEntry.write(true);
   }
 
   const isVisible = permission === Location.PermissionStatus.UNDETERMINED && isDismissed === false;

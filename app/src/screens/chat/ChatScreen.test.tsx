@@ -112,6 +112,17 @@ describe('outbox', () => {
     await waitFor(() => expect(backend.listBodies()).toEqual(['Second member']));
   });
 
+  it('sends the queue after an expired session is renewed', async () => {
+    const backend = stubChatBackend();
+    const { store } = await backend.startApp({ isConnected: false });
+    await sendTexts('On my way');
+    await act(() => store.dispatch(endSession({ keepDrafts: true })));
+    await screen.unmountAsync();
+
+    await backend.startApp();
+    await waitFor(() => expect(backend.listBodies()).toEqual(['On my way']));
+  });
+
   it('restores unsent text after a restart', async () => {
     const backend = stubChatBackend();
     await backend.startApp();

@@ -2,7 +2,7 @@ import { TRUST_TIER_LABELS } from '@quadside/core/accounts';
 import type { Message, Thread } from '@quadside/core/chat';
 import { formatCount } from '@quadside/core/common';
 import { useCallback, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChatSkeleton } from '../../components/chat/ChatSkeleton';
@@ -33,7 +33,6 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
   // The menu is about one message when `messageId` is set, and about the member otherwise.
   const [menu, setMenu] = useState<{ isOpen: boolean; messageId?: string }>({ isOpen: false });
   const openMenu = useCallback((message?: Message) => {
-    Keyboard.dismiss();
     setMenu({ isOpen: true, messageId: message?.id });
   }, []);
 
@@ -77,7 +76,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
           {
             label: 'View profile',
             icon: 'person-outline',
-            onPress: () => navigation.push('MemberProfile', { memberId: member.id }),
+            onPress: () => navigation.navigate('MemberProfile', { memberId: member.id }),
           },
         ]}
         onBlocked={navigation.popToTop}

@@ -12,6 +12,7 @@ import { HousingPreview } from '../../components/housing/HousingPreview';
 import { HousingSheet } from '../../components/housing/HousingSheet';
 import { Banner, Button, Column, TabScreen, useBottomPadding } from '../../components/ui';
 import { useHousingInBounds, useHousingPins } from '../../hooks/housing/useHousing';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { MapViewport } from '../../services/mapView';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
@@ -38,6 +39,8 @@ export function HousingScreen() {
   const isRowShown = bodyHeight >= MIN_BODY_HEIGHT_FOR_ROW || hasNoPins;
   const sheetHeight = bottomPadding + MIN_TOUCH_SIZE + (isRowShown ? LIST_ROW_HEIGHT : 0);
   const openForm = () => navigation.navigate('HousingForm', {});
+
+  useHardwareBack(selectedPin !== undefined, () => setSelectedId(undefined));
 
   function changeFilters(newFilters: HousingFilters) {
     setFilters(newFilters);

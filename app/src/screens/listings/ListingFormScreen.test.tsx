@@ -6,7 +6,7 @@ import { Modal } from 'react-native';
 import { buildAccount, buildPhoto } from '../../../../test/app/builders';
 import { renderScreen } from '../../../../test/app/renderScreen';
 import { listingFormSchema, toFormValues } from '../../hooks/listings/listingFormValues';
-import { writeUnfinishedForm } from '../../hooks/listings/useUnfinishedForm';
+import { getStorageEntry } from '../../services/deviceStorage';
 import { listingsApi } from '../../services/listingsApi';
 import { uploadPhoto } from '../../services/photoUpload';
 import { createConnectionError, RequestError } from '../../services/requestError';
@@ -16,6 +16,7 @@ import { ListingFormScreen } from './ListingFormScreen';
 jest.mock('expo-image-picker');
 jest.mock('../../services/photoUpload');
 
+const ACCOUNT = buildAccount();
 const LISTING = {
   id: '0b8f6c1e-6a55-4c53-9d4e-3f1f5a1c2b7d',
   type: 'sale',
@@ -25,7 +26,7 @@ const LISTING = {
   condition: 'good',
   unitPriceCents: 1500,
   photos: [buildPhoto()],
-  meetSpot: buildAccount().campus.meetSpots[0],
+  meetSpot: ACCOUNT.campus.meetSpots[0],
 };
 
 const saveListing = jest.spyOn(listingsApi, 'saveListing');
@@ -41,14 +42,25 @@ const typeText = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 async function renderForm(options = {}) {
-  const result = await renderScreen(ListingFormScreen, { params: { type: 'sale' }, ...options });
+  const result = await renderScreen(ListingFormScreen, {
+    params: { type: 'sale' },
+    account: ACCOUNT,
+    ...options,
+  });
   await screen.findByLabelText('Title');
   return result;
 }
 
+function storeCompleteForm() {
+  return getStorageEntry('listingForm', ACCOUNT.id, 'sale').write({
+    listingId: LISTING.id,
+    values: toFormValues(LISTING),
+  });
+}
+
 /** Renders a complete form, open at its last step. */
 async function renderLastStep(options = {}) {
-  await writeUnfinishedForm('sale', { listingId: LISTING.id, values: toFormValues(LISTING) });
+  await storeCompleteForm();
   const result = await renderForm(options);
   await pressText('Meet-up');
   await screen.findByText('Where will you meet?');
@@ -152,8 +164,14 @@ describe('steps', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Mini fridge');
   });
 
+  it("does not restore another member's form", async () => {
+    await storeCompleteForm();
+    await renderForm({ account: buildAccount() });
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+  });
+
   it('clears a restored form on "Start over"', async () => {
-    await writeUnfinishedForm('sale', { listingId: LISTING.id, values: toFormValues(LISTING) });
+    await storeCompleteForm();
     await renderForm();
     await userEvent.press(screen.getByText('Start over'));
     await pressText('Clear the form');
@@ -166,14 +184,12 @@ describe('blocking dates of a published rental', () => {
     recordServerTime(Date.parse('2027-03-02T15:00:00Z'));
     const blockedDates = ['2027-03-20'];
     const bookedRanges = [{ startDate: '2027-03-05', endDate: '2027-03-07' }];
-    jest
-      .spyOn(listingsApi, 'getOwnListing')
-      .mockResolvedValue({
-        ...LISTING,
-        type: 'rental',
-        publishedAt: '2027-02-20T15:00:00.000Z',
-        blockedDates,
-      });
+    jest.spyOn(listingsApi, 'getOwnListing').mockResolvedValue({
+      ...LISTING,
+      type: 'rental',
+      publishedAt: '2027-02-20T15:00:00.000Z',
+      blockedDates,
+    });
     jest.spyOn(listingsApi, 'getAvailability').mockResolvedValue({ blockedDates, bookedRanges });
     await renderScreen(ListingFormScreen, { params: { listingId: LISTING.id, step: 'dates' } });
     await screen.findByLabelText('Friday 5 March 2027, booked');
@@ -241,7 +257,7 @@ describe('saving', () => {
 
   it('opens payout setup before publishing a priced listing', async () => {
     const { navigationActions } = await renderLastStep({
-      account: buildAccount({ payoutsEnabled: false }),
+      account: { ...ACCOUNT, payoutsEnabled: false },
     });
     await pressText('Set up payouts');
     await waitFor(() => expect(navigationActions).toMatchObject([{ name: 'PayoutSetup' }]));

@@ -3,7 +3,7 @@ import { ListingFormFlow } from '../../components/listings/form/ListingFormFlow'
 import { QueryFallback, Screen, ScrollBody } from '../../components/ui';
 import type { FormStep } from '../../hooks/listings/useFormSteps';
 import { useEditableListing } from '../../hooks/listings/useOwnListings';
-import { deleteUnfinishedForm } from '../../hooks/listings/useUnfinishedForm';
+import { useFormStorage } from '../../hooks/listings/useUnfinishedForm';
 import type { ScreenProps } from '../../navigation/types';
 
 export function ListingFormScreen({ route: { params } }: ScreenProps<'ListingForm'>) {
@@ -16,9 +16,10 @@ export function ListingFormScreen({ route: { params } }: ScreenProps<'ListingFor
 
 function SavedListingForm({ listingId, step }: { listingId: string; step?: FormStep }) {
   const query = useEditableListing(listingId);
+  const formStorage = useFormStorage(listingId);
 
   // Leaving the screen saves or discards the changes. They stay stored only if the app is closed.
-  useEffect(() => () => void deleteUnfinishedForm(listingId), [listingId]);
+  useEffect(() => () => void formStorage.remove(), [formStorage]);
 
   if (query.data)
     return <ListingFormFlow type={query.data.type} listing={query.data} initialStep={step} />;

@@ -29,7 +29,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
           variant="tinted"
           icon="add"
           label="New listing"
-          onPress={() => navigation.push('ListingForm', { type: 'sale' })}
+          onPress={() => navigation.navigate('ListingForm', { type: 'sale' })}
         />
       }
     >

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@quadside/core/common';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import NativeMapView, {
   type LatLng,
   type MapPressEvent,
@@ -36,7 +36,8 @@ function GoogleMarker({ marker, onPress }: { marker: MapMarker; onPress(): void 
       tracksViewChanges={isTracking}
       onPress={onPress}
     >
-      {marker.content}
+      {/* The marker takes the size of its first native child, so this view must not be flattened. */}
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
   );
 }

@@ -54,13 +54,13 @@ function OwnerActions({ listing: { id, type, status, viewerOrder } }: { listing:
     <Button
       icon="create-outline"
       label="Edit listing"
-      onPress={() => navigation.push('ListingForm', { listingId: id })}
+      onPress={() => navigation.navigate('ListingForm', { listingId: id })}
     />
   ) : (
     <Button
       icon="add"
       label="Post something else"
-      onPress={() => navigation.push('ListingForm', { type })}
+      onPress={() => navigation.navigate('ListingForm', { type })}
     />
   );
 }

@@ -42,7 +42,7 @@ export function ListingSections({
       <RowGroup>
         <MemberRow
           member={owner}
-          onPress={() => navigation.push('MemberProfile', { memberId: owner.id })}
+          onPress={() => navigation.navigate('MemberProfile', { memberId: owner.id })}
         />
       </RowGroup>
       {isRental && (

@@ -22,7 +22,7 @@ export function OwnerSchedule({
   booking: BookingState;
 }) {
   const navigation = useAppNavigation();
-  const openOrder = ({ orderId }: Booking) => navigation.push('Order', { orderId });
+  const openOrder = ({ orderId }: Booking) => navigation.navigate('Order', { orderId });
 
   function getDayState({ bookings, blockedDates }: Availability, date: CalendarDate): DayState {
     const range = bookings.find((booked) => containsDate(booked, date));
@@ -63,7 +63,7 @@ export function OwnerSchedule({
                 icon="calendar-outline"
                 label="Block dates"
                 onPress={() =>
-                  navigation.push('ListingForm', { listingId: listing.id, step: 'dates' })
+                  navigation.navigate('ListingForm', { listingId: listing.id, step: 'dates' })
                 }
               />
             )}

@@ -13,7 +13,7 @@ export function ViewerOrderButton({ order, ...buttonProps }: ViewerOrderButtonPr
     <Button
       {...buttonProps}
       label={isUnpaid ? 'Finish checkout' : 'View order'}
-      onPress={() => navigation.push(isUnpaid ? 'Checkout' : 'Order', { orderId: order.id })}
+      onPress={() => navigation.navigate(isUnpaid ? 'Checkout' : 'Order', { orderId: order.id })}
     />
   );
 }

@@ -5,10 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { type FormStep, useFormSteps } from '../../../hooks/listings/useFormSteps';
 import { useListingForm } from '../../../hooks/listings/useListingForm';
 import { useSubmitListing } from '../../../hooks/listings/useSubmitListing';
-import {
-  deleteUnfinishedForm,
-  type UnfinishedForm,
-} from '../../../hooks/listings/useUnfinishedForm';
+import { type UnfinishedForm, useFormStorage } from '../../../hooks/listings/useUnfinishedForm';
 import { useIsUploadingPhotos } from '../../../hooks/usePhotoUpload';
 import { useDiscardGuard } from '../../form';
 import { Banner, Button, Screen, ScrollBody } from '../../ui';
@@ -44,6 +41,7 @@ export function ListingEditor({
   onSaved,
 }: ListingEditorProps) {
   const { listingId } = initialForm;
+  const formStorage = useFormStorage(formKey);
   const form = useListingForm(formKey, initialForm);
   const { steps, step, stepFields, nextStep, previousStep, ...stepActions } = useFormSteps(
     form,
@@ -66,7 +64,7 @@ export function ListingEditor({
 
   // It runs as an effect, so both guards are off before `onSaved` navigates.
   const finishEditing = useEffectEvent((saved: OwnListing) => {
-    void deleteUnfinishedForm(formKey);
+    void formStorage.remove();
     onSaved(saved);
   });
   useEffect(() => {

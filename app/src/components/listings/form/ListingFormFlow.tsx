@@ -4,7 +4,7 @@ import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { toFormValues } from '../../../hooks/listings/listingFormValues';
 import type { FormStep } from '../../../hooks/listings/useFormSteps';
-import { deleteUnfinishedForm, useUnfinishedForm } from '../../../hooks/listings/useUnfinishedForm';
+import { useFormStorage, useUnfinishedForm } from '../../../hooks/listings/useUnfinishedForm';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useConfirm, useToast } from '../../ui';
 import { ListingEditor } from './ListingEditor';
@@ -43,6 +43,7 @@ export function ListingFormFlow(props: ListingFormFlowProps) {
   const [hasRestarted, setHasRestarted] = useState(false);
   const [published, setPublished] = useState<OwnListing | null>(null);
   const unfinishedForm = useUnfinishedForm(props.listing?.id ?? props.type);
+  const formStorage = useFormStorage(editor.formKey);
   const restoredForm = hasRestarted ? null : unfinishedForm.data;
 
   function restartEditor(...args: Parameters<typeof createEditorState>) {
@@ -59,7 +60,7 @@ export function ListingFormFlow(props: ListingFormFlowProps) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteUnfinishedForm(editor.formKey);
+    await formStorage.remove();
     restartEditor(props);
   }
 
