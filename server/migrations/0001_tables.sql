@@ -278,6 +278,7 @@ CREATE TABLE "notification_settings" (
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
+	"author_id" uuid,
 	"kind" "notification_kind" NOT NULL,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
@@ -541,6 +542,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_subject_id_users_id_fk" FOREIGN KE
 ALTER TABLE "reports" ADD CONSTRAINT "reports_action_id_moderation_actions_id_fk" FOREIGN KEY ("action_id") REFERENCES "public"."moderation_actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -574,6 +576,7 @@ CREATE INDEX "meetups_thread_id_status_index" ON "meetups" USING btree ("thread_
 CREATE INDEX "meetups_reminder_due_at_index" ON "meetups" USING btree ("reminder_due_at") WHERE reminder_due_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_sequence_index" ON "messages" USING btree ("thread_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sender_id_thread_id_local_id_index" ON "messages" USING btree ("sender_id","thread_id","local_id");--> statement-breakpoint
+CREATE INDEX "messages_listing_id_thread_id_index" ON "messages" USING btree ("listing_id","thread_id") WHERE listing_id is not null;--> statement-breakpoint
 CREATE INDEX "offers_thread_id_status_index" ON "offers" USING btree ("thread_id","status");--> statement-breakpoint
 CREATE INDEX "thread_members_user_id_last_message_at_thread_id_index" ON "thread_members" USING btree ("user_id","last_message_at","thread_id");--> statement-breakpoint
 CREATE INDEX "thread_members_email_due_at_index" ON "thread_members" USING btree ("email_due_at") WHERE email_due_at is not null;--> statement-breakpoint
@@ -596,6 +599,7 @@ CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id"
 CREATE INDEX "reports_action_id_index" ON "reports" USING btree ("action_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "notifications_author_id_index" ON "notifications" USING btree ("author_id") WHERE author_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_collapse_key_index" ON "notifications" USING btree ("user_id","collapse_key");--> statement-breakpoint
 CREATE INDEX "disputes_order_id_opened_at_index" ON "disputes" USING btree ("order_id","opened_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "disputes_open_index" ON "disputes" USING btree ("order_id") WHERE outcome is null;--> statement-breakpoint

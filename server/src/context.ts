@@ -25,10 +25,10 @@ export async function runTransaction<Result>(
   context: Context,
   operation: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {
-  const realtime = createBufferedRealtime(context.realtime);
-  const result = await runDatabaseTransaction(context.db, (db) =>
-    operation({ ...context, db, realtime }),
-  );
+  const { result, realtime } = await runDatabaseTransaction(context.db, async (db) => {
+    const realtime = createBufferedRealtime(context.realtime);
+    return { result: await operation({ ...context, db, realtime }), realtime };
+  });
   realtime.flush();
   return result;
 }

@@ -1,4 +1,5 @@
 import type { JobType } from './platform/jobs';
+import type { SweepQueue } from './platform/sweepScheduler';
 import type { Router } from './transport/router';
 import type { ClientEventRouter } from './transport/socketServer';
 
@@ -9,5 +10,5 @@ export interface Registry extends Router, ClientEventRouter {
    * Adds a recurring task that processes the stored deadlines that are due by `context.clock`.
    * Every process runs it at start and every SWEEP_INTERVAL_SECONDS, so runs can be concurrent.
    */
-  addSweep(name: string, sweep: () => Promise<void>): void;
+  addSweep(name: string, run: () => Promise<void>, queue?: SweepQueue): void;
 }

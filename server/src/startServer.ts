@@ -3,13 +3,13 @@ import { registerFeatures } from './features';
 import type { Payments } from './payments/payments';
 import { type Clock, systemClock } from './platform/clock';
 import { createDatabase, createPool } from './platform/database';
-import { startInterval } from './platform/interval';
 import { type JobHandlers, startJobWorker } from './platform/jobWorker';
 import { createLogger, type Logger } from './platform/logger';
 import { createMailer, sendEmailJob } from './platform/mail';
 import { migrateDatabase } from './platform/migrations';
 import { createRealtime } from './platform/realtime';
 import type { Settings } from './platform/settings';
+import { runSweeps, startSweepScheduler, type Sweep } from './platform/sweepScheduler';
 import type { Registry } from './registry';
 import { registerHealthRoutes } from './transport/healthRoutes';
 import { createHttpServer } from './transport/httpServer';
@@ -60,40 +60,28 @@ export async function startServer(options: ServerOptions) {
   const { endpoints, ...router } = createRouter(app, context, memberCache);
   const { clientEvents, addClientEvent } = createClientEventRouter(io, context);
   const jobHandlers: JobHandlers = new Map();
-  const sweeps = new Map<string, () => Promise<void>>();
+  const sweeps: Sweep[] = [];
   const registry: Registry = {
     ...router,
     addClientEvent,
     addJob: (jobType, handler) =>
       jobHandlers.set(jobType.name, (payload) => handler(jobType.payload.parse(payload))),
-    addSweep: (name, sweep) => sweeps.set(name, sweep),
+    addSweep: (name, run, queue = 'default') => sweeps.push({ name, run, queue }),
   };
   registry.addJob(sendEmailJob, mailer.sendEmail);
   registerHealthRoutes(registry, context);
   registerOpenApiRoute(registry);
   registerFeatures(registry, context);
 
-  /** Runs every sweep once. Returns the errors, because one failure must not skip the rest. */
-  async function runSweeps(): Promise<unknown[]> {
-    const errors: unknown[] = [];
-    for (const [name, sweep] of sweeps) {
-      await sweep().catch((error: unknown) => {
-        logger.error({ err: error, sweep: name }, 'Sweep failed');
-        errors.push(error);
-      });
-    }
-    return errors;
-  }
-
   io.attach(app.server);
   await app.listen({ host: settings.host, port: settings.port });
   const jobWorker = startJobWorker(settings.databaseUrl, jobHandlers, logger);
-  const sweepInterval = startInterval(settings.sweepIntervalMs, logger, runSweeps);
+  const sweepScheduler = startSweepScheduler(sweeps, settings.sweepIntervalMs, logger);
 
   async function stop(): Promise<void> {
     io.engine.close();
     await app.close();
-    await Promise.all([sweepInterval.stop(), jobWorker.stop()]);
+    await Promise.all([sweepScheduler.stop(), jobWorker.stop()]);
     await io.close();
     mailer.close();
     await Promise.all([pool.end(), adapterPool.end()]);
@@ -104,8 +92,8 @@ export async function startServer(options: ServerOptions) {
     context,
     endpoints,
     clientEvents,
-    initialSweep: sweepInterval.firstRun,
-    runSweeps,
+    initialSweep: sweepScheduler.firstRun,
+    runSweeps: () => runSweeps(sweeps, logger),
     stop,
   };
 }

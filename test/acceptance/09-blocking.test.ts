@@ -10,6 +10,7 @@ import { describe, expect, it } from 'vitest';
 import { answerOffer, makeOffer, markRead, openThread, sendMessage } from '../support/chat';
 import { insertStreetTable, publishHousing } from '../support/housing';
 import { editListing, publishListing } from '../support/listings';
+import { listNotifications } from '../support/notifications';
 import { confirmPickup } from '../support/orders';
 import { setUpOrderTests } from '../support/orderTestServer';
 import { saveRequest } from '../support/requests';
@@ -102,6 +103,27 @@ describe.each([
     const thread = await openThread(pair.viewer, { listingId: pair.listing.id });
     await sendMessage(pair.viewer, thread.id, 'Is it available?');
     await expectHiddenByBlock(pair, (viewer) => listItems(viewer, chatEndpoints.listThreads));
+  });
+
+  it('hides the notification of an earlier message', async () => {
+    const pair = await createPair();
+    const thread = await openThread(pair.viewer, { listingId: pair.listing.id });
+    await sendMessage(pair.owner, thread.id, 'Answer me');
+    await expectHiddenByBlock(pair, listNotifications);
+  });
+
+  it('hides an earlier alert', async () => {
+    const pair = await createPair();
+    await pair.viewer.call(searchEndpoints.addFavourite, { params: { id: pair.listing.id } });
+    await editListing(pair.owner, pair.listing.id, { unitPriceCents: 1000 });
+    await server.runSweeps();
+    await expectHiddenByBlock(pair, listNotifications);
+  });
+
+  it('keeps the notifications of a paid order', async () => {
+    const { buyer, seller, order } = await driver.createPaidSale();
+    await applyBlock(seller, buyer);
+    expect(await listNotifications(seller)).toMatchObject([{ target: { id: order.id } }]);
   });
 
   it('hides the profile', async () => {

@@ -1,8 +1,9 @@
+import { randomBytes } from 'node:crypto';
+import { accountEndpoints } from '@quadside/core/accounts';
 import { createSession } from '@quadside/server/accounts/sessions';
 import { blocks, type UserRow, users } from '@quadside/server/accounts/tables';
 import { campuses } from '@quadside/server/campuses/tables';
 import type { Context } from '@quadside/server/context';
-import { randomBytes } from 'node:crypto';
 import { createApiClient } from './apiClient';
 
 const generateSuffix = () => randomBytes(4).toString('hex');
@@ -62,4 +63,8 @@ export async function insertBlock(
   await db
     .insert(blocks)
     .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: clock.now() });
+}
+
+export function deleteAccount(member) {
+  return member.call(accountEndpoints.deleteAccount);
 }

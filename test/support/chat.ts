@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { chatEndpoints, chatEvents, type ThreadTarget } from '@quadside/core/chat';
 import type { ClientEvent } from '@quadside/core/common';
-import { randomUUID } from 'node:crypto';
 import { publishListing } from './listings';
+import { saveRequest } from './requests';
 
 /** Sends one event on a new socket. Rejects with `{ status, code, message }` on a refusal. */
 export async function sendEvent(member, event: ClientEvent, payload) {
@@ -22,6 +23,23 @@ export async function createListingThread(server, listingOverrides = {}) {
   const seller = await server.createMember();
   const listing = await publishListing(seller, listingOverrides);
   const { id: threadId } = await openThread(buyer, { listingId: listing.id });
+  return { buyer, seller, listing, threadId };
+}
+
+/** Creates two members, a request and their empty thread. */
+export async function createRequestThread(server) {
+  const requester = await server.createMember();
+  const responder = await server.createMember();
+  const request = await saveRequest(requester);
+  const { id: threadId } = await openThread(responder, { requestId: request.id });
+  return { requester, responder, threadId };
+}
+
+/** Creates the thread of a request by `buyer`, in which `seller` has attached a listing. */
+export async function createAttachedListingThread(server) {
+  const { requester: buyer, responder: seller, threadId } = await createRequestThread(server);
+  const listing = await publishListing(seller);
+  await sendMessage(seller, threadId, { kind: 'listing', listingId: listing.id });
   return { buyer, seller, listing, threadId };
 }
 

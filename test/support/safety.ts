@@ -40,3 +40,9 @@ export function undoAction(moderator, actionId: string, reason = 'It was a mista
     body: { reason },
   });
 }
+
+/** Has a new member report a target and a new moderator apply `action` to it. */
+export async function moderateTarget(server, type: string, id: string, action: string) {
+  await fileReport(await server.createMember(), type, id);
+  await decideCase(await server.createMember({ role: 'moderator' }), id, action);
+}

@@ -4,6 +4,8 @@ import { idSchema, timestampSchema } from '../common';
 import { photoSchema } from '../media';
 import { TRUST_TIERS } from './trustTier';
 
+export const SESSION_LIFETIME_DAYS = 120;
+
 export const USER_ROLES = ['member', 'moderator'] as const;
 export type UserRole = (typeof USER_ROLES)[number];
 

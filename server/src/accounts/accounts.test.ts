@@ -127,6 +127,13 @@ describe('sessions', () => {
     await expect.poll(() => tabletConnection.listEvents('account.update')).toHaveLength(1);
   });
 
+  it('closes the socket of an expired session', async () => {
+    const { socket } = await (await server.createMember()).connectSocket();
+    server.clock.advanceBy(120 * DAY_MS);
+    await server.runSweeps();
+    await expect.poll(() => socket.connected).toBe(false);
+  });
+
   it('expires a session after 120 days', async () => {
     const member = await server.createMember();
     server.clock.advanceBy(119 * DAY_MS);

@@ -1,4 +1,4 @@
-import type { UserRole } from '@quadside/core/accounts';
+import { SESSION_LIFETIME_DAYS, type UserRole } from '@quadside/core/accounts';
 import { DAY_MS } from '@quadside/core/common';
 import { and, eq, gt, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 import { campuses } from '../campuses/tables';
@@ -7,7 +7,7 @@ import { definePreparedQuery } from '../platform/database';
 import { generateToken, hashToken } from '../platform/tokens';
 import { sessions, users } from './tables';
 
-const SESSION_LIFETIME_MS = 120 * DAY_MS;
+const SESSION_LIFETIME_MS = SESSION_LIFETIME_DAYS * DAY_MS;
 
 /** The authenticated user of a request or socket event. */
 export interface SessionUser {
@@ -70,6 +70,10 @@ export async function revokeSession({ db, realtime }: Context, sessionId: string
   realtime.disconnect(`session:${sessionId}`);
 }
 
-export async function deleteExpiredSessions({ db, clock }: Context): Promise<void> {
-  await db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
+export async function deleteExpiredSessions({ db, clock, realtime }: Context): Promise<void> {
+  const expiredSessions = await db
+    .delete(sessions)
+    .where(lte(sessions.expiresAt, clock.now()))
+    .returning({ id: sessions.id });
+  for (const { id } of expiredSessions) realtime.disconnect(`session:${id}`);
 }

@@ -22,7 +22,9 @@ export async function getUser({ db }: Context, userId: string): Promise<UserRow>
 
 /** Reads a user and locks the row until the transaction ends. */
 export async function lockUser({ db }: Context, userId: string): Promise<UserRow> {
-  return getFirstRow(await db.select().from(users).where(eq(users.id, userId)).for('update'));
+  return getFirstRow(
+    await db.select().from(users).where(eq(users.id, userId)).for('no key update'),
+  );
 }
 
 export async function getAccount(context: Context, userId: string): Promise<Account> {

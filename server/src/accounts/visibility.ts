@@ -1,7 +1,7 @@
 import { type AnyColumn, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { blocks, users } from './tables';
 
-type IdValue = string | Placeholder | SQLWrapper;
+export type IdValue = string | Placeholder | SQLWrapper;
 
 /** The user that a read is for. Each field is a value, a placeholder or a column. */
 export interface Viewer {
@@ -18,11 +18,15 @@ export function isNotBlocked(viewerId: IdValue, otherUserId: IdValue): SQL {
   )`;
 }
 
+/** SQL condition on `user`, which is `users` or an alias of it: neither suspended nor deleted. */
+export function isActiveUser(user: Record<'suspended' | 'deletedAt', AnyColumn>): SQL {
+  return sql`(not ${user.suspended} and ${user.deletedAt} is null)`;
+}
+
 /** SQL condition on `users`: same campus as `viewer`, not suspended, not deleted, not blocked. */
 export function isUserVisibleTo(viewer: Viewer): SQL {
   return sql`(${users.campusId} = ${viewer.campusId}
-    and not ${users.suspended}
-    and ${users.deletedAt} is null
+    and ${isActiveUser(users)}
     and ${isNotBlocked(viewer.id, users.id)})`;
 }
 

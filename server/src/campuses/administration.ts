@@ -82,6 +82,11 @@ export async function activateCampus(db: Database, campus: CampusRow): Promise<v
   await db.update(campuses).set({ active: true }).where(eq(campuses.id, campus.id));
 }
 
+/** Existing sessions stay valid, so members can finish their open orders. */
+export async function deactivateCampus(db: Database, campus: CampusRow): Promise<void> {
+  await db.update(campuses).set({ active: false }).where(eq(campuses.id, campus.id));
+}
+
 export async function getUserIdByEmail(db: Database, slug: string, email: string): Promise<string> {
   const campus = await getCampusBySlug(db, slug);
   const [user, ...others] = await db

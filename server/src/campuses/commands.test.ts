@@ -1,11 +1,11 @@
-import { accountEndpoints } from '@quadside/core/accounts';
-import { campusEndpoints } from '@quadside/core/campuses';
 import { execFile } from 'node:child_process';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
+import { accountEndpoints } from '@quadside/core/accounts';
+import { campusEndpoints } from '@quadside/core/campuses';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { publishHousing } from '../../../test/support/housing';
 import { startTestServer, type TestServer } from '../../../test/support/testServer';
 import { getCampusBySlug } from './administration';
@@ -84,6 +84,25 @@ it('lists an activated campus, also after an update', async () => {
   await runCommand('activate', slug);
   await addCampus({ ssoProvider: SSO_PROVIDER, name: 'Harbour College' });
   expect(await listPublicIds()).toContain(campus.id);
+});
+
+describe('a deactivated campus', () => {
+  let campus, member;
+
+  beforeEach(async () => {
+    campus = await addCampus({ ssoProvider: SSO_PROVIDER });
+    await runCommand('activate', slug);
+    member = await server.createMember({ campusId: campus.id });
+    await runCommand('deactivate', slug);
+  });
+
+  it('is not listed', async () => {
+    expect(await listPublicIds()).not.toContain(campus.id);
+  });
+
+  it('keeps its existing sessions', async () => {
+    expect((await member.call(accountEndpoints.getAccount)).id).toBe(member.id);
+  });
 });
 
 it('refuses to activate a campus without a sign-on provider', async () => {

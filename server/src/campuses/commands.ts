@@ -5,6 +5,7 @@ import type { Database } from '../platform/database';
 import { enqueueJob } from '../platform/jobs';
 import {
   activateCampus,
+  deactivateCampus,
   getCampusBySlug,
   getUserIdByEmail,
   listAllCampuses,
@@ -55,6 +56,15 @@ export const CAMPUS_COMMANDS: Command[] = [
     async run({ db, print }, slug) {
       await activateCampus(db, await getCampusBySlug(db, slug));
       print(`Campus "${slug}" is active.`);
+    },
+  },
+  {
+    name: 'deactivate',
+    parameters: ['CAMPUS'],
+    summary: 'Close a campus for sign-in. Sessions and orders continue',
+    async run({ db, print }, slug) {
+      await deactivateCampus(db, await getCampusBySlug(db, slug));
+      print(`Campus "${slug}" is inactive.`);
     },
   },
   {

@@ -57,6 +57,7 @@ async function notifyRecipient(context: Context, recipientId: string, message: M
   const subject = await getThreadSubject(context, message.threadId);
   await notifyUser(context, {
     userId: recipientId,
+    authorId: sender.id,
     kind: NOTIFICATION_KIND_BY_MESSAGE_KIND[message.kind],
     title: `${sender.displayName} · ${subject.title}`,
     body: buildPreview(message.body),

@@ -1,41 +1,53 @@
 import type { MeetupPurpose } from '@quadside/core/chat';
 import type { OrderStatus } from '@quadside/core/orders';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { listings } from '../listings/tables';
 import { type OrderRow, orders } from '../orders/tables';
 import { getThreadSubject } from './subjects';
-import { type MeetupRow, meetups, type ThreadRow, threads } from './tables';
+import { type MeetupRow, meetups, type ThreadRow } from './tables';
+import { isThreadOfOrder } from './threadOrders';
 
 const UNFINISHED_ORDER_STATUSES: readonly OrderStatus[] = ['paid', 'picked_up', 'disputed'];
 
-/** An exchange that is still to happen. It has at most one agreed and one proposed meet-up. */
-export interface Handover {
+interface OrderHandover {
+  order: OrderRow;
   purpose: MeetupPurpose;
-  /** Undefined before payment, and for housing and requests. */
-  order?: OrderRow;
   /** The spot that the post names. */
+  postSpot: string;
+}
+
+/** A handover with no order: before payment, or for a housing post or a request. */
+interface PostHandover {
+  order?: undefined;
+  threadId: string;
+  purpose: MeetupPurpose;
   postSpot?: string;
 }
+
+/** An exchange that is still to happen. It has at most one agreed and one proposed meet-up. */
+export type Handover = OrderHandover | PostHandover;
 
 /** A meet-up that was proposed before payment belongs to the next order that was paid. */
 const meetupOrderId = sql`coalesce(${meetups.orderId}, (
   select ${orders.id} from ${orders}
-  join ${threads} on ${threads.listingId} = ${orders.listingId} and ${threads.inquirerId} = ${orders.buyerId}
-  where ${threads.id} = ${meetups.threadId} and ${orders.paidAt} >= ${meetups.createdAt}
+  where ${isThreadOfOrder(meetups.threadId, orders)} and ${orders.paidAt} >= ${meetups.createdAt}
   order by ${orders.paidAt} limit 1
 ))`;
 
-/** SQL condition on `meetups`: the meet-ups that were proposed for `handover`. */
-export function isMeetupOf(threadId: string, { purpose, order }: Handover): SQL | undefined {
-  return and(
-    eq(meetups.threadId, threadId),
-    eq(meetups.purpose, purpose),
-    sql`${meetupOrderId} is not distinct from ${order?.id ?? null}`,
-  );
+/** SQL condition on `meetups`: those proposed for `handover`. An order's can be in several threads. */
+export function isMeetupOf(handover: Handover): SQL | undefined {
+  const hasPurpose = eq(meetups.purpose, handover.purpose);
+  return handover.order
+    ? and(
+        hasPurpose,
+        isThreadOfOrder(meetups.threadId, handover.order),
+        eq(meetupOrderId, handover.order.id),
+      )
+    : and(hasPurpose, eq(meetups.threadId, handover.threadId), isNull(meetupOrderId));
 }
 
-export function findOrderHandover(order: OrderRow): Handover | undefined {
+export function findOrderHandover(order: OrderRow): OrderHandover | undefined {
   if (!UNFINISHED_ORDER_STATUSES.includes(order.status)) return undefined;
   const postSpot = order.meetSpot.label;
   if (!order.pickedUpAt) return { purpose: 'pickup', order, postSpot };
@@ -46,17 +58,20 @@ export function findOrderHandover(order: OrderRow): Handover | undefined {
 async function findPostHandover(
   context: Context,
   thread: ThreadRow,
-): Promise<Handover | undefined> {
+): Promise<PostHandover | undefined> {
+  const threadId = thread.id;
   if (thread.listingId) {
     const [listing] = await context.db
       .select({ meetLabel: listings.meetLabel })
       .from(listings)
       .where(and(eq(listings.id, thread.listingId), eq(listings.status, 'active')));
-    return listing && { purpose: 'pickup', postSpot: listing.meetLabel ?? undefined };
+    return listing && { threadId, purpose: 'pickup', postSpot: listing.meetLabel ?? undefined };
   }
-  const subject = await getThreadSubject(context, thread.id);
+  const subject = await getThreadSubject(context, threadId);
   if (subject.status === 'removed') return undefined;
-  return thread.housingId ? { purpose: 'viewing', postSpot: subject.title } : { purpose: 'pickup' };
+  return thread.housingId
+    ? { threadId, purpose: 'viewing', postSpot: subject.title }
+    : { threadId, purpose: 'pickup' };
 }
 
 /** Returns the next handover of `threadOrders`, or else that of the post itself. */
@@ -68,7 +83,7 @@ export async function findThreadHandover(
   return threadOrders.map(findOrderHandover).find(Boolean) ?? findPostHandover(context, thread);
 }
 
-/** Returns the handover that `meetup` is for, unless it has happened or fallen through. */
+/** Returns the handover that `meetup` is for, unless it is complete or cancelled. */
 export async function findMeetupHandover(
   context: Context,
   thread: ThreadRow,

@@ -5,11 +5,11 @@ import { users } from '../accounts/tables';
 import { isUserVisibleTo } from '../accounts/visibility';
 import { getCampus } from '../campuses/campuses';
 import type { Context } from '../context';
-import { getFirstRow } from '../platform/database';
+import { getOtherPartyId } from '../orders/orderRow';
 import { findOrderHandover, type Handover, isMeetupOf } from './handovers';
 import { toMeetup } from './messageHistory';
-import { meetups, threads } from './tables';
-import { getOwnOrder, isThreadOfOrder } from './threadOrders';
+import { meetups } from './tables';
+import { getOwnOrder } from './threadOrders';
 
 export async function listSuggestedSpots(
   context: Context,
@@ -21,22 +21,21 @@ export async function listSuggestedSpots(
   return [...new Set(postSpot ? [postSpot, ...campusSpots] : campusSpots)];
 }
 
-async function listOpenMeetups({ db }: Context, threadId: string, handover: Handover) {
+async function listOpenMeetups({ db }: Context, handover: Handover) {
   const rows = await db
     .select()
     .from(meetups)
-    .where(and(isMeetupOf(threadId, handover), inArray(meetups.status, ['proposed', 'agreed'])));
+    .where(and(isMeetupOf(handover), inArray(meetups.status, ['proposed', 'agreed'])));
   return rows.map(toMeetup);
 }
 
-/** `threadId` is null for an order whose parties have not opened a thread. */
 export async function buildMeetupPlan(
   context: Context,
   user: SessionUser,
   handover: Handover,
-  { threadId, isVisible }: { threadId: string | null; isVisible: boolean },
+  { allowsCustomSpot }: Pick<MeetupPlan, 'allowsCustomSpot'>,
 ): Promise<MeetupPlan> {
-  const openMeetups = threadId ? await listOpenMeetups(context, threadId, handover) : [];
+  const openMeetups = await listOpenMeetups(context, handover);
   const { purpose, order } = handover;
   return {
     purpose,
@@ -44,7 +43,7 @@ export async function buildMeetupPlan(
     proposed: openMeetups.find((meetup) => meetup.status === 'proposed') ?? null,
     suggestedDate: (purpose === 'return' ? order?.endDate : order?.startDate) ?? null,
     suggestedSpots: await listSuggestedSpots(context, user, handover),
-    allowsCustomSpot: isVisible,
+    allowsCustomSpot,
   };
 }
 
@@ -57,11 +56,9 @@ export async function findOrderMeetupPlan(
   const handover = findOrderHandover(order);
   if (!handover) return null;
 
-  const otherUserId = order.buyerId === user.id ? order.sellerId : order.buyerId;
-  const rows = await context.db
-    .select({ threadId: threads.id, isVisible: isUserVisibleTo(user).mapWith(Boolean) })
-    .from(users)
-    .leftJoin(threads, isThreadOfOrder(order))
-    .where(eq(users.id, otherUserId));
-  return buildMeetupPlan(context, user, handover, getFirstRow(rows));
+  const visibleCount = await context.db.$count(
+    users,
+    and(eq(users.id, getOtherPartyId(order, user.id)), isUserVisibleTo(user)),
+  );
+  return buildMeetupPlan(context, user, handover, { allowsCustomSpot: visibleCount > 0 });
 }

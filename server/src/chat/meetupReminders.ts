@@ -1,23 +1,21 @@
 import { MEETUP_PURPOSE_LABELS } from '@quadside/core/chat';
 import { formatTime } from '@quadside/core/common';
-import { eq, lte } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { campuses } from '../campuses/tables';
 import type { Context } from '../context';
 import { notifyUser } from '../notifications/delivery';
-import { runBatches } from './batches';
+import { sweepRows } from '../sweeps';
 import { findMeetupHandover } from './handovers';
 import { canChat } from './membership';
 import { subjectColumn } from './subjects';
 import { meetups, threads } from './tables';
 
-const BATCH_SIZE = 100;
-
 const owners = alias(users, 'owners');
 
-function lockDueReminders({ db, clock }: Context) {
-  return db
+async function lockDueReminder({ db, clock }: Context, meetupId: string) {
+  const [reminder] = await db
     .select({
       meetup: meetups,
       thread: threads,
@@ -30,17 +28,17 @@ function lockDueReminders({ db, clock }: Context) {
     .innerJoin(owners, eq(owners.id, threads.ownerId))
     .innerJoin(users, eq(users.id, threads.inquirerId))
     .innerJoin(campuses, eq(campuses.id, owners.campusId))
-    .where(lte(meetups.reminderDueAt, clock.now()))
-    .limit(BATCH_SIZE)
+    .where(and(eq(meetups.id, meetupId), lte(meetups.reminderDueAt, clock.now())))
     .for('no key update', { of: meetups, skipLocked: true });
+  return reminder;
 }
 
-type DueReminder = Awaited<ReturnType<typeof lockDueReminders>>[number];
+async function sendReminder(transaction: Context, meetupId: string): Promise<void> {
+  const reminder = await lockDueReminder(transaction, meetupId);
+  if (!reminder) return;
+  await transaction.db.update(meetups).set({ reminderDueAt: null }).where(eq(meetups.id, meetupId));
 
-async function remindMembers(
-  transaction: Context,
-  { meetup, thread, subject, timeZone, isThreadVisible }: DueReminder,
-): Promise<void> {
+  const { meetup, thread, subject, timeZone, isThreadVisible } = reminder;
   if (meetup.startsAt < transaction.clock.now()) return;
   const handover = await findMeetupHandover(transaction, thread, meetup);
   if (!handover) return;
@@ -48,9 +46,11 @@ async function remindMembers(
   if (!order && !isThreadVisible) return;
 
   for (const userId of [thread.ownerId, thread.inquirerId]) {
+    const otherUserId = userId === thread.ownerId ? thread.inquirerId : thread.ownerId;
     await notifyUser(transaction, {
       userId,
       kind: 'reminder',
+      authorId: order ? undefined : otherUserId,
       title: `${MEETUP_PURPOSE_LABELS[meetup.purpose]} at ${formatTime(meetup.startsAt, timeZone)}`,
       body: `You're meeting at ${meetup.spot} about ${subject.title}.`,
       target: order ? { type: 'order', id: order.id } : { type: 'thread', id: thread.id },
@@ -60,15 +60,6 @@ async function remindMembers(
 
 /** Reminds both members of each agreed meet-up that is about to start and is still needed. */
 export function sendMeetupReminders(context: Context): Promise<void> {
-  return runBatches(context, async (transaction) => {
-    const reminders = await lockDueReminders(transaction);
-    for (const reminder of reminders) {
-      await transaction.db
-        .update(meetups)
-        .set({ reminderDueAt: null })
-        .where(eq(meetups.id, reminder.meetup.id));
-      await remindMembers(transaction, reminder);
-    }
-    return reminders.length;
-  });
+  const isDue = lte(meetups.reminderDueAt, context.clock.now());
+  return sweepRows(context, { idColumn: meetups.id, isDue }, sendReminder);
 }

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { insertBlock } from '../../../test/support/accounts';
 import {
   answerMeetup,
+  createAttachedListingThread,
   createListingThread,
   getThread,
   proposeMeetup,
@@ -17,8 +18,8 @@ const LATER_PROPOSAL = { startsAt: '2027-03-02T15:00:00.000Z', spot: 'Gym' };
 
 const { server, driver, listEmails } = await setUpOrderTests();
 
-async function createAgreedMeetup() {
-  const thread = await createListingThread(server);
+async function createAgreedMeetup(createThread = createListingThread) {
+  const thread = await createThread(server);
   const { id } = await proposeMeetup(thread.buyer, thread.threadId, PROPOSAL);
   return { ...thread, meetup: await answerMeetup(thread.seller, id) };
 }
@@ -126,6 +127,29 @@ describe('on an order', () => {
     await expect(proposeFromOrder(await createBlockedSale(), proposal)).rejects.toMatchObject({
       fields: { spot: 'Choose one of the listed spots.' },
     });
+  });
+});
+
+describe("on an order for a listing that was attached in a request's thread", () => {
+  async function createPaidTrade() {
+    const thread = await createAgreedMeetup(createAttachedListingThread);
+    return { ...thread, ...(await driver.createPaidSale(thread)) };
+  }
+
+  it('shows the meet-up that was agreed in that thread', async () => {
+    expect(await getOrderPlan(await createPaidTrade())).toMatchObject({ agreed: PROPOSAL });
+  });
+
+  it('replaces that meet-up with one that is agreed from the order', async () => {
+    const trade = await createPaidTrade();
+    await answerMeetup(trade.seller, (await proposeFromOrder(trade, LATER_PROPOSAL)).id);
+    const { meetupPlan } = await getThread(trade.buyer, trade.threadId);
+    expect(meetupPlan).toMatchObject({ agreed: LATER_PROPOSAL });
+  });
+
+  it('links that thread to the order', async () => {
+    const { buyer, threadId, order } = await createPaidTrade();
+    expect((await getThread(buyer, threadId)).order).toEqual({ id: order.id, isOpen: true });
   });
 });
 

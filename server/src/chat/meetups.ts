@@ -82,13 +82,7 @@ async function replacePreviousMeetup({ db }: Context, handover: Handover, meetup
   await db
     .update(meetups)
     .set({ status: 'replaced', reminderDueAt: null })
-    .where(
-      and(
-        isMeetupOf(meetup.threadId, handover),
-        eq(meetups.status, meetup.status),
-        ne(meetups.id, meetup.id),
-      ),
-    );
+    .where(and(isMeetupOf(handover), eq(meetups.status, meetup.status), ne(meetups.id, meetup.id)));
 }
 
 async function insertProposal(

@@ -1,7 +1,7 @@
 import { and, type AnyColumn, eq, type SQL, sql } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
-import { isUserVisibleTo } from '../accounts/visibility';
+import { isActiveUser, isUserVisibleTo } from '../accounts/visibility';
 import type { Context } from '../context';
 import { createNotFoundError } from '../platform/errors';
 import type { Room } from '../platform/realtime';
@@ -39,7 +39,7 @@ export function isThreadMember(threadId: string, userId: string) {
 export function canChat(
   viewer: Record<'id' | 'campusId' | 'suspended' | 'deletedAt', AnyColumn>,
 ): SQL {
-  return sql`(not ${viewer.suspended} and ${viewer.deletedAt} is null and ${isUserVisibleTo(viewer)})`;
+  return sql`(${isActiveUser(viewer)} and ${isUserVisibleTo(viewer)})`;
 }
 
 export function createThreadNotFoundError() {

@@ -8,7 +8,8 @@ import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { listingCardColumns } from '../listings/listingCard';
 import { listings } from '../listings/tables';
-import { buildPage, decodeCursor } from '../platform/cursor';
+import type { OrderRow } from '../orders/tables';
+import { buildBeforeCursorCondition, buildPage, decodeCursor } from '../platform/cursor';
 import { getVisibleMembership } from './membership';
 import {
   type MeetupRow,
@@ -17,7 +18,6 @@ import {
   messages,
   type OfferRow,
   offers,
-  threads,
 } from './tables';
 import { isThreadOfOrder } from './threadOrders';
 
@@ -58,19 +58,18 @@ async function listPublishedCards({ db }: Context, listingIds: string[]): Promis
     );
 }
 
-/** Returns the newest `PAGE_SIZE + 1` messages of `threadId` that meet `condition`. */
-export async function selectMessages(
+async function queryMessages(
   context: Context,
-  threadId: string,
   condition: SQL | undefined,
+  ordering: SQL[],
 ): Promise<Message[]> {
   const rows = await context.db
     .select({ message: messages, offer: offers, meetup: meetups })
     .from(messages)
     .leftJoin(offers, eq(offers.id, messages.offerId))
     .leftJoin(meetups, eq(meetups.id, messages.meetupId))
-    .where(and(eq(messages.threadId, threadId), condition))
-    .orderBy(desc(messages.sequence))
+    .where(condition)
+    .orderBy(...ordering)
     .limit(PAGE_SIZE + 1);
   const listingCards = await listPublishedCards(
     context,
@@ -85,18 +84,14 @@ export async function selectMessages(
   );
 }
 
-async function getMessagePage(
+/** Returns the newest `PAGE_SIZE + 1` messages of `threadId` that meet `condition`. */
+export function selectMessages(
   context: Context,
   threadId: string,
-  cursor: string | undefined,
-): Promise<Page<Message>> {
-  const isBeforeCursor =
-    cursor === undefined ? undefined : lt(messages.sequence, decodeCursor(cursor, cursorSchema)[0]);
-  return buildPage(
-    await selectMessages(context, threadId, isBeforeCursor),
-    (message) => message,
-    (message) => [message.sequence],
-  );
+  condition: SQL | undefined,
+): Promise<Message[]> {
+  const isSelected = and(eq(messages.threadId, threadId), condition);
+  return queryMessages(context, isSelected, [desc(messages.sequence)]);
 }
 
 export async function listMessages(
@@ -106,18 +101,28 @@ export async function listMessages(
   cursor: string | undefined,
 ): Promise<Page<Message>> {
   const { thread } = await getVisibleMembership(context, user, threadId);
-  return getMessagePage(context, thread.id, cursor);
+  const isBeforeCursor =
+    cursor === undefined ? undefined : lt(messages.sequence, decodeCursor(cursor, cursorSchema)[0]);
+  return buildPage(
+    await selectMessages(context, thread.id, isBeforeCursor),
+    (message) => message,
+    (message) => [message.sequence],
+  );
 }
 
-/** Lists the chat between the parties of `order`, newest first. The caller authorizes the read. */
+/** Lists the messages in every thread of `order`, newest first. The caller authorizes the read. */
 export async function listOrderMessages(
   context: Context,
-  order: { listingId: string; buyerId: string },
-  cursor?: string,
+  order: OrderRow,
+  cursor: string | undefined,
 ): Promise<Page<Message>> {
-  const [thread] = await context.db
-    .select({ id: threads.id })
-    .from(threads)
-    .where(isThreadOfOrder(order));
-  return thread ? getMessagePage(context, thread.id, cursor) : { items: [], nextCursor: null };
+  const isSelected = and(
+    isThreadOfOrder(messages.threadId, order),
+    buildBeforeCursorCondition(cursor, messages.sentAt, messages.id),
+  );
+  return buildPage(
+    await queryMessages(context, isSelected, [desc(messages.sentAt), desc(messages.id)]),
+    (message) => message,
+    (message) => [message.sentAt, message.id],
+  );
 }

@@ -140,6 +140,9 @@ export const messages = pgTable(
   (table) => [
     uniqueIndex().on(table.threadId, table.sequence),
     uniqueIndex().on(table.senderId, table.threadId, table.localId),
+    index()
+      .on(table.listingId, table.threadId)
+      .where(sql`listing_id is not null`),
   ],
 );
 

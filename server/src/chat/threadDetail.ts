@@ -63,7 +63,7 @@ export async function getThread(
       : null,
     order: findCurrentOrder(threadOrders),
     meetupPlan: handover
-      ? await buildMeetupPlan(context, user, handover, { threadId, isVisible: true })
+      ? await buildMeetupPlan(context, user, handover, { allowsCustomSpot: true })
       : null,
   };
 }

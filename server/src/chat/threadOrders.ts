@@ -1,13 +1,25 @@
-import { and, eq, isNotNull, or } from 'drizzle-orm';
+import { and, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
+import type { IdValue } from '../accounts/visibility';
 import type { Context } from '../context';
 import { type OrderRow, orders } from '../orders/tables';
 import { createNotFoundError } from '../platform/errors';
-import { type ThreadRow, threads } from './tables';
+import { messages, type ThreadRow, threads } from './tables';
 
-/** SQL condition on `threads`: the thread between the two parties of `order`. */
-export function isThreadOfOrder(order: Pick<OrderRow, 'listingId' | 'buyerId'>) {
-  return and(eq(threads.listingId, order.listingId), eq(threads.inquirerId, order.buyerId));
+/** A thread is about its own listing, or about the listings that were attached to its request. */
+const threadListings = sql`
+  select ${threads.id}, ${threads.listingId}, ${threads.inquirerId} from ${threads}
+  union all
+  select ${threads.id}, ${messages.listingId}, ${threads.ownerId}
+  from ${messages} join ${threads} on ${threads.id} = ${messages.threadId}
+  where ${messages.listingId} is not null`;
+
+/** SQL condition: the buyer of `order` is in thread `threadId`, which is about its listing. */
+export function isThreadOfOrder(
+  threadId: IdValue,
+  order: Record<'listingId' | 'buyerId', IdValue>,
+): SQL {
+  return sql`(${threadId}::uuid, ${order.listingId}::uuid, ${order.buyerId}::uuid) in (${threadListings})`;
 }
 
 export async function getOwnOrder(
@@ -25,18 +37,11 @@ export async function getOwnOrder(
   return order;
 }
 
-/** Lists the paid orders that the thread's inquirer placed on its listing, oldest first. */
-export async function listThreadOrders({ db }: Context, thread: ThreadRow): Promise<OrderRow[]> {
-  if (!thread.listingId) return [];
+/** Lists the paid orders of `thread`, oldest first. */
+export function listThreadOrders({ db }: Context, thread: ThreadRow): Promise<OrderRow[]> {
   return db
     .select()
     .from(orders)
-    .where(
-      and(
-        eq(orders.listingId, thread.listingId),
-        eq(orders.buyerId, thread.inquirerId),
-        isNotNull(orders.paidAt),
-      ),
-    )
+    .where(and(isThreadOfOrder(thread.id, orders), isNotNull(orders.paidAt)))
     .orderBy(orders.startDate, orders.paidAt);
 }

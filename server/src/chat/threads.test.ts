@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { insertBlock } from '../../../test/support/accounts';
 import {
   createListingThread,
+  createRequestThread,
   getThread,
   openThread,
   sendMessage,
@@ -12,21 +13,12 @@ import {
 import { insertStreetTable, publishHousing } from '../../../test/support/housing';
 import { publishListing } from '../../../test/support/listings';
 import { setUpOrderTests } from '../../../test/support/orderTestServer';
-import { saveRequest } from '../../../test/support/requests';
 
 const { server, driver } = await setUpOrderTests();
 
 async function listThreadIds(member, query = {}) {
   const page = await member.call(chatEndpoints.listThreads, { query });
   return page.items.map((thread) => thread.id);
-}
-
-async function createRequestThread() {
-  const requester = await server.createMember();
-  const responder = await server.createMember();
-  const request = await saveRequest(requester);
-  const { id: threadId } = await openThread(responder, { requestId: request.id });
-  return { requester, responder, threadId };
 }
 
 describe('opening', () => {
@@ -137,7 +129,7 @@ describe('inbox', () => {
   });
 
   it('files an answer to a request under selling', async () => {
-    const { responder, threadId } = await createRequestThread();
+    const { responder, threadId } = await createRequestThread(server);
     await sendMessage(responder, threadId, 'I have this');
     expect(await listThreadIds(responder, { filter: 'selling' })).toEqual([threadId]);
     expect(await listThreadIds(responder, { filter: 'buying' })).toEqual([]);
@@ -156,7 +148,7 @@ describe('inbox', () => {
 
 describe('attaching a listing', () => {
   it("shows the responder's listing to the requester", async () => {
-    const { requester, responder, threadId } = await createRequestThread();
+    const { requester, responder, threadId } = await createRequestThread(server);
     const listing = await publishListing(responder);
     await sendMessage(responder, threadId, { kind: 'listing', listingId: listing.id });
     const { items } = await requester.call(chatEndpoints.listMessages, {
@@ -166,7 +158,7 @@ describe('attaching a listing', () => {
   });
 
   it("refuses another member's listing", async () => {
-    const { requester, responder, threadId } = await createRequestThread();
+    const { requester, responder, threadId } = await createRequestThread(server);
     const content = { kind: 'listing', listingId: (await publishListing(requester)).id };
     await expect(sendMessage(responder, threadId, content)).rejects.toMatchObject({
       code: 'listing_unavailable',

@@ -4,18 +4,16 @@ import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { enqueueOptionalEmail } from '../notifications/delivery';
 import { getNotificationSettings } from '../notifications/settings';
+import { sweepRows } from '../sweeps';
 import { NOTIFICATION_KIND_BY_MESSAGE_KIND } from './appendMessage';
-import { runBatches } from './batches';
 import { canChat, isThreadMember } from './membership';
 import { selectMessages } from './messageHistory';
 import { subjectColumn } from './subjects';
 import { messages, threadMembers, threads } from './tables';
 
-const BATCH_SIZE = 50;
-
 const recipients = alias(users, 'recipients');
 
-function lockDueEmails({ db, clock }: Context) {
+function lockDueEmails({ db, clock }: Context, threadId: string) {
   return db
     .select({
       member: threadMembers,
@@ -27,8 +25,7 @@ function lockDueEmails({ db, clock }: Context) {
     .innerJoin(threads, eq(threads.id, threadMembers.threadId))
     .innerJoin(recipients, eq(recipients.id, threadMembers.userId))
     .innerJoin(users, eq(users.id, threadMembers.otherUserId))
-    .where(lte(threadMembers.emailDueAt, clock.now()))
-    .limit(BATCH_SIZE)
+    .where(and(eq(threadMembers.threadId, threadId), lte(threadMembers.emailDueAt, clock.now())))
     .for('no key update', { of: threadMembers, skipLocked: true });
 }
 
@@ -65,18 +62,18 @@ async function emailUnreadMessages(
   });
 }
 
+async function sendThreadEmails(transaction: Context, threadId: string): Promise<void> {
+  for (const dueEmail of await lockDueEmails(transaction, threadId)) {
+    await transaction.db
+      .update(threadMembers)
+      .set({ emailDueAt: null })
+      .where(isThreadMember(threadId, dueEmail.member.userId));
+    if (dueEmail.isThreadVisible) await emailUnreadMessages(transaction, dueEmail);
+  }
+}
+
 /** Sends one email for each thread whose oldest unread message has reached its email deadline. */
 export function sendUnreadEmails(context: Context): Promise<void> {
-  return runBatches(context, async (transaction) => {
-    const dueEmails = await lockDueEmails(transaction);
-    for (const dueEmail of dueEmails) {
-      const { threadId, userId } = dueEmail.member;
-      await transaction.db
-        .update(threadMembers)
-        .set({ emailDueAt: null })
-        .where(isThreadMember(threadId, userId));
-      if (dueEmail.isThreadVisible) await emailUnreadMessages(transaction, dueEmail);
-    }
-    return dueEmails.length;
-  });
+  const isDue = lte(threadMembers.emailDueAt, context.clock.now());
+  return sweepRows(context, { idColumn: threadMembers.threadId, isDue }, sendThreadEmails);
 }

@@ -2,7 +2,7 @@ import { housingEndpoints } from '@quadside/core/housing';
 import type { Context } from '../context';
 import type { Registry } from '../registry';
 import { getHousing, listHousingInBounds, listHousingPins, listOwnHousing } from './browsing';
-import { announceExpiredHousing } from './expiry';
+import { notifyExpiredHousing } from './expiry';
 import { deleteHousing, saveHousing, setHousingStatus } from './posting';
 
 export function registerHousing(registry: Registry, context: Context): void {
@@ -28,5 +28,5 @@ export function registerHousing(registry: Registry, context: Context): void {
     deleteHousing(context, user, params.id),
   );
 
-  registry.addSweep('announce_expired_housing', () => announceExpiredHousing(context));
+  registry.addSweep('notify_expired_housing', () => notifyExpiredHousing(context));
 }

@@ -1,31 +1,31 @@
-import { and, eq, inArray, lte, notExists } from 'drizzle-orm';
-import { type Context, runTransaction } from '../context';
+import { and, eq, lte } from 'drizzle-orm';
+import type { Context } from '../context';
+import { sweepRows } from '../sweeps';
 import { deletePhotoFiles } from './photoFiles';
 import { photoAttachments, photos } from './tables';
 
-const BATCH_SIZE = 500;
-
-/** Checks up to BATCH_SIZE due photos and deletes those with no attachment. */
+/** Checks each due photo, and deletes it if it has no attachment. */
 export function deleteUnusedPhotos(context: Context): Promise<void> {
-  return runTransaction(context, async ({ db, clock, settings }) => {
-    const duePhotos = await db
-      .select({ id: photos.id })
+  const isDue = lte(photos.cleanupDueAt, context.clock.now());
+  return sweepRows(context, { idColumn: photos.id, isDue }, async ({ db, settings }, photoId) => {
+    const isPhoto = eq(photos.id, photoId);
+    const [photo] = await db
+      .select()
       .from(photos)
-      .where(lte(photos.cleanupDueAt, clock.now()))
-      .limit(BATCH_SIZE)
+      .where(and(isPhoto, isDue))
       .for('update', { skipLocked: true });
-    if (duePhotos.length === 0) return;
+    if (!photo) return;
 
-    const isDue = inArray(
-      photos.id,
-      duePhotos.map((photo) => photo.id),
+    const attachmentCount = await db.$count(
+      photoAttachments,
+      eq(photoAttachments.photoId, photoId),
     );
-    const isUnattached = notExists(
-      db.select().from(photoAttachments).where(eq(photoAttachments.photoId, photos.id)),
-    );
-    const deletedPhotos = await db.delete(photos).where(and(isDue, isUnattached)).returning();
-    await db.update(photos).set({ cleanupDueAt: null }).where(isDue);
-    for (const photo of deletedPhotos) await deletePhotoFiles(settings, photo);
+    if (attachmentCount > 0) {
+      await db.update(photos).set({ cleanupDueAt: null }).where(isPhoto);
+    } else {
+      await db.delete(photos).where(isPhoto);
+      await deletePhotoFiles(settings, photo);
+    }
   });
 }
 

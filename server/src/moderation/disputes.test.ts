@@ -2,7 +2,7 @@ import { HOUR_MS } from '@quadside/core/common';
 import { mediaEndpoints } from '@quadside/core/media';
 import { moderationEndpoints } from '@quadside/core/moderation';
 import { afterAll, afterEach, expect, it } from 'vitest';
-import { openThread, sendMessage } from '../../../test/support/chat';
+import { createAttachedListingThread, openThread, sendMessage } from '../../../test/support/chat';
 import { createOrderDriver, readOrder } from '../../../test/support/orders';
 import { listActions } from '../../../test/support/safety';
 import { createTestPayments } from '../../../test/support/testPayments';
@@ -103,6 +103,21 @@ it("serves a moderator the photos in the order's chat", async () => {
     params: { id: message.photo.id, size: 'full' },
   });
   expect(response.status).toBe(200);
+});
+
+it("includes the request's thread in which the listing was attached in the order's chat", async () => {
+  const thread = await createAttachedListingThread(server);
+  await sendMessage(thread.seller, thread.threadId, 'It has no scratches.');
+  const trade = await driver.createDisputedSale(thread);
+  const listingThread = await openThread(trade.buyer, { orderId: trade.order.id });
+  await sendMessage(trade.buyer, listingThread.id, 'It is scratched.');
+
+  const { items } = await listMessages(trade);
+  expect(items.map((message) => message.body)).toEqual([
+    'It is scratched.',
+    'It has no scratches.',
+    'Shared a listing',
+  ]);
 });
 
 it('closes the chat to moderators once the dispute is decided', async () => {

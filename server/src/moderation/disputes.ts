@@ -1,6 +1,6 @@
 import type { Message } from '@quadside/core/chat';
 import { idSchema, type Page, PAGE_SIZE, timestampSchema } from '@quadside/core/common';
-import type { DisputeDecisionInput, DisputeSummary } from '@quadside/core/moderation';
+import type { DisputeSummary } from '@quadside/core/moderation';
 import type { OrderRecord } from '@quadside/core/orders';
 import { and, count, eq, isNull, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -8,21 +8,15 @@ import { z } from 'zod';
 import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { listOrderMessages } from '../chat/messageHistory';
-import { type Context, runTransaction } from '../context';
+import type { Context } from '../context';
 import { sharePhotosWithModerators } from '../media/attachments';
-import { decideDispute, getOrderForModerator } from '../orders/moderation';
+import { loadOrder } from '../orders/reads/loadOrder';
+import { toOrderRecord } from '../orders/reads/orderRecord';
 import { disputes, type OrderRow, orders } from '../orders/tables';
 import { buildPage, decodeCursor } from '../platform/cursor';
 import { getFirstRow } from '../platform/database';
 import { createNotFoundError } from '../platform/errors';
-import { logAction } from './actionLog';
 import { createAlreadyDecidedError, createOwnCaseError } from './errors';
-
-const ACTION_TYPE_BY_DECISION = {
-  refund: 'refund_order',
-  split: 'split_order',
-  dismiss: 'dismiss_dispute',
-} as const;
 
 const cursorSchema = z.tuple([timestampSchema, idSchema]);
 const buyers = alias(users, 'buyers');
@@ -83,7 +77,7 @@ export async function countDisputes({ db }: Context, moderator: SessionUser): Pr
 }
 
 /** Returns the order of `disputeId`. Throws unless the dispute is in the queue of `moderator`. */
-async function authorizeDispute(
+export async function authorizeDispute(
   { db }: Context,
   moderator: SessionUser,
   disputeId: string,
@@ -105,7 +99,7 @@ export async function getDisputedOrder(
   disputeId: string,
 ): Promise<OrderRecord> {
   const order = await authorizeDispute(context, moderator, disputeId);
-  return getOrderForModerator(context, moderator, order.id);
+  return toOrderRecord(await loadOrder(context, order.id));
 }
 
 export async function listDisputeMessages(
@@ -121,31 +115,4 @@ export async function listDisputeMessages(
     page.items.map((message) => message.id),
   );
   return page;
-}
-
-/** Applies and logs a decision. The order transition notifies both parties of it. */
-export function decideAndLogDispute(
-  context: Context,
-  moderator: SessionUser,
-  disputeId: string,
-  { decision, reason }: DisputeDecisionInput,
-): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    const { id: orderId } = await authorizeDispute(transaction, moderator, disputeId);
-    const order = await decideDispute(transaction, moderator, {
-      orderId,
-      disputeId,
-      decision,
-      note: reason,
-    });
-    await logAction(transaction, moderator, {
-      type: ACTION_TYPE_BY_DECISION[decision.type],
-      targetType: 'order',
-      targetId: orderId,
-      targetTitle: `${order.title} (${order.number})`,
-      subjectId: order.seller.id,
-      reason,
-      refundCents: decision.type === 'dismiss' ? null : order.funds.refundedCents,
-    });
-  });
 }

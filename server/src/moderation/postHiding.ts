@@ -1,35 +1,43 @@
 import { OPEN_ORDER_STATUSES } from '@quadside/core/orders';
-import { and, eq, ne, notInArray, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { emitHousingUpdate } from '../housing/events';
 import { housingListings } from '../housing/tables';
 import { listings } from '../listings/tables';
 import { hasActiveOrder } from '../orders/availability';
-import { cancelUncollectedOrders } from '../orders/moderation';
+import { applyHidingToOrders } from '../orders/moderation';
 import { orders } from '../orders/tables';
+import { getFirstRow } from '../platform/database';
 import { requests } from '../requests/tables';
 import type { PostReference } from './reportedContent';
 
 const POST_TABLES = { listing: listings, housing: housingListings, request: requests };
 
-function announcePostChange({ realtime }: Context, post: PostReference, campusId: string): void {
-  if (post.type === 'housing') realtime.emit(`campus:${campusId}`, 'housing.update', {});
+function emitPostUpdate(transaction: Context, post: PostReference, campusId: string): void {
+  if (post.type === 'housing') emitHousingUpdate(transaction, campusId);
+}
+
+async function lockPost({ db }: Context, post: PostReference) {
+  const table = POST_TABLES[post.type];
+  const rows = await db
+    .select({ status: table.status, campusId: table.campusId })
+    .from(table)
+    .where(eq(table.id, post.id))
+    .for('no key update');
+  return getFirstRow(rows);
 }
 
 /** Hides `post` and returns the status to restore, or null if it was already hidden or deleted. */
 export async function hidePost(transaction: Context, post: PostReference): Promise<string | null> {
   const table = POST_TABLES[post.type];
-  const [row] = await transaction.db
-    .select({ status: table.status, campusId: table.campusId })
-    .from(table)
-    .where(and(eq(table.id, post.id), notInArray(table.status, ['hidden', 'deleted'])))
-    .for('no key update');
-  if (!row) return null;
+  const row = await lockPost(transaction, post);
+  if (row.status === 'hidden' || row.status === 'deleted') return null;
 
   await transaction.db.update(table).set({ status: 'hidden' }).where(eq(table.id, post.id));
-  announcePostChange(transaction, post, row.campusId);
+  emitPostUpdate(transaction, post, row.campusId);
   if (post.type !== 'listing') return row.status;
 
-  await cancelUncollectedOrders(transaction, { listingId: post.id });
+  await applyHidingToOrders(transaction, post.id);
   const isReleased = row.status === 'reserved' && !(await hasActiveOrder(transaction, post.id));
   return isReleased ? 'active' : row.status;
 }
@@ -54,13 +62,15 @@ export async function unhidePost(
   previousStatus: string,
 ): Promise<void> {
   const table = POST_TABLES[post.type];
+  const row = await lockPost(transaction, post);
+  if (row.status !== 'hidden') return;
+
   const status = ['reserved', 'sold'].includes(previousStatus)
     ? await resolveSaleStatus(transaction, post.id)
     : previousStatus;
-  const [row] = await transaction.db
+  await transaction.db
     .update(table)
     .set({ status: sql`${status}` })
-    .where(and(eq(table.id, post.id), eq(table.status, 'hidden')))
-    .returning({ campusId: table.campusId });
-  if (row) announcePostChange(transaction, post, row.campusId);
+    .where(eq(table.id, post.id));
+  emitPostUpdate(transaction, post, row.campusId);
 }

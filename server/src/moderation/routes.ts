@@ -5,12 +5,8 @@ import type { Registry } from '../registry';
 import { listActions } from './actionLog';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks';
 import { decideReportCase, undoAction } from './caseDecision';
-import {
-  decideAndLogDispute,
-  getDisputedOrder,
-  listDisputeMessages,
-  listDisputes,
-} from './disputes';
+import { decideDispute } from './disputeDecision';
+import { getDisputedOrder, listDisputeMessages, listDisputes } from './disputes';
 import { getOverview } from './overview';
 import { getReportCase } from './reportCase';
 import { listReportCases } from './reportQueue';
@@ -57,7 +53,7 @@ function registerConsoleRoutes(registry: Registry, context: Context): void {
     listDisputeMessages(context, user, params.id, query.cursor),
   );
   registry.addRoute(moderationEndpoints.decideDispute, ({ user, params, body }) =>
-    decideAndLogDispute(context, user, params.id, body),
+    decideDispute(context, user, params.id, body),
   );
   registry.addRoute(moderationEndpoints.listFailingTransfers, ({ user }) =>
     listFailingTransfers(context, user.campusId),

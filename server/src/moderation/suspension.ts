@@ -2,7 +2,7 @@ import type { Suspension } from '@quadside/core/moderation';
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
-import { cancelUncollectedOrders, escalateActiveRentals } from '../orders/moderation';
+import { applySuspensionToOrders } from '../orders/moderation';
 import { getFirstRow } from '../platform/database';
 import { moderationActions } from './tables';
 
@@ -20,9 +20,7 @@ async function setSuspended(
 }
 
 export async function suspendMember(transaction: Context, userId: string): Promise<void> {
-  // Order transitions lock the listing, the order and then the users. This keeps that order.
-  await cancelUncollectedOrders(transaction, { userId });
-  await escalateActiveRentals(transaction, userId);
+  await applySuspensionToOrders(transaction, userId);
   await setSuspended(transaction, userId, true);
 }
 

@@ -1,6 +1,9 @@
 import { DAY_MS, type Page, PAGE_SIZE } from '@quadside/core/common';
 import { type Notification, NOTIFICATION_RETENTION_DAYS } from '@quadside/core/notifications';
-import { and, desc, eq, lt, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
+import type { SessionUser } from '../accounts/sessions';
+import { users } from '../accounts/tables';
+import { isUserVisibleTo } from '../accounts/visibility';
 import type { Context } from '../context';
 import { buildBeforeCursorCondition, buildPage } from '../platform/cursor';
 import { notifications } from './tables';
@@ -12,9 +15,20 @@ export function toNotification(row: typeof notifications.$inferSelect): Notifica
   return { id, kind, title, body, target, isRead, createdAt: row.createdAt.toISOString() };
 }
 
+/** SQL condition: a notification of `user` whose author, if it has one, is visible to them. */
+function isNotificationVisibleTo(user: SessionUser): SQL | undefined {
+  const isAuthorVisible = sql`exists (
+    select 1 from ${users} where ${users.id} = ${notifications.authorId} and ${isUserVisibleTo(user)}
+  )`;
+  return and(
+    eq(notifications.userId, user.id),
+    or(isNull(notifications.authorId), isAuthorVisible),
+  );
+}
+
 export async function listNotifications(
   { db }: Context,
-  userId: string,
+  user: SessionUser,
   cursor: string | undefined,
 ): Promise<Page<Notification>> {
   const rows = await db
@@ -22,7 +36,7 @@ export async function listNotifications(
     .from(notifications)
     .where(
       and(
-        eq(notifications.userId, userId),
+        isNotificationVisibleTo(user),
         buildBeforeCursorCondition(cursor, notifications.createdAt, notifications.id),
       ),
     )
@@ -32,11 +46,11 @@ export async function listNotifications(
 }
 
 /** Excludes notifications that target a thread, because the Inbox badge counts those. */
-export function countUnreadNotifications({ db }: Context, userId: string): Promise<number> {
+export function countUnreadNotifications({ db }: Context, user: SessionUser): Promise<number> {
   return db.$count(
     notifications,
     and(
-      eq(notifications.userId, userId),
+      isNotificationVisibleTo(user),
       eq(notifications.isRead, false),
       sql`${notifications.target} ->> 'type' is distinct from 'thread'`,
     ),

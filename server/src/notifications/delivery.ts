@@ -15,6 +15,8 @@ import { notifications, notificationSettings } from './tables';
 
 export interface NewNotification {
   userId: string;
+  /** The member whose message or post it quotes. It is listed only while they are visible. */
+  authorId?: string;
   kind: NotificationKind;
   title: string;
   body: string;

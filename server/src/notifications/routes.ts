@@ -21,10 +21,10 @@ import {
 
 export function registerNotifications(registry: Registry, context: Context): void {
   registry.addRoute(notificationEndpoints.listNotifications, ({ user, query }) =>
-    listNotifications(context, user.id, query.cursor),
+    listNotifications(context, user, query.cursor),
   );
   registry.addRoute(notificationEndpoints.countUnread, async ({ user }) => ({
-    unreadCount: await countUnreadNotifications(context, user.id),
+    unreadCount: await countUnreadNotifications(context, user),
   }));
   registry.addRoute(notificationEndpoints.markRead, ({ user, body }) =>
     markNotificationsRead(context, user.id, new Date(body.until)),

@@ -1,4 +1,5 @@
 import { NOTIFICATION_KINDS, type NotificationTarget } from '@quadside/core/notifications';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -8,8 +9,9 @@ import {
   primaryKey,
   text,
   uniqueIndex,
+  uuid,
 } from 'drizzle-orm/pg-core';
-import { createUserIdColumn } from '../accounts/tables';
+import { createUserIdColumn, users } from '../accounts/tables';
 import { createIdColumn, createTimestampColumn } from '../platform/columns';
 
 export const notificationKind = pgEnum('notification_kind', NOTIFICATION_KINDS);
@@ -19,6 +21,8 @@ export const notifications = pgTable(
   {
     id: createIdColumn(),
     userId: createUserIdColumn(),
+    /** The member whose message or post it quotes. Null when it must outlast a block. */
+    authorId: uuid().references(() => users.id),
     kind: notificationKind().notNull(),
     title: text().notNull(),
     body: text().notNull(),
@@ -30,6 +34,9 @@ export const notifications = pgTable(
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
     index().on(table.createdAt),
+    index()
+      .on(table.authorId)
+      .where(sql`author_id is not null`),
     uniqueIndex().on(table.userId, table.collapseKey),
   ],
 );

@@ -1,114 +1,79 @@
-import { formatMoney } from '@quadside/core/common';
-import {
-  type DisputeDecision,
-  getDivisibleCents,
-  type OrderRecord,
-  type OrderStatus,
-} from '@quadside/core/orders';
+import { OPEN_ORDER_STATUSES, type OrderStatus } from '@quadside/core/orders';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
-import type { SessionUser } from '../accounts/sessions';
+import { users } from '../accounts/tables';
 import type { Context } from '../context';
-import {
-  createConflictError,
-  createFieldError,
-  createForbiddenError,
-  createNotFoundError,
-} from '../platform/errors';
+import { listings } from '../listings/tables';
 import type { TransitionRequest } from './lifecycle/effects';
 import { applyTransition } from './lifecycle/transition';
+import { lockUserAndListings } from './memberLock';
 import { isParty } from './reads/listOrders';
-import { type LoadedOrder, loadOrder, lockOrder } from './reads/loadOrder';
-import { toOrderRecord } from './reads/orderRecord';
+import { type LoadedOrder, lockOrder } from './reads/loadOrder';
 import { orders } from './tables';
 
-/** Applies to each order that matches `condition` the request listed for its status. */
-async function transitionOrders(
+type RequestByStatus = Partial<Record<OrderStatus, TransitionRequest>>;
+
+const HIDING_REQUESTS: RequestByStatus = {
+  pending_payment: { action: 'release_hold', actor: 'system' },
+  paid: { action: 'cancel', actor: 'moderator' },
+};
+
+const SUSPENSION_REQUESTS: RequestByStatus = {
+  ...HIDING_REQUESTS,
+  picked_up: { action: 'escalate_suspension', actor: 'moderator' },
+};
+
+async function transitionOpenOrders(
   transaction: Context,
   condition: SQL | undefined,
-  requestByStatus: Map<OrderStatus, TransitionRequest>,
+  requestByStatus: RequestByStatus,
 ): Promise<void> {
   const rows = await transaction.db
     .select({ id: orders.id })
     .from(orders)
-    .where(and(condition, inArray(orders.status, [...requestByStatus.keys()])))
-    .orderBy(orders.listingId);
+    .where(and(condition, inArray(orders.status, OPEN_ORDER_STATUSES)));
   for (const { id } of rows) {
     const order = await lockOrder(transaction, id);
-    const request = requestByStatus.get(order.status);
+    const request = requestByStatus[order.status];
     if (request) await applyTransition(transaction, order, request);
   }
 }
 
-/** Ends the checkouts and refunds the paid orders of a listing, or of a user in either role. */
-export function cancelUncollectedOrders(
-  transaction: Context,
-  target: { listingId: string } | { userId: string },
-): Promise<void> {
-  return transitionOrders(
-    transaction,
-    'listingId' in target ? eq(orders.listingId, target.listingId) : isParty(target.userId),
-    new Map([
-      ['pending_payment', { action: 'release_hold', actor: 'system' }],
-      ['paid', { action: 'cancel', actor: 'moderator' }],
-    ]),
+/** Ends the checkouts of a locked listing, and refunds its uncollected orders. */
+export function applyHidingToOrders(transaction: Context, listingId: string): Promise<void> {
+  return transitionOpenOrders(transaction, eq(orders.listingId, listingId), HIDING_REQUESTS);
+}
+
+/** Ends the checkouts of `userId`, refunds their uncollected orders and disputes their rentals. */
+export async function applySuspensionToOrders(transaction: Context, userId: string): Promise<void> {
+  await lockUserAndListings(transaction, userId);
+  await transitionOpenOrders(transaction, isParty(userId), SUSPENSION_REQUESTS);
+}
+
+async function findDeferredRequest(
+  { db }: Context,
+  order: LoadedOrder,
+): Promise<TransitionRequest | undefined> {
+  // A moderator who dismisses the dispute of a suspension lets the rental continue.
+  if (order.disputes.some((dispute) => dispute.reason === 'suspension')) return undefined;
+
+  const suspendedCount = await db.$count(
+    users,
+    and(inArray(users.id, [order.buyerId, order.sellerId]), eq(users.suspended, true)),
   );
-}
+  if (suspendedCount > 0) return SUSPENSION_REQUESTS[order.status];
 
-/** Sends the rentals that `userId` has borrowed or lent out to the dispute queue. */
-export function escalateActiveRentals(transaction: Context, userId: string): Promise<void> {
-  return transitionOrders(
-    transaction,
-    isParty(userId),
-    new Map([['picked_up', { action: 'escalate_suspension', actor: 'moderator' }]]),
+  const hiddenCount = await db.$count(
+    listings,
+    and(eq(listings.id, order.listingId), eq(listings.status, 'hidden')),
   );
+  return hiddenCount > 0 ? HIDING_REQUESTS[order.status] : undefined;
 }
 
-/** Moderators see only the orders of their campus that have been disputed. */
-function assertVisibleToModerator(order: LoadedOrder, moderator: SessionUser): void {
-  if (order.campusId !== moderator.campusId || order.disputes.length === 0)
-    throw createNotFoundError('order');
-}
-
-export async function getOrderForModerator(
-  context: Context,
-  moderator: SessionUser,
-  orderId: string,
-): Promise<OrderRecord> {
-  const order = await loadOrder(context, orderId);
-  assertVisibleToModerator(order, moderator);
-  return toOrderRecord(order);
-}
-
-interface DecisionInput {
-  orderId: string;
-  disputeId: string;
-  decision: DisputeDecision;
-  note: string;
-}
-
-/** Applies `decision` to the open dispute `disputeId`, and tells both parties with `note`. */
-export async function decideDispute(
+/** Hiding and suspension skip a disputed order. This applies them once its dispute has ended. */
+export async function applyDeferredModeration(
   transaction: Context,
-  moderator: SessionUser,
-  { orderId, disputeId, decision, note }: DecisionInput,
-): Promise<OrderRecord> {
-  const order = await lockOrder(transaction, orderId);
-  assertVisibleToModerator(order, moderator);
-  if ([order.buyerId, order.sellerId].includes(moderator.id))
-    throw createForbiddenError('own_case', 'Another moderator has to decide your own order.');
-  if (!order.disputes.some(({ id, outcome }) => id === disputeId && outcome === null))
-    throw createConflictError('already_decided', 'This dispute has already been closed.');
-
-  const refundCents = decision.type === 'split' ? decision.refundCents : undefined;
-  if (refundCents !== undefined && refundCents > getDivisibleCents(order)) {
-    const maximum = formatMoney(getDivisibleCents(order), order.currency);
-    throw createFieldError({ refundCents: `A split can refund at most ${maximum}.` });
-  }
-  const decidedOrder = await applyTransition(transaction, order, {
-    action: `decide_${decision.type}`,
-    actor: 'moderator',
-    refundCents,
-    decisionNote: note,
-  });
-  return toOrderRecord(decidedOrder);
+  order: LoadedOrder,
+): Promise<LoadedOrder> {
+  const request = await findDeferredRequest(transaction, order);
+  return request ? applyTransition(transaction, order, request) : order;
 }

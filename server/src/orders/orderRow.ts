@@ -20,6 +20,10 @@ export function getOrderRole(order: OrderRow, userId: string): OrderRole {
   throw createNotFoundError('order');
 }
 
+export function getOtherPartyId(order: OrderRow, userId: string): string {
+  return order.buyerId === userId ? order.sellerId : order.buyerId;
+}
+
 export function emitOrderUpdate({ realtime }: Context, order: OrderRow): void {
   realtime.emit([`user:${order.buyerId}`, `user:${order.sellerId}`], 'order.update', {
     orderId: order.id,

@@ -1,7 +1,13 @@
 import { orderEndpoints } from '@quadside/core/orders';
 import type { Context } from '../context';
 import type { Registry } from '../registry';
-import { acceptClaim, answerDispute, openDispute, reportDamage } from './actions/disputes';
+import {
+  acceptClaim,
+  answerDispute,
+  openDispute,
+  reportDamage,
+  withdrawDispute,
+} from './actions/disputes';
 import { addConditionPhotos } from './actions/evidence';
 import { performAction } from './actions/performAction';
 import { confirmPickup, renewCode } from './actions/pickup';
@@ -25,7 +31,6 @@ const ACTIONS_WITHOUT_INPUT = [
   [orderEndpoints.markReturned, 'mark_returned'],
   [orderEndpoints.claimReturn, 'claim_return'],
   [orderEndpoints.releaseDeposit, 'release_deposit'],
-  [orderEndpoints.withdrawDispute, 'withdraw_dispute'],
 ] as const;
 
 export function registerOrders(registry: Registry, context: Context): void {
@@ -78,10 +83,13 @@ export function registerOrders(registry: Registry, context: Context): void {
   registry.addRoute(orderEndpoints.answerDispute, ({ user, params, body }) =>
     answerDispute(context, user, params.id, body),
   );
+  registry.addRoute(orderEndpoints.withdrawDispute, ({ user, params }) =>
+    withdrawDispute(context, user, params.id),
+  );
 
   registry.addJob(paymentCheckJob, ({ orderId }) => runPaymentCheck(context, orderId));
-  registry.addSweep('enqueue_due_payment_checks', () => enqueueDuePaymentChecks(context));
+  registry.addSweep('enqueue_due_payment_checks', () => enqueueDuePaymentChecks(context), 'orders');
   // Reminders run before timers, so the next renter is warned even after long downtime.
-  registry.addSweep('send_order_reminders', () => sendDueReminders(context));
-  registry.addSweep('apply_order_timers', () => applyDueTimers(context));
+  registry.addSweep('send_order_reminders', () => sendDueReminders(context), 'orders');
+  registry.addSweep('apply_order_timers', () => applyDueTimers(context), 'orders');
 }

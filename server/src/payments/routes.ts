@@ -27,5 +27,5 @@ export function registerPayments(registry: Registry, context: Context): void {
   );
 
   registry.addJob(sendTransferJob, ({ transferId }) => sendTransfer(context, transferId));
-  registry.addSweep('enqueue_due_transfers', () => enqueueDueTransfers(context));
+  registry.addSweep('enqueue_due_transfers', () => enqueueDueTransfers(context), 'orders');
 }

@@ -1,11 +1,10 @@
 import { DELETION_PRECONDITION } from '@quadside/core/legal';
 import { and, eq } from 'drizzle-orm';
 import { blocks, type UserRow, users } from '../accounts/tables';
-import { lockUser } from '../accounts/users';
 import { type Context, runTransaction } from '../context';
-import { listings } from '../listings/tables';
 import { reports } from '../moderation/tables';
 import { hasUnsettledOrders } from '../orders/accountClosure';
+import { lockUserAndListings } from '../orders/memberLock';
 import { getSellerDebtCents } from '../payments/ledger';
 import { callProcessor } from '../payments/processorCalls';
 import { createConflictError } from '../platform/errors';
@@ -38,14 +37,7 @@ async function hasBindingRecord(transaction: Context, user: UserRow): Promise<bo
 export function deleteAccount(context: Context, userId: string): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const { db } = transaction;
-    // Checkout locks the listing first, so no order can start between the check and the erasure.
-    await db
-      .select({ id: listings.id })
-      .from(listings)
-      .where(eq(listings.ownerId, userId))
-      .orderBy(listings.id)
-      .for('update');
-    const user = await lockUser(transaction, userId);
+    const user = await lockUserAndListings(transaction, userId);
     if (user.deletedAt) return;
     if (await hasUnsettledOrders(transaction, userId))
       throw createConflictError(

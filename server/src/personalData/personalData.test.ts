@@ -1,17 +1,24 @@
 import { accountEndpoints, DELETED_MEMBER_NAME } from '@quadside/core/accounts';
 import { HOUR_MS } from '@quadside/core/common';
+import { PRIVACY_NOTICE } from '@quadside/core/legal';
 import { listingEndpoints } from '@quadside/core/listings';
 import { moderationEndpoints } from '@quadside/core/moderation';
 import { orderEndpoints } from '@quadside/core/orders';
 import { reviewEndpoints } from '@quadside/core/reviews';
+import { searchEndpoints } from '@quadside/core/search';
 import { getTableName, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { deleteAccount } from '../../../test/support/accounts';
 import { createActiveMember } from '../../../test/support/activeMember';
-import { publishListing } from '../../../test/support/listings';
+import { createListingThread, sendMessage } from '../../../test/support/chat';
+import { editListing, publishListing } from '../../../test/support/listings';
+import { holdLock, interleaveRequests } from '../../../test/support/locks';
 import { startOidcCampus } from '../../../test/support/oidcCampus';
+import { ignoreRefusal } from '../../../test/support/orderActions';
 import { openDispute, readOrder } from '../../../test/support/orders';
 import { setUpOrderTests } from '../../../test/support/orderTestServer';
+import { saveRequest } from '../../../test/support/requests';
 import { blockMember, decideCase, fileReport, writeReview } from '../../../test/support/safety';
 import { loadSignedInMember } from '../../../test/support/signIn';
 import { getSellerDebtCents } from '../payments/ledger';
@@ -25,23 +32,68 @@ const { db } = server.context;
 const oidcCampus = await startOidcCampus(server);
 afterAll(oidcCampus.stop);
 
+const TABLES_BY_NOTICE_PHRASE = {
+  'Your profile:': ['users'],
+  'Your sign-ins': ['sessions', 'email_codes'],
+  'Unfinished sign-ins': ['pending_identities', 'sign_in_attempts', 'saml_cache_entries'],
+  'listings, housing posts and requests': [
+    'listings',
+    'listing_events',
+    'housing_listings',
+    'requests',
+  ],
+  'with their photos': ['photos', 'photo_attachments'],
+  'blocked dates': ['blocked_dates'],
+  'words from listing titles': ['known_words'],
+  'messages, offers and meet-ups': [
+    'threads',
+    'messages',
+    'socket_io_attachments',
+    'offers',
+    'meetups',
+  ],
+  'how far you have read': ['thread_members'],
+  'checkouts, orders, receipts': ['orders', 'order_events', 'ledger_entries'],
+  'refunds, payouts': ['transfers'],
+  'and disputes': ['disputes'],
+  'reviews, favourites, saved searches, blocks': [
+    'reviews',
+    'favourites',
+    'saved_searches',
+    'blocks',
+  ],
+  'alerts, notifications': ['pending_alert_emails', 'request_matches', 'notifications'],
+  'notification settings': ['notification_settings'],
+  'copies their last 10 messages': ['reports'],
+  "moderators' decisions": ['moderation_actions'],
+};
+const TABLES_WITHOUT_USER_RECORDS = [
+  'campuses',
+  'streets',
+  'address_points',
+  'job_worker_heartbeats',
+];
+
 const UNSETTLED = { status: 409, code: 'unsettled_orders' };
 
-const deleteAccount = (member) => member.call(accountEndpoints.deleteAccount);
 const exportAsText = async (member) =>
   JSON.stringify(await member.call(accountEndpoints.exportData));
 
+async function listTableNames() {
+  const { rows } = await db.execute(
+    sql`select tablename from pg_tables where schemaname = 'public'`,
+  );
+  return rows.map((row) => row.tablename).sort();
+}
+
 /** Returns the names of the tables that have a row containing `text`. */
 async function listTablesContaining(text: string) {
-  const tables = await db.execute(
-    sql`select tablename from pg_tables where schemaname = 'public' order by 1`,
-  );
   const tableNames = [];
-  for (const { tablename } of tables.rows) {
+  for (const tableName of await listTableNames()) {
     const { rowCount } = await db.execute(
-      sql`select 1 from ${sql.identifier(tablename)} t where strpos(t::text, ${text}) > 0`,
+      sql`select 1 from ${sql.identifier(tableName)} t where strpos(t::text, ${text}) > 0`,
     );
-    if (rowCount > 0) tableNames.push(tablename);
+    if (rowCount > 0) tableNames.push(tableName);
   }
   return tableNames;
 }
@@ -55,6 +107,16 @@ it('has a source for every foreign key to users', async () => {
     (column) => `${getTableName(column.table)}.${toSnakeCase(column.name)}`,
   );
   expect(handledColumns.sort()).toEqual(rows.map((row) => row.name).sort());
+});
+
+it('covers every table in the privacy notice', async () => {
+  const noticeText = JSON.stringify(PRIVACY_NOTICE);
+  const describedTables = Object.entries(TABLES_BY_NOTICE_PHRASE)
+    .filter(([phrase]) => noticeText.includes(phrase))
+    .flatMap(([, tableNames]) => tableNames);
+  expect([...describedTables, ...TABLES_WITHOUT_USER_RECORDS].sort()).toEqual(
+    await listTableNames(),
+  );
 });
 
 describe('the export', () => {
@@ -206,6 +268,32 @@ it('lets either a deletion or a concurrent checkout succeed, never both', async 
   expect(results.map((result) => result.status).sort()).toEqual(['fulfilled', 'rejected']);
 });
 
+it('completes both a deletion and a concurrent message to the member', async () => {
+  const { buyer, seller, threadId } = await createListingThread(server);
+  const statement = 'select 1 from sessions where user_id = $1 for share';
+  const releaseLock = await holdLock(server.context, statement, [seller.id]);
+  const [deletion, message] = await interleaveRequests(server.context, releaseLock, [
+    () => deleteAccount(seller),
+    () => ignoreRefusal(sendMessage(buyer, threadId, 'Is it available?')),
+  ]);
+  expect([deletion.status, message.status]).toEqual(['fulfilled', 'fulfilled']);
+});
+
+it("erases a listing's title from other members' alerts and unpaid checkouts", async () => {
+  const [buyer, seller] = [await server.createMember(), await server.createMember()];
+  const criteria = { type: 'sale', text: 'kettle' };
+  await buyer.call(searchEndpoints.saveSearch, { body: { criteria, hasAlert: true } });
+  await saveRequest(buyer, { title: 'Kettle' });
+  const listing = await publishListing(seller, { title: 'Kettle, call 555-0142' });
+  await buyer.call(searchEndpoints.addFavourite, { params: { id: listing.id } });
+  await editListing(seller, listing.id, { unitPriceCents: 1000 });
+  await driver.createHeldSale({ buyer, seller, listing });
+  await advanceAndSweep(HOUR_MS);
+
+  await deleteAccount(seller);
+  expect(await listTablesContaining(listing.title)).toEqual([]);
+});
+
 describe('signing in again after deletion', () => {
   async function createLinkedMember(overrides = {}) {
     const claims = oidcCampus.buildClaims();
@@ -234,6 +322,24 @@ describe('signing in again after deletion', () => {
       suspended: true,
       displayName: 'Sam Okafor',
     });
+  });
+
+  it('applies a suspension that was decided after the deletion', async () => {
+    const [member, reporter] = [await createLinkedMember(), await createLinkedMember()];
+    await fileReport(reporter, 'user', member.id);
+    await deleteAccount(member);
+    await decideCase(await createLinkedMember({ role: 'moderator' }), member.id, 'suspend');
+    const returningMember = await loadSignedInMember(
+      server,
+      await oidcCampus.signIn(member.claims),
+    );
+    expect(returningMember.suspended).toBe(true);
+  });
+
+  it('does not lift a suspension after a second deletion', async () => {
+    const member = await createLinkedMember({ suspended: true });
+    const returningMember = { ...(await deleteAndSignIn(member)), claims: member.claims };
+    expect((await deleteAndSignIn(returningMember)).suspended).toBe(true);
   });
 
   it('does not lift a debt', async () => {

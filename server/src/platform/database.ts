@@ -9,6 +9,7 @@ export type Database = Omit<NodePgDatabase, 'transaction'> & { $client: pg.Pool 
 
 const CONNECTION_TIMEOUT_MS = 20_000;
 const RELEASE_DELAY_MS = 500;
+const DEADLOCK_DETECTED = '40P01';
 
 /**
  * The socket.io adapter does not release a client whose connection has closed. Each PostgreSQL
@@ -46,10 +47,9 @@ export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
   return drizzle({ client, casing: 'snake_case' });
 }
 
-/** Returns the name of the constraint that `error` violated, if it is a constraint violation. */
-export function getViolatedConstraint(error: unknown): string | undefined {
+export function isDeadlockError(error: unknown): boolean {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  return cause instanceof pg.DatabaseError ? cause.constraint : undefined;
+  return cause instanceof pg.DatabaseError && cause.code === DEADLOCK_DETECTED;
 }
 
 /** Returns the first row of a query that always yields one, such as `INSERT … RETURNING`. */

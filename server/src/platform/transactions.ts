@@ -1,8 +1,9 @@
 import pg from 'pg';
-import { createDatabase, type Database } from './database';
+import { createDatabase, type Database, isDeadlockError } from './database';
 
 type Operation<Result> = (transaction: Database) => Promise<Result>;
 
+const MAX_ATTEMPT_COUNT = 3;
 const TRANSACTION = { begin: 'begin', commit: 'commit', rollback: 'rollback' };
 const SAVEPOINT = {
   begin: 'savepoint nested',
@@ -29,7 +30,23 @@ async function runAtomically<Result>(
   }
 }
 
-/** Runs `operation` in a transaction, or in a savepoint if `db` is already a transaction. */
+async function runWithDeadlockRetry<Result>(
+  db: Database,
+  operation: Operation<Result>,
+): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      return await runAtomically(db, TRANSACTION, operation);
+    } catch (error) {
+      if (!isDeadlockError(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+    }
+  }
+}
+
+/**
+ * Runs `operation` in a transaction, or in a savepoint if `db` is already a transaction. If
+ * PostgreSQL aborts the transaction to resolve a deadlock, `operation` runs again.
+ */
 export async function runDatabaseTransaction<Result>(
   db: Database,
   operation: Operation<Result>,
@@ -40,7 +57,7 @@ export async function runDatabaseTransaction<Result>(
   const transaction = databaseByClient.get(client) ?? createDatabase(client);
   databaseByClient.set(client, transaction);
   try {
-    return await runAtomically(transaction, TRANSACTION, operation);
+    return await runWithDeadlockRetry(transaction, operation);
   } finally {
     client.release();
   }

@@ -1,15 +1,31 @@
 import { DAY_MS } from '@quadside/core/common';
 import type { ListingCard } from '@quadside/core/listings';
-import { and, desc, eq, gt, gte, isNull, ne, or, sql } from 'drizzle-orm';
+import { subMilliseconds } from 'date-fns';
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  gt,
+  gte,
+  isNull,
+  ne,
+  notExists,
+  notInArray,
+  or,
+  sql,
+} from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { isPostVisibleTo } from '../accounts/visibility';
 import { campuses } from '../campuses/tables';
-import { type Context, runTransaction } from '../context';
+import type { Context } from '../context';
 import { listingCardColumns } from '../listings/listingCard';
 import { listings } from '../listings/tables';
 import { notifyUser } from '../notifications/delivery';
+import { getFirstRow } from '../platform/database';
 import { listingTitleVector } from '../search/listingVectors';
+import { sweepRows } from '../sweeps';
 import { getOwnRequest } from './queries';
 import { requestMatches, requests } from './tables';
 
@@ -42,53 +58,67 @@ export async function listRequestMatches(
     .limit(MAX_LISTED_MATCH_COUNT);
 }
 
-/** Records the matches that are not recorded yet. The primary key makes each one return once. */
-function claimNewMatches({ db, clock }: Context) {
+/** Correlated subquery: the new listings that match a row of `requests`, and are not yet recorded. */
+function selectNewMatches({ db, clock }: Context) {
   const publishedDate = sql`(${listings.publishedAt} at time zone ${campuses.timeZone})::date`;
-  const candidates = db
-    .select({ requestId: requests.id, listingId: listings.id })
+  const recordedMatch = db
+    .select()
+    .from(requestMatches)
+    .where(
+      and(eq(requestMatches.requestId, requests.id), eq(requestMatches.listingId, listings.id)),
+    );
+  return db
+    .select({ id: listings.id, title: listings.title, ownerId: listings.ownerId })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.ownerId))
     .innerJoin(campuses, eq(campuses.id, listings.campusId))
-    .innerJoin(requests, isMatch)
     .where(
       and(
-        eq(requests.status, 'open'),
+        isMatch,
         or(isNull(requests.wantedBy), gte(requests.wantedBy, publishedDate)),
         gt(listings.publishedAt, requests.createdAt),
-        gt(listings.publishedAt, new Date(clock.now().getTime() - NEW_LISTING_WINDOW_MS)),
+        gt(listings.publishedAt, subMilliseconds(clock.now(), NEW_LISTING_WINDOW_MS)),
+        notExists(recordedMatch),
       ),
-    )
-    // Concurrent sweeps insert in the same order, so they cannot deadlock.
-    .orderBy(requests.id, listings.id);
-  const claimed = db
-    .$with('claimed')
-    .as(db.insert(requestMatches).select(candidates).onConflictDoNothing().returning());
-  return db
-    .with(claimed)
-    .select({
-      userId: requests.ownerId,
-      requestTitle: requests.title,
-      listingId: listings.id,
-      listingTitle: listings.title,
-    })
-    .from(claimed)
-    .innerJoin(requests, eq(requests.id, claimed.requestId))
-    .innerJoin(listings, eq(listings.id, claimed.listingId));
+    );
+}
+
+async function notifyRequestOwner(transaction: Context, requestId: string): Promise<void> {
+  const { db } = transaction;
+  const isRequest = eq(requests.id, requestId);
+  // After the lock, the next query sees the matches that a concurrent sweep has recorded.
+  const request = getFirstRow(
+    await db.select().from(requests).where(isRequest).for('no key update'),
+  );
+  const newMatches = selectNewMatches(transaction).as('new_matches');
+  const matchedListings = await db
+    .select({ id: newMatches.id, title: newMatches.title, ownerId: newMatches.ownerId })
+    .from(requests)
+    .crossJoinLateral(newMatches)
+    .where(isRequest);
+
+  for (const listing of matchedListings) {
+    await db.insert(requestMatches).values({ requestId, listingId: listing.id });
+    await notifyUser(transaction, {
+      userId: request.ownerId,
+      authorId: listing.ownerId,
+      kind: 'alert',
+      title: 'A listing matches your request',
+      body: `“${listing.title}” was just posted. You asked for “${request.title}”.`,
+      target: { type: 'listing', id: listing.id },
+    });
+  }
 }
 
 export function notifyNewMatches(context: Context): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    for (const { userId, requestTitle, listingId, listingTitle } of await claimNewMatches(
-      transaction,
-    )) {
-      await notifyUser(transaction, {
-        userId,
-        kind: 'alert',
-        title: 'A listing matches your request',
-        body: `“${listingTitle}” was just posted. You asked for “${requestTitle}”.`,
-        target: { type: 'listing', id: listingId },
-      });
-    }
-  });
+  const suspendedUserIds = context.db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.suspended, true));
+  const isDue = and(
+    eq(requests.status, 'open'),
+    notInArray(requests.ownerId, suspendedUserIds),
+    exists(selectNewMatches(context)),
+  );
+  return sweepRows(context, { idColumn: requests.id, isDue }, notifyRequestOwner);
 }

@@ -5,6 +5,7 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { insertBlock } from '../../../test/support/accounts';
 import { publishListing } from '../../../test/support/listings';
 import { saveRequest } from '../../../test/support/requests';
+import { moderateTarget } from '../../../test/support/safety';
 import { createTestPayments } from '../../../test/support/testPayments';
 import { startTestServer } from '../../../test/support/testServer';
 import { extractItemPhrase } from './itemPhrase';
@@ -123,6 +124,17 @@ describe('matching', () => {
     await insertBlock(server.context, owner, responder);
     await publishListing(responder, { title: 'Mini fridge' });
     expect(await sweepAndListAlertTargets()).toEqual([]);
+  });
+
+  it('emails no match to a suspended owner', async () => {
+    const suspendedOwner = await server.createMember();
+    await saveRequest(suspendedOwner);
+    await moderateTarget(server, 'user', suspendedOwner.id, 'suspend');
+    await publishListing(await server.createMember(), { title: 'Mini fridge' });
+    await server.runSweeps();
+    expect(await server.listEmailsTo(suspendedOwner.email)).toMatchObject([
+      { subject: 'Your account is suspended' },
+    ]);
   });
 
   it('lists a matching listing that was published before the request', async () => {

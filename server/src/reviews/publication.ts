@@ -1,10 +1,22 @@
-import { and, avg, count, eq, inArray, isNotNull, isNull, lte } from 'drizzle-orm';
+import {
+  and,
+  avg,
+  count,
+  eq,
+  exists,
+  inArray,
+  isNotNull,
+  isNull,
+  lte,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { updateUserAndTier } from '../accounts/trustTier';
-import { type Context, runTransaction } from '../context';
+import type { Context } from '../context';
 import { notifyUser } from '../notifications/delivery';
 import { type OrderRow, orders } from '../orders/tables';
 import { getFirstRow } from '../platform/database';
+import { sweepRows } from '../sweeps';
 import { reviews } from './tables';
 
 async function recomputeRatings(transaction: Context, userIds: string[]): Promise<void> {
@@ -50,19 +62,22 @@ export async function publishOrderReviews(
   }
 }
 
-/** Publishes the reviews whose window has ended. A disputed or refunded order's stay sealed. */
-export async function publishDueReviews(context: Context): Promise<void> {
-  const dueOrders = await context.db
+function selectCompletedOrder({ db }: Context, orderId: string | SQLWrapper) {
+  return db
     .select({ id: orders.id, title: orders.title })
-    .from(reviews)
-    .innerJoin(orders, eq(orders.id, reviews.orderId))
-    .where(
-      and(
-        isNull(reviews.publishedAt),
-        lte(reviews.publishDueAt, context.clock.now()),
-        eq(orders.status, 'completed'),
-      ),
-    );
-  for (const order of dueOrders)
-    await runTransaction(context, (transaction) => publishOrderReviews(transaction, order));
+    .from(orders)
+    .where(and(eq(orders.id, orderId), eq(orders.status, 'completed')));
+}
+
+/** Publishes the reviews whose window has ended. A disputed or refunded order's stay sealed. */
+export function publishDueReviews(context: Context): Promise<void> {
+  const isDue = and(
+    isNull(reviews.publishedAt),
+    lte(reviews.publishDueAt, context.clock.now()),
+    exists(selectCompletedOrder(context, reviews.orderId)),
+  );
+  return sweepRows(context, { idColumn: reviews.orderId, isDue }, async (transaction, orderId) => {
+    const [order] = await selectCompletedOrder(transaction, orderId).for('no key update');
+    if (order) await publishOrderReviews(transaction, order);
+  });
 }

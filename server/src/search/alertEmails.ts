@@ -5,11 +5,12 @@ import { users } from '../accounts/tables';
 import { getUser } from '../accounts/users';
 import { isPostVisibleTo } from '../accounts/visibility';
 import { getCampus } from '../campuses/campuses';
-import { type Context, runTransaction } from '../context';
+import type { Context } from '../context';
 import { listingCardColumns } from '../listings/listingCard';
 import { listings } from '../listings/tables';
 import { enqueueOptionalEmail } from '../notifications/delivery';
 import type { EmailContent } from '../platform/emailTemplate';
+import { sweepRows } from '../sweeps';
 import { isListingActive } from './filters';
 import { type ListingEventRow, pendingAlertEmails } from './tables';
 
@@ -86,11 +87,7 @@ async function sendAlertEmail(transaction: Context, userId: string): Promise<voi
   await enqueueOptionalEmail(transaction, userId, 'alert', buildAlertEmail(alerts, currency));
 }
 
-export async function sendDueAlertEmails(context: Context): Promise<void> {
-  const dueRows = await context.db
-    .selectDistinct({ userId: pendingAlertEmails.userId })
-    .from(pendingAlertEmails)
-    .where(lte(pendingAlertEmails.dueAt, context.clock.now()));
-  for (const { userId } of dueRows)
-    await runTransaction(context, (transaction) => sendAlertEmail(transaction, userId));
+export function sendDueAlertEmails(context: Context): Promise<void> {
+  const isDue = lte(pendingAlertEmails.dueAt, context.clock.now());
+  return sweepRows(context, { idColumn: pendingAlertEmails.userId, isDue }, sendAlertEmail);
 }

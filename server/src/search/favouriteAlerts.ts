@@ -7,9 +7,9 @@ import { campuses } from '../campuses/tables';
 import type { Context } from '../context';
 import { listingCardColumns } from '../listings/listingCard';
 import { listings } from '../listings/tables';
-import { notifyUser } from '../notifications/delivery';
-import { formatCardPrice, scheduleAlertEmail } from './alertEmails';
+import { formatCardPrice } from './alertEmails';
 import { isListingActive } from './filters';
+import { sendAlert } from './sendAlert';
 import { favourites, type ListingEventRow } from './tables';
 
 const recipients = alias(users, 'recipients');
@@ -20,7 +20,12 @@ export async function alertFavouriteOwners(
   { listingId, kind, previousPriceCents }: ListingEventRow,
 ): Promise<void> {
   const rows = await context.db
-    .select({ userId: recipients.id, currency: campuses.currency, card: listingCardColumns })
+    .select({
+      userId: recipients.id,
+      authorId: listings.ownerId,
+      currency: campuses.currency,
+      card: listingCardColumns,
+    })
     .from(favourites)
     .innerJoin(recipients, eq(recipients.id, favourites.userId))
     .innerJoin(campuses, eq(campuses.id, recipients.campusId))
@@ -36,7 +41,7 @@ export async function alertFavouriteOwners(
       ),
     );
 
-  for (const { userId, currency, card } of rows) {
+  for (const { userId, authorId, currency, card } of rows) {
     const savingCents = (previousPriceCents ?? 0) - card.unitPriceCents;
     // The seller can raise the price again before the sweep runs.
     if (kind === 'price_dropped' && savingCents <= 0) return;
@@ -52,14 +57,13 @@ export async function alertFavouriteOwners(
             title: `Price drop: ${card.title}`,
             body: `Now ${price}, down by ${formatPrice(savingCents, currency)}.`,
           };
-    await notifyUser(context, {
+    const notification = {
       ...content,
       userId,
-      kind: 'alert',
+      authorId,
       target: { type: 'listing', id: listingId },
       collapseKey: `favourite:${listingId}`,
-      skipEmail: true,
-    });
-    await scheduleAlertEmail(context, userId, kind, [card]);
+    } as const;
+    await sendAlert(context, notification, kind, [card]);
   }
 }

@@ -5,10 +5,10 @@ import { users } from '../accounts/tables';
 import { campuses } from '../campuses/tables';
 import type { Context } from '../context';
 import { listings } from '../listings/tables';
-import { notifyUser } from '../notifications/delivery';
-import { formatCardPrice, scheduleAlertEmail } from './alertEmails';
+import { formatCardPrice } from './alertEmails';
 import { listingSearchVector } from './listingVectors';
 import { listMatches } from './savedSearchMatches';
+import { sendAlert } from './sendAlert';
 import { savedSearches } from './tables';
 import { toTsquery } from './textQuery';
 
@@ -54,15 +54,14 @@ export async function alertSavedSearchOwners(
     if (!newest) continue;
 
     const summary = `${newest.title} · ${formatCardPrice(newest, currency)}`;
-    await notifyUser(context, {
+    const notification = {
       userId: user.id,
-      kind: 'alert',
+      authorId: newest.ownerId,
       title: `${formatCount(matches.length, 'new match', 'new matches')} for “${formatSearchName(search.criteria)}”`,
       body: others.length > 0 ? `${summary}, and ${others.length} more` : summary,
       target: { type: 'savedSearch', id: search.id },
       collapseKey: `savedSearch:${search.id}`,
-      skipEmail: true,
-    });
-    await scheduleAlertEmail(context, user.id, 'published', matches);
+    } as const;
+    await sendAlert(context, notification, 'published', matches);
   }
 }

@@ -19,10 +19,10 @@ export function listMatches(
   user: Pick<SessionUser, 'id' | 'campusId' | 'timeZone'>,
   criteria: SearchCriteria,
   condition: SQL | undefined,
-): Promise<ListingCard[]> {
+): Promise<(ListingCard & { ownerId: string })[]> {
   const filters = buildFilters(criteria, clock, user.timeZone);
   return db
-    .select(listingCardColumns)
+    .select({ ...listingCardColumns, ownerId: listings.ownerId })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.ownerId))
     .where(

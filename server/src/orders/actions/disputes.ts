@@ -9,13 +9,16 @@ import {
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { SessionUser } from '../../accounts/sessions';
-import type { Context } from '../../context';
+import { type Context, runTransaction } from '../../context';
 import { createConflictError } from '../../platform/errors';
 import { parseInput } from '../../transport/errorMapping';
 import { getOpenDispute } from '../lifecycle/orderState';
+import { applyTransition } from '../lifecycle/transition';
+import { applyDeferredModeration } from '../moderation';
+import { toPartyOrder } from '../reads/partyOrder';
 import { disputes } from '../tables';
 import { attachEvidence } from './evidence';
-import { type ActionScope, performAction } from './performAction';
+import { type ActionScope, lockOrderForAction, performAction } from './performAction';
 
 async function buildStatement(
   scope: ActionScope,
@@ -70,6 +73,20 @@ export function answerDispute(
       .where(eq(disputes.id, dispute.id));
     return {};
   });
+}
+
+export async function withdrawDispute(
+  context: Context,
+  user: SessionUser,
+  orderId: string,
+): Promise<Order> {
+  const action = 'withdraw_dispute';
+  const updatedOrder = await runTransaction(context, async (transaction) => {
+    const { order, role } = await lockOrderForAction(transaction, user, orderId, action);
+    const resumedOrder = await applyTransition(transaction, order, { action, actor: role });
+    return applyDeferredModeration(transaction, resumedOrder);
+  });
+  return toPartyOrder(context, user, updatedOrder);
 }
 
 /** `claimCents` is the amount that the renter saw. The owner may have replaced the claim since. */

@@ -8,7 +8,7 @@ import {
 import { and, eq, sql } from 'drizzle-orm';
 import type { SessionUser } from '../../accounts/sessions';
 import { users } from '../../accounts/tables';
-import { isPostVisibleTo } from '../../accounts/visibility';
+import { isActiveUser, isPostVisibleTo } from '../../accounts/visibility';
 import { type Context, runTransaction } from '../../context';
 import { listings } from '../../listings/tables';
 import { attachPhotos } from '../../media/attachments';
@@ -49,6 +49,7 @@ const getListingLockQuery = definePreparedQuery((db) =>
       and(
         eq(listings.id, sql.placeholder('listingId')),
         sql`${listings.status} in ('active', 'reserved', 'sold')`,
+        isActiveUser(buyers),
         isPostVisibleTo(buyers, listings),
       ),
     )

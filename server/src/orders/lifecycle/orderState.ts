@@ -15,7 +15,7 @@ export function isPastDeadline({ deadlineAt }: OrderRow, now: Date): boolean {
   return deadlineAt !== null && deadlineAt <= now;
 }
 
-function findOpenDispute(order: LoadedOrder): DisputeRow | undefined {
+export function findOpenDispute(order: LoadedOrder): DisputeRow | undefined {
   return order.disputes.find((dispute) => dispute.outcome === null);
 }
 

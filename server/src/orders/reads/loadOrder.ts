@@ -3,7 +3,7 @@ import { eq, getTableColumns, type Placeholder, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../../accounts/tables';
 import { getMemberSummaryColumns } from '../../accounts/users';
-import { isUserVisibleTo } from '../../accounts/visibility';
+import { isActiveUser, isUserVisibleTo } from '../../accounts/visibility';
 import { campuses } from '../../campuses/tables';
 import type { Context } from '../../context';
 import { listings } from '../../listings/tables';
@@ -50,7 +50,7 @@ export function selectJoinedOrders(db: Database, now: Date | Placeholder) {
       currency: campuses.currency,
       isOverdue: isOverdue(sql`(${now}::timestamptz at time zone ${campuses.timeZone})::date`),
       isPurchasable: sql<boolean>`(${listings.status} = 'active'
-        and not ${buyers.suspended} and ${isUserVisibleTo(buyers)})`,
+        and ${isActiveUser(buyers)} and ${isUserVisibleTo(buyers)})`,
     })
     .from(orders)
     .innerJoin(listings, eq(listings.id, orders.listingId))

@@ -1,18 +1,13 @@
 import { eq, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
-import { threadMembers } from '../../chat/tables';
 import { notifications, notificationSettings } from '../../notifications/tables';
 import { orders } from '../../orders/tables';
 import type { Database } from '../../platform/database';
 import type { PersonalDataSource } from '../personalDataSource';
 
-/** Deletes the other party's notifications of shared threads and orders, which name `userId`. */
+/** Deletes the other party's notifications of shared orders, which name `userId`. */
 async function deleteCounterpartNotifications(db: Database, userId: string): Promise<void> {
   const counterpartTargets = unionAll(
-    db
-      .select({ recipientId: threadMembers.otherUserId, targetId: threadMembers.threadId })
-      .from(threadMembers)
-      .where(eq(threadMembers.userId, userId)),
     db
       .select({ recipientId: orders.sellerId, targetId: orders.id })
       .from(orders)
@@ -30,7 +25,7 @@ async function deleteCounterpartNotifications(db: Database, userId: string): Pro
 }
 
 export const notificationSource: PersonalDataSource = {
-  userColumns: [notifications.userId, notificationSettings.userId],
+  userColumns: [notifications.userId, notifications.authorId, notificationSettings.userId],
 
   async exportRecords({ db }, user) {
     return {
@@ -48,6 +43,7 @@ export const notificationSource: PersonalDataSource = {
 
   async eraseRecords({ db }, userId) {
     await db.delete(notifications).where(eq(notifications.userId, userId));
+    await db.delete(notifications).where(eq(notifications.authorId, userId));
     await db.delete(notificationSettings).where(eq(notificationSettings.userId, userId));
     await deleteCounterpartNotifications(db, userId);
   },

@@ -1,10 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { listOrderRecords } from '../../orders/accountClosure';
 import { orders } from '../../orders/tables';
 import { transfers } from '../../payments/tables';
 import type { PersonalDataSource } from '../personalDataSource';
+import { DELETED_POST_TITLE } from './posts';
 
-/** Nothing is erased: the other party keeps the order and its receipts. */
+/** The other party keeps a paid order and its receipts. An unpaid one loses its copy of the listing. */
 export const orderSource: PersonalDataSource = {
   userColumns: [orders.buyerId, orders.sellerId, transfers.recipientId],
 
@@ -36,5 +37,17 @@ export const orderSource: PersonalDataSource = {
         .from(transfers)
         .where(eq(transfers.recipientId, user.id)),
     };
+  },
+
+  async eraseRecords({ db }, userId) {
+    await db
+      .update(orders)
+      .set({
+        title: DELETED_POST_TITLE,
+        description: '',
+        photos: [],
+        meetSpot: { label: '', lat: 0, lng: 0 },
+      })
+      .where(and(eq(orders.sellerId, userId), isNull(orders.paidAt)));
   },
 };

@@ -6,7 +6,7 @@ import type { Database } from '../../platform/database';
 import { requestMatches, requests } from '../../requests/tables';
 import type { PersonalDataSource } from '../personalDataSource';
 
-const DELETED_POST_TITLE = 'Deleted post';
+export const DELETED_POST_TITLE = 'Deleted post';
 const DELETED_POST = { status: 'deleted', description: '' } as const;
 
 type PostTable = typeof listings | typeof housingListings | typeof requests;
