@@ -29,6 +29,8 @@ export default {
       `node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
       'react-native-reanimated/plugin/',
       '@react-native/babel-preset/',
+      // The renderer is large, and already plain JavaScript.
+      'react-native/Libraries/Renderer/implementations/',
     ],
   })),
 };

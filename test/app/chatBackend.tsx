@@ -1,6 +1,6 @@
 import { ChatSubscriber } from '@quadside/app/src/components/chat/ChatSubscriber';
 import { ChatScreen } from '@quadside/app/src/screens/chat/ChatScreen';
-import { chatApi } from '@quadside/app/src/services/chatApi';
+import { chatApi } from '@quadside/app/src/services/api/chatApi';
 import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { useEffect } from 'react';
@@ -90,14 +90,14 @@ export function stubChatBackend(threadOverrides = {}) {
       );
     }
 
-    function connect() {
+    function connectSocket() {
       socket.connected = true;
       return act(async () => void socket.emit('connect'));
     }
 
     const app = await renderScreen(ChatApp, { params: { threadId: thread.id }, account, socket });
     await screen.findByLabelText('Message');
-    return { ...app, store: reportStore.mock.lastCall[0], acknowledgeEvent, connect };
+    return { ...app, store: reportStore.mock.lastCall[0], acknowledgeEvent, connectSocket };
   }
 
   jest.spyOn(chatApi, 'getThread').mockImplementation(async () => ({ ...thread }));

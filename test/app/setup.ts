@@ -40,6 +40,8 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+// React's development build captures a stack for each element, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 15_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
 // react-query's garbage collection timers would otherwise keep the Jest worker alive.

@@ -1,7 +1,7 @@
 import type { Account } from '@quadside/core/accounts';
 import { queryOptions } from '@tanstack/react-query';
 import { createContext } from 'react';
-import { accountsApi } from '../services/accountsApi';
+import { accountsApi } from '../services/api/accountsApi';
 import { useRequiredContext } from './useRequiredContext';
 
 export const accountQueryOptions = queryOptions({

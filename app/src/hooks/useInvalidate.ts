@@ -8,3 +8,13 @@ export function useInvalidate(...scopes: QueryScope[]): () => void {
     for (const scope of scopes) void queryClient.invalidateQueries({ queryKey: [scope] });
   };
 }
+
+/** Returns a function that refetches every mounted query that failed, as several do in an outage. */
+export function useRetryFailedQueries(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () =>
+    queryClient.refetchQueries({
+      type: 'active',
+      predicate: (query) => query.state.status === 'error',
+    });
+}

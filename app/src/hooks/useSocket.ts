@@ -24,12 +24,12 @@ export function useServerEvent<Name extends ServerEventName>(
 
 export function useIsSocketConnected(): boolean {
   const socket = useSocket();
-  const subscribe = useCallback(
+  const subscribeToConnection = useCallback(
     (onChange: () => void) => {
       socket.on('connect', onChange).on('disconnect', onChange);
       return () => void socket.off('connect', onChange).off('disconnect', onChange);
     },
     [socket],
   );
-  return useSyncExternalStore(subscribe, () => socket.connected);
+  return useSyncExternalStore(subscribeToConnection, () => socket.connected);
 }

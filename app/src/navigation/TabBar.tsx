@@ -2,12 +2,13 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useContext } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Row, Text, Touchable } from '../components/ui';
 import { useUnreadThreadCount } from '../hooks/chat/useInbox';
-import { useUnreadNotificationCount } from '../hooks/useActivity';
-import { createStyles, fonts, MIN_TOUCH_SIZE, radius, spacing } from '../theme';
+import { useUnreadNotificationCount } from '../hooks/notifications/useActivity';
+import { createStyles, fonts, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
 import type { TabName } from './types';
 
 const TAB_ICONS = {
@@ -22,6 +23,7 @@ const TAB_ICONS = {
 /** The floating tab bar. It reports its height, so that lists can scroll clear of it. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const unreadCount = useUnreadThreadCount() + useUnreadNotificationCount();
 
@@ -30,6 +32,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.position, { paddingBottom: insets.bottom + spacing.sm }]}
     >
+      <LinearGradient
+        colors={[colors.transparentPage, colors.page]}
+        locations={[0, 0.6]}
+        style={styles.fade}
+      />
       <Row role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
           <TabButton
@@ -82,11 +89,13 @@ function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps) {
 const useStyles = createStyles(({ colors, shadows }) => ({
   position: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: 0,
+    right: 0,
     bottom: 0,
+    paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
+  fade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   bar: {
     paddingHorizontal: spacing.sm,
     borderWidth: 1,

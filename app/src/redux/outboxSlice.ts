@@ -20,10 +20,7 @@ export const outboxSlice = createSlice({
       state.drafts = { ...payload.drafts, ...state.drafts };
     },
     draftChanged(state, { payload }: PayloadAction<{ threadId: string; text: string }>) {
-      const { [payload.threadId]: previousText, ...otherDrafts } = state.drafts;
-      state.drafts = payload.text
-        ? { ...otherDrafts, [payload.threadId]: payload.text }
-        : otherDrafts;
+      state.drafts[payload.threadId] = payload.text || undefined;
     },
     /** Appends an entry. An entry that failed is retried by queueing it again. */
     entryQueued(state, { payload: { errorMessage, ...entry } }: PayloadAction<OutboxEntry>) {

@@ -1,7 +1,7 @@
 import type { ListingCard } from '@quadside/core/listings';
 import { getStorageEntry } from './deviceStorage';
 
-/** A photo is queued by its local URI, and uploaded when its turn comes. */
+/** A photo is queued by its local URI, and uploaded when it reaches the head of the queue. */
 export type OutboxContent =
   | { kind: 'text'; body: string }
   | { kind: 'photo'; uri: string }
@@ -20,7 +20,7 @@ export interface StoredOutbox {
   /** In sending order. */
   entries: OutboxEntry[];
   /** The unsent text of each composer, by thread id. */
-  drafts: Record<string, string>;
+  drafts: Record<string, string | undefined>;
 }
 
 export async function readOutbox(userId: string): Promise<StoredOutbox> {

@@ -3,9 +3,9 @@ import { SIGN_IN_REFUSALS, signInRefusalSchema, type SignInResult } from '@quads
 import * as Crypto from 'expo-crypto';
 import * as Linking from 'expo-linking';
 import * as WebBrowser from 'expo-web-browser';
+import { signInApi } from './api/signInApi';
 import { getStorageEntry } from './deviceStorage';
 import { RequestError } from './requestError';
-import { signInApi } from './signInApi';
 
 const RETURN_PATH = 'sign-in';
 const REQUEST_TIMEOUT_MS = 12_000;

@@ -1,5 +1,7 @@
 export const lightColors = {
   page: '#F7F7FC',
+  /** The start of a gradient to `page`. Starting from `transparent` passes through grey on iOS. */
+  transparentPage: '#F7F7FC00',
   card: '#FFFFFF',
   text: '#111827',
   muted: '#5B6779',
@@ -30,6 +32,8 @@ export const lightColors = {
   onFill: '#FFFFFF',
   onFillMuted: '#DCD3F7',
   onFillTint: 'rgba(255, 255, 255, 0.16)',
+  toast: '#15112B',
+  onToast: '#FFFFFF',
   backdrop: 'rgba(17, 12, 38, 0.6)',
   photoBackdrop: '#000000',
   shadow: 'rgba(46, 20, 119, 0.08)',
@@ -45,6 +49,7 @@ export type Tone = 'brand' | 'accent' | 'good' | 'warning' | 'danger' | 'muted';
 export const darkColors: Colors = {
   ...lightColors,
   page: '#0F0C1B',
+  transparentPage: '#0F0C1B00',
   card: '#1C1830',
   text: '#F3F2FA',
   muted: '#AAA7C2',
@@ -65,6 +70,8 @@ export const darkColors: Colors = {
   star: '#FBBF24',
   headerStart: '#22105A',
   headerEnd: '#43209A',
+  toast: '#F3F2FA',
+  onToast: '#111827',
   backdrop: 'rgba(0, 0, 0, 0.7)',
   shadow: 'rgba(0, 0, 0, 0.3)',
   shadowStrong: 'rgba(0, 0, 0, 0.6)',

@@ -9,7 +9,7 @@ function buildTheme(colors: Colors, isDark: boolean) {
   return { colors, shadows, isDark };
 }
 
-export type Theme = ReturnType<typeof buildTheme>;
+type Theme = ReturnType<typeof buildTheme>;
 
 const lightTheme = buildTheme(lightColors, false);
 const darkTheme = buildTheme(darkColors, true);

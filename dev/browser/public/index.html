@@ -35,6 +35,10 @@
       textarea {
         field-sizing: content;
       }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
       /* With `display: none`, FlashList measures its items as 0 points high and mounts them all. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;

@@ -1,7 +1,7 @@
 import type { Photo } from '@quadside/core/media';
 import { useState } from 'react';
+import { usePhotoUpload } from '../../hooks/photos/usePhotoUpload';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePhotoUpload } from '../../hooks/usePhotoUpload';
 import { getErrorMessage } from '../../services/requestError';
 import { Avatar } from '../members';
 import { PhotoSourceSheet } from '../photos';

@@ -6,11 +6,11 @@ import { Controller, type FieldErrors, useForm, useWatch } from 'react-hook-form
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { z } from 'zod';
 import { useSaveProfile } from '../../hooks/account/useSaveProfile';
+import { useIsUploadingPhotos } from '../../hooks/photos/usePhotoUpload';
 import { useAccount } from '../../hooks/useAccount';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useIsUploadingPhotos } from '../../hooks/usePhotoUpload';
-import { applyServerErrors, FormTextField, useDiscardGuard } from '../form';
-import { Button, Card, ErrorBanner, ListRow, RowGroup, ScrollBody } from '../ui';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { applyServerErrors, FormTextField, SubmitButton } from '../form';
+import { Card, ListRow, RowGroup, ScrollBody } from '../ui';
 import { AvatarField } from './AvatarField';
 import { RulesAgreement } from './RulesAgreement';
 
@@ -23,7 +23,6 @@ type FormValues = z.infer<typeof formSchema>;
 /** The body of Profile setup and of Edit profile. Only setup asks to accept the rules. */
 export function ProfileForm({ submitLabel, onSaved }: { submitLabel: string; onSaved?(): void }) {
   const account = useAccount();
-  const isOnline = useIsOnline();
   const isUploading = useIsUploadingPhotos();
   const saveProfile = useSaveProfile();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -53,20 +52,18 @@ export function ProfileForm({ submitLabel, onSaved }: { submitLabel: string; onS
   }
 
   // An invalid text field scrolls into view by taking focus, which the checkbox cannot do.
-  function revealAgreementError(errors: FieldErrors<FormValues>) {
+  function scrollToAgreementError(errors: FieldErrors<FormValues>) {
     if (!errors.displayName && !errors.programme) scrollRef.current?.scrollToEnd();
   }
 
   const footer = (
-    <>
-      <ErrorBanner error={saveProfile.error} />
-      <Button
-        label={submitLabel}
-        disabled={!isOnline || isUploading}
-        isLoading={saveProfile.isPending}
-        onPress={() => handleSubmit(saveValues, revealAgreementError)()}
-      />
-    </>
+    <SubmitButton
+      error={saveProfile.error}
+      label={submitLabel}
+      disabled={isUploading}
+      isLoading={saveProfile.isPending}
+      onPress={() => handleSubmit(saveValues, scrollToAgreementError)()}
+    />
   );
 
   return (

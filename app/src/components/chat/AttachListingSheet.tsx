@@ -4,9 +4,9 @@ import { useMemberListings } from '../../hooks/search/useMemberListings';
 import { useAccount } from '../../hooks/useAccount';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { describeListing } from '../listings/listingAppearance';
 import { Thumbnail } from '../photos';
 import { Button, ListRow, QueryView, Sheet, StateMessage } from '../ui';
-import { describeListing } from './SharedListingCard';
 
 interface AttachListingSheetProps {
   onSelect(listing: ListingCard): void;

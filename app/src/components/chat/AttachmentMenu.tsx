@@ -1,7 +1,7 @@
 import type { Thread } from '@quadside/core/chat';
 import { MAX_PHOTO_COUNT } from '@quadside/core/media';
 import { useQueueMessage } from '../../hooks/chat/useOutbox';
-import { type PhotoSource, usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { type PhotoSource, usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
 import { ActionSheet, type SheetAction } from '../ui';
 import { type ChatSheetName, getSheetAvailability } from './ChatSheets';
 

@@ -43,17 +43,15 @@ interface TextBubbleProps {
   isOwn: boolean;
   hasTail: boolean;
   /** True for a message that is queued offline or was refused. */
-  isWaiting?: boolean;
+  isUnsent?: boolean;
 }
 
-export function TextBubble({ text, isOwn, hasTail, isWaiting }: TextBubbleProps) {
+export function TextBubble({ text, isOwn, hasTail, isUnsent }: TextBubbleProps) {
   const styles = useStyles();
   const tail = isOwn ? styles.ownTail : styles.otherTail;
   return (
-    <View
-      style={[styles.bubble, isOwn && styles.own, isWaiting && styles.waiting, hasTail && tail]}
-    >
-      <Text color={isOwn && !isWaiting ? 'onFill' : 'text'}>{text}</Text>
+    <View style={[styles.bubble, isOwn && styles.own, isUnsent && styles.unsent, hasTail && tail]}>
+      <Text color={isOwn && !isUnsent ? 'onFill' : 'text'}>{text}</Text>
     </View>
   );
 }
@@ -80,7 +78,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   own: { borderColor: colors.brandFill, backgroundColor: colors.brandFill },
-  waiting: { borderColor: colors.outline, backgroundColor: colors.brandTint },
+  unsent: { borderColor: colors.outline, backgroundColor: colors.brandTint },
   ownTail: { borderBottomRightRadius: TAIL_RADIUS },
   otherTail: { borderBottomLeftRadius: TAIL_RADIUS },
 }));

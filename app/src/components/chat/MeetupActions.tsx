@@ -2,7 +2,7 @@ import type { Meetup } from '@quadside/core/chat';
 import { useAnswerMeetup } from '../../hooks/chat/useMeetups';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { Button, Row, useConfirm } from '../ui';
+import { Button, Row, useConfirmAction } from '../ui';
 import { hasMeetupStarted } from './meetupAppearance';
 
 interface MeetupActionsProps {
@@ -13,21 +13,21 @@ interface MeetupActionsProps {
 
 export function MeetupActions({ meetup, onSuggestAnother }: MeetupActionsProps) {
   const account = useAccount();
-  const confirm = useConfirm();
+  const confirmAction = useConfirmAction();
   const { mutate: answerMeetup, isPending } = useAnswerMeetup(meetup.id);
   const buttonProps = { isCompact: true, grow: true, disabled: !useIsOnline() };
   const isUpcoming = !hasMeetupStarted(meetup);
   const needsAnswer = meetup.status === 'proposed' && meetup.proposerId !== account.id;
 
-  async function confirmCancel() {
-    const isConfirmed = await confirm({
+  function confirmCancel() {
+    return confirmAction({
       title: 'Call off this meet-up?',
       message: "We'll let them know. Any order or offer stays as it is.",
       confirmLabel: 'Call it off',
       cancelLabel: 'Keep it',
       isDestructive: true,
+      onConfirm: () => answerMeetup('cancelled'),
     });
-    if (isConfirmed) answerMeetup('cancelled');
   }
 
   return (

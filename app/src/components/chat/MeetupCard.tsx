@@ -1,9 +1,9 @@
 import { type Meetup, MEETUP_PURPOSE_LABELS, type MeetupPlan } from '@quadside/core/chat';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { Column, Icon, Row, Text } from '../ui';
-import { DealCard } from './DealCard';
 import { MeetupActions } from './MeetupActions';
 import { getMeetupPill } from './meetupAppearance';
+import { MessageCard } from './MessageCard';
 
 interface MeetupCardProps {
   meetup: Meetup;
@@ -14,17 +14,17 @@ interface MeetupCardProps {
 export function MeetupCard({ meetup, plan, onSuggestAnother }: MeetupCardProps) {
   const { formatTimestamp } = useCampusFormat();
   const status = getMeetupPill(meetup);
-  const isVoid = status.tone === 'muted';
+  const isInactive = status.tone === 'muted';
   const isCurrent = meetup.id === (plan?.proposed ?? plan?.agreed)?.id;
   return (
-    <DealCard
+    <MessageCard
       icon="calendar-outline"
-      tone={isVoid ? 'muted' : 'brand'}
+      tone={isInactive ? 'muted' : 'brand'}
       title={MEETUP_PURPOSE_LABELS[meetup.purpose]}
       status={status}
     >
       <Column gap="xs">
-        <Text variant="heading" color={isVoid ? 'muted' : 'text'}>
+        <Text variant="heading" color={isInactive ? 'muted' : 'text'}>
           {formatTimestamp(meetup.startsAt)}
         </Text>
         <Row gap="xs">
@@ -35,6 +35,6 @@ export function MeetupCard({ meetup, plan, onSuggestAnother }: MeetupCardProps) 
         </Row>
       </Column>
       {isCurrent && <MeetupActions meetup={meetup} onSuggestAnother={onSuggestAnother} />}
-    </DealCard>
+    </MessageCard>
   );
 }

@@ -7,10 +7,16 @@ import { useAccount } from '../../hooks/useAccount';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { getServerTime } from '../../services/serverClock';
 import { spacing } from '../../theme';
-import { applyServerErrors, DateField, FormTextField, TimeField } from '../form';
+import {
+  applyServerErrors,
+  DateField,
+  FormTextField,
+  omitFieldError,
+  SubmitButton,
+  TimeField,
+} from '../form';
 import { Chip, ChipRow, Column, Sheet } from '../ui';
 import { createMeetupFormSchema, getMeetupFormDefaults } from './meetupForm';
-import { SheetSubmit } from './SheetSubmit';
 
 interface MeetupSheetProps {
   target: MeetupTarget;
@@ -31,7 +37,7 @@ export function MeetupSheet({ target, plan, onClose }: MeetupSheetProps) {
   const time = useController({ control, name: 'time' });
   const spot = useController({ control, name: 'spot' });
 
-  const submit = handleSubmit((proposal) =>
+  const submitProposal = handleSubmit((proposal) =>
     proposeMeetup
       .mutateAsync(proposal)
       .then(onClose, (error: unknown) => applyServerErrors(error, setError, { startsAt: 'time' })),
@@ -42,7 +48,15 @@ export function MeetupSheet({ target, plan, onClose }: MeetupSheetProps) {
       isOpen
       title={`Plan the ${plan.purpose}`}
       onClose={onClose}
-      footer={<SheetSubmit label="Suggest meet-up" mutation={proposeMeetup} onPress={submit} />}
+      footer={
+        <SubmitButton
+          label="Suggest meet-up"
+          offlineLabel="Reconnect to send"
+          error={omitFieldError(proposeMeetup.error)}
+          isLoading={proposeMeetup.isPending}
+          onPress={submitProposal}
+        />
+      }
     >
       <DateField
         label="Day"

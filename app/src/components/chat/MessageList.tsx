@@ -14,7 +14,7 @@ import { OutboxRow } from './OutboxRow';
 import { buildTimeline, type TimelineItem } from './timeline';
 
 /** Within this offset of the newest message, the list follows new ones. */
-const FOLLOW_OFFSET = 160;
+const AUTOSCROLL_THRESHOLD = 160;
 const JUMP_BUTTON_OFFSET = 480;
 
 interface MessageListProps extends MessageHandlers {
@@ -28,7 +28,7 @@ export function MessageList({ thread, query, ...handlers }: MessageListProps) {
   const { formatDay } = useCampusFormat();
   const entries = useOutboxEntries(thread.id);
   const listRef = useRef<FlatList<TimelineItem>>(null);
-  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const [isJumpButtonVisible, setIsJumpButtonVisible] = useState(false);
   const items = useMemo(
     () => buildTimeline(query.data ?? [], entries, account),
     [query.data, entries, account],
@@ -73,17 +73,17 @@ export function MessageList({ thread, query, ...handlers }: MessageListProps) {
         keyboardDismissMode="interactive"
         maintainVisibleContentPosition={{
           minIndexForVisible: 0,
-          autoscrollToTopThreshold: FOLLOW_OFFSET,
+          autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
         }}
         onScroll={(event) =>
-          setIsScrolledBack(event.nativeEvent.contentOffset.y > JUMP_BUTTON_OFFSET)
+          setIsJumpButtonVisible(event.nativeEvent.contentOffset.y > JUMP_BUTTON_OFFSET)
         }
         onEndReached={loadOlderMessages}
         onEndReachedThreshold={1}
         ListFooterComponent={<HistoryStatus query={query} onLoadMore={loadOlderMessages} />}
         contentContainerStyle={styles.content}
       />
-      {isScrolledBack && (
+      {isJumpButtonVisible && (
         <View style={styles.jumpButton}>
           <IconButton
             icon="arrow-down"

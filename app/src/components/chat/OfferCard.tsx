@@ -7,7 +7,7 @@ import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getServerTime } from '../../services/serverClock';
 import { Button, type PillProps, Row, Text } from '../ui';
-import { DealCard } from './DealCard';
+import { MessageCard } from './MessageCard';
 
 const STATUS_PILLS: Record<Offer['status'], PillProps> = {
   pending: { label: 'Open', tone: 'warning' },
@@ -28,21 +28,25 @@ export function OfferCard({ offer, thread, onCounter }: OfferCardProps) {
   const askingCents = findNegotiablePriceCents(thread.subject);
   const isForSale = askingCents !== undefined;
   const isPending = offer.status === 'pending';
-  const isVoid = isPending ? !isForSale : offer.status !== 'accepted';
+  const isInactive = isPending ? !isForSale : offer.status !== 'accepted';
   const isReceived = offer.senderId === thread.otherMember.id;
 
   return (
-    <DealCard
+    <MessageCard
       icon="pricetag-outline"
-      tone={isVoid ? 'muted' : 'accent'}
+      tone={isInactive ? 'muted' : 'accent'}
       title={offer.counteredCents === null ? 'Offer' : 'Counter-offer'}
-      status={isPending && isVoid ? CLOSED_PILL : STATUS_PILLS[offer.status]}
+      status={isPending && isInactive ? CLOSED_PILL : STATUS_PILLS[offer.status]}
     >
       <Row wrap gap="sm" align="baseline">
-        <Text variant="display" color={isVoid ? 'muted' : 'text'} style={isVoid && styles.void}>
+        <Text
+          variant="display"
+          color={isInactive ? 'muted' : 'text'}
+          style={isInactive && styles.inactive}
+        >
           {formatPrice(offer.amountCents)}
         </Text>
-        {isForSale && !isVoid && (
+        {isForSale && !isInactive && (
           <Text variant="small" color="muted">{`Listed at ${formatPrice(askingCents)}`}</Text>
         )}
       </Row>
@@ -50,7 +54,7 @@ export function OfferCard({ offer, thread, onCounter }: OfferCardProps) {
         <AcceptanceNote thread={thread} expiresAt={offer.expiresAt} />
       )}
       {isForSale && isPending && isReceived && <OfferActions offer={offer} onCounter={onCounter} />}
-    </DealCard>
+    </MessageCard>
   );
 }
 
@@ -94,4 +98,4 @@ function OfferActions({ offer, onCounter }: Omit<OfferCardProps, 'thread'>) {
   );
 }
 
-const styles = StyleSheet.create({ void: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({ inactive: { textDecorationLine: 'line-through' } });

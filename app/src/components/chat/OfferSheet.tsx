@@ -12,9 +12,14 @@ import { z } from 'zod';
 import { useMakeOffer } from '../../hooks/chat/useOffers';
 import { useAccount } from '../../hooks/useAccount';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
-import { applyServerErrors, FormTextField, PRICE_INPUT_PROPS } from '../form';
+import {
+  applyServerErrors,
+  FormTextField,
+  omitFieldError,
+  PRICE_INPUT_PROPS,
+  SubmitButton,
+} from '../form';
 import { Banner, Chip, Row, Sheet, Text } from '../ui';
-import { SheetSubmit } from './SheetSubmit';
 
 interface OfferSheetProps {
   thread: Thread;
@@ -32,7 +37,7 @@ export function OfferSheet({ thread, askingCents, onClose }: OfferSheetProps) {
     resolver: zodResolver(z.object({ amountCents: amountSchema })),
     defaultValues: { amountCents: '' },
   });
-  const typedCents = amountSchema.safeParse(useWatch({ control, name: 'amountCents' })).data;
+  const enteredCents = amountSchema.safeParse(useWatch({ control, name: 'amountCents' })).data;
 
   const { pendingOffer, otherMember, isOwner } = thread;
   const receivedOffer = pendingOffer?.senderId === otherMember.id ? pendingOffer : undefined;
@@ -48,7 +53,7 @@ export function OfferSheet({ thread, askingCents, onClose }: OfferSheetProps) {
     return `You'd pay ${formatPrice(totalCents)} with the service fee.`;
   }
 
-  const submit = handleSubmit((offer) =>
+  const submitOffer = handleSubmit((offer) =>
     makeOffer
       .mutateAsync(offer)
       .then(onClose, (error: unknown) => applyServerErrors(error, setError)),
@@ -59,7 +64,15 @@ export function OfferSheet({ thread, askingCents, onClose }: OfferSheetProps) {
       isOpen
       title={receivedCents ? 'Make a counter-offer' : 'Make an offer'}
       onClose={onClose}
-      footer={<SheetSubmit label="Send offer" mutation={makeOffer} onPress={submit} />}
+      footer={
+        <SubmitButton
+          label="Send offer"
+          offlineLabel="Reconnect to send"
+          error={omitFieldError(makeOffer.error)}
+          isLoading={makeOffer.isPending}
+          onPress={submitOffer}
+        />
+      }
     >
       <Text color="muted">
         {`Listed at ${formatPrice(askingCents)}.`}
@@ -70,14 +83,14 @@ export function OfferSheet({ thread, askingCents, onClose }: OfferSheetProps) {
         control={control}
         name="amountCents"
         label="Your offer"
-        hint={typedCents ? describeAmount(typedCents) : undefined}
+        hint={enteredCents ? describeAmount(enteredCents) : undefined}
       />
       <Row wrap gap="sm">
         {suggestedAmounts.map((cents) => (
           <Chip
             key={cents}
             label={formatPrice(cents)}
-            isSelected={cents === typedCents}
+            isSelected={cents === enteredCents}
             onPress={() =>
               setValue('amountCents', formatPriceInput(cents), { shouldValidate: true })
             }

@@ -5,39 +5,45 @@ import { useStoreDispatch } from '../../redux/hooks';
 import { entryQueued, entryRemoved } from '../../redux/outboxSlice';
 import type { OutboxEntry } from '../../services/outboxStorage';
 import { spacing } from '../../theme';
-import { Button, Row, useConfirm } from '../ui';
+import { Button, Row, useConfirmAction } from '../ui';
 import { type Footnote, getPhotoBubbleStyle, MessageFrame, TextBubble } from './Bubble';
 import { SharedListingCard } from './SharedListingCard';
 
-function getFootnote({ errorMessage }: OutboxEntry, isConnected: boolean): Footnote {
-  if (errorMessage)
-    return { text: `Not sent. ${errorMessage}`, icon: 'alert-circle', color: 'danger' };
-  return { text: isConnected ? 'Sending' : 'Queued', icon: 'time-outline' };
+interface OutboxRowProps {
+  entry: OutboxEntry;
+  /** True when the thread no longer accepts messages, which the screen already explains. */
+  isThreadUnavailable?: boolean;
 }
 
-/** A message of this device that is queued, on its way or refused. */
-export function OutboxRow({ entry }: { entry: OutboxEntry }) {
+/** A message of this device that is queued, in flight or refused. */
+export function OutboxRow({ entry, isThreadUnavailable }: OutboxRowProps) {
   const dispatch = useStoreDispatch();
-  const confirm = useConfirm();
+  const confirmAction = useConfirmAction();
   const isConnected = useIsSocketConnected();
-  const { content } = entry;
-  const hasFailed = entry.errorMessage !== undefined;
+  const { content, errorMessage } = entry;
+  const hasFailed = errorMessage !== undefined;
 
-  async function confirmDelete() {
-    const isConfirmed = await confirm({
+  function getFootnote(): Footnote {
+    if (!hasFailed) return { text: isConnected ? 'Sending' : 'Queued', icon: 'time-outline' };
+    const text = isThreadUnavailable ? 'Not sent.' : `Not sent. ${errorMessage}`;
+    return { text, icon: 'alert-circle', color: 'danger' };
+  }
+
+  function confirmDelete() {
+    return confirmAction({
       title: 'Delete this message?',
       message: 'It was never sent, so no one else has seen it.',
       confirmLabel: 'Delete message',
       isDestructive: true,
+      onConfirm: () => dispatch(entryRemoved(entry.localId)),
     });
-    if (isConfirmed) dispatch(entryRemoved(entry.localId));
   }
 
   return (
     <View>
-      <MessageFrame isOwn footnote={getFootnote(entry, isConnected)}>
+      <MessageFrame isOwn footnote={getFootnote()}>
         {content.kind === 'text' && (
-          <TextBubble isOwn hasTail isWaiting={hasFailed || !isConnected} text={content.body} />
+          <TextBubble isOwn hasTail isUnsent={hasFailed || !isConnected} text={content.body} />
         )}
         {content.kind === 'photo' && (
           <Image
@@ -51,12 +57,14 @@ export function OutboxRow({ entry }: { entry: OutboxEntry }) {
       {hasFailed && (
         <Row justify="flex-end" style={styles.actions}>
           <Button isCompact variant="plainDanger" label="Delete" onPress={confirmDelete} />
-          <Button
-            isCompact
-            variant="tinted"
-            label="Try again"
-            onPress={() => dispatch(entryQueued(entry))}
-          />
+          {!isThreadUnavailable && (
+            <Button
+              isCompact
+              variant="tinted"
+              label="Try again"
+              onPress={() => dispatch(entryQueued(entry))}
+            />
+          )}
         </Row>
       )}
     </View>

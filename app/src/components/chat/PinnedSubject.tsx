@@ -1,5 +1,6 @@
 import type { Thread } from '@quadside/core/chat';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useNextActions } from '../../hooks/chat/useNextActions';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useOpenTarget } from '../../navigation/useOpenTarget';
 import { createStyles, spacing } from '../../theme';
@@ -7,7 +8,6 @@ import { Thumbnail } from '../photos';
 import { Button, Column, Icon, Pill, Row, Text, Touchable } from '../ui';
 import type { ChatSheetName } from './ChatSheets';
 import { formatSubjectPrice, getSubjectPill, SUBJECT_ICONS } from './subjectAppearance';
-import { useNextActions } from './useNextActions';
 
 interface PinnedSubjectProps {
   thread: Thread;

@@ -1,20 +1,15 @@
-import { CONDITION_LABELS, type ListingCard } from '@quadside/core/listings';
-import { type CampusFormat, useCampusFormat } from '../../hooks/useCampusFormat';
+import type { ListingCard } from '@quadside/core/listings';
+import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { Thumbnail } from '../photos';
-import { Button, Column, Row, Text } from '../ui';
-import { DealCard } from './DealCard';
-import { formatSubjectPrice, SUBJECT_STATUS_PILLS } from './subjectAppearance';
-
-export function describeListing(listing: ListingCard, format: CampusFormat): string {
-  const price = formatSubjectPrice({ ...listing, priceCents: listing.unitPriceCents }, format);
-  return `${price} · ${CONDITION_LABELS[listing.condition]}`;
-}
+import { describeListing, findUnavailablePill } from '../listings/listingAppearance';
+import { PhotoRow } from '../photos';
+import { Button } from '../ui';
+import { MessageCard } from './MessageCard';
+import { SUBJECT_STATUS_PILLS } from './subjectAppearance';
 
 function getStatusPill(listing: ListingCard | null) {
-  if (listing?.status === 'reserved' || listing?.status === 'sold')
-    return SUBJECT_STATUS_PILLS[listing.status];
-  return SUBJECT_STATUS_PILLS[listing ? 'available' : 'removed'];
+  if (!listing) return SUBJECT_STATUS_PILLS.removed;
+  return findUnavailablePill(listing) ?? SUBJECT_STATUS_PILLS.available;
 }
 
 /** A listing that answers a request. `listing` is null once it is no longer published. */
@@ -22,7 +17,7 @@ export function SharedListingCard({ listing }: { listing: ListingCard | null }) 
   const navigation = useAppNavigation();
   const format = useCampusFormat();
   return (
-    <DealCard
+    <MessageCard
       icon="storefront-outline"
       tone="brand"
       title="Listing"
@@ -30,17 +25,11 @@ export function SharedListingCard({ listing }: { listing: ListingCard | null }) 
     >
       {listing && (
         <>
-          <Row gap="md">
-            <Thumbnail photo={listing.coverPhoto} size={64} />
-            <Column grow>
-              <Text variant="label" numberOfLines={2}>
-                {listing.title}
-              </Text>
-              <Text variant="small" color="muted">
-                {describeListing(listing, format)}
-              </Text>
-            </Column>
-          </Row>
+          <PhotoRow
+            photo={listing.coverPhoto}
+            title={listing.title}
+            subtitle={describeListing(listing, format)}
+          />
           <Button
             isCompact
             variant="tinted"
@@ -51,6 +40,6 @@ export function SharedListingCard({ listing }: { listing: ListingCard | null }) 
           />
         </>
       )}
-    </DealCard>
+    </MessageCard>
   );
 }

@@ -1,8 +1,6 @@
 import { DELETED_MESSAGE_TEXT, type ThreadSummary } from '@quadside/core/chat';
-import { formatCalendarDate, getCalendarDate } from '@quadside/core/common';
 import { View } from 'react-native';
 import { useDraft, useOutboxEntries } from '../../hooks/chat/useOutbox';
-import { useAccount } from '../../hooks/useAccount';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { OutboxContent } from '../../services/outboxStorage';
@@ -37,20 +35,13 @@ function usePreview({ id, lastMessage, otherMember, unreadCount }: ThreadSummary
   return { prefix: isOwn ? 'You' : undefined, text: lastMessage.body || DELETED_MESSAGE_TEXT };
 }
 
-function useShortTimestamp(timestamp: string): string {
-  const { timeZone } = useAccount().campus;
-  const { getToday, formatTime } = useCampusFormat();
-  const date = getCalendarDate(new Date(timestamp), timeZone);
-  return date === getToday() ? formatTime(timestamp) : formatCalendarDate(date, 'd MMM');
-}
-
 export function ThreadCard({ thread }: { thread: ThreadSummary }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const format = useCampusFormat();
   const { subject, otherMember, unreadCount } = thread;
   const { text, prefix, prefixColor = 'muted' } = usePreview(thread);
-  const timestamp = useShortTimestamp(thread.lastMessage.sentAt);
+  const timestamp = format.formatShortTimestamp(thread.lastMessage.sentAt);
   const isUnread = unreadCount > 0;
   const subjectNote =
     subject.status === 'available'

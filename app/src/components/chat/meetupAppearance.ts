@@ -14,6 +14,6 @@ export function hasMeetupStarted(meetup: Meetup): boolean {
 }
 
 export function getMeetupPill(meetup: Meetup): PillProps {
-  const hasLapsed = meetup.status === 'proposed' && hasMeetupStarted(meetup);
-  return hasLapsed ? { label: 'Time passed', tone: 'muted' } : STATUS_PILLS[meetup.status];
+  const hasExpired = meetup.status === 'proposed' && hasMeetupStarted(meetup);
+  return hasExpired ? { label: 'Time passed', tone: 'muted' } : STATUS_PILLS[meetup.status];
 }

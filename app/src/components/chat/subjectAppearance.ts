@@ -1,5 +1,6 @@
 import type { ThreadSubject } from '@quadside/core/chat';
 import type { CampusFormat } from '../../hooks/useCampusFormat';
+import { UNAVAILABLE_PILLS } from '../listings/listingAppearance';
 import type { IconName, PillProps } from '../ui';
 
 export const SUBJECT_ICONS: Record<ThreadSubject['type'], IconName> = {
@@ -11,8 +12,7 @@ export const SUBJECT_ICONS: Record<ThreadSubject['type'], IconName> = {
 
 export const SUBJECT_STATUS_PILLS: Record<ThreadSubject['status'], PillProps> = {
   available: { label: 'Available', tone: 'good' },
-  reserved: { label: 'Reserved', tone: 'warning' },
-  sold: { label: 'Sold', tone: 'muted' },
+  ...UNAVAILABLE_PILLS,
   taken: { label: 'Taken', tone: 'muted' },
   closed: { label: 'Closed', tone: 'muted' },
   removed: { label: 'Unavailable', tone: 'muted' },
@@ -25,16 +25,10 @@ export function getSubjectPill({ type, status }: ThreadSubject): PillProps {
 
 export function formatSubjectPrice(
   { type, priceCents }: Pick<ThreadSubject, 'type' | 'priceCents'>,
-  { formatPrice }: CampusFormat,
+  { formatPrice, formatListingPrice }: CampusFormat,
 ): string | undefined {
   if (priceCents === null) return undefined;
-  if (priceCents === 0) return 'Free';
+  if (type === 'sale' || type === 'rental') return formatListingPrice(type, priceCents);
   const price = formatPrice(priceCents);
-  const labels = {
-    sale: price,
-    rental: `${price}/day`,
-    housing: `${price}/month`,
-    request: `Up to ${price}`,
-  };
-  return labels[type];
+  return type === 'housing' ? `${price}/month` : `Up to ${price}`;
 }

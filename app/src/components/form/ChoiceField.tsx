@@ -1,10 +1,13 @@
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { Chip, Row } from '../ui';
+import { StyleSheet } from 'react-native';
+import { Chip, Column, RadioRow } from '../ui';
 import { Field, type FieldProps } from './Field';
 
 interface ChoiceOptions<Value extends string> extends FieldProps {
   options: readonly Value[];
   labels: Record<Value, string>;
+  /** Shows one full-width row for each option, which suits long labels. */
+  isStacked?: boolean;
 }
 
 interface ChoiceFieldProps<Value extends string> extends ChoiceOptions<Value> {
@@ -12,26 +15,33 @@ interface ChoiceFieldProps<Value extends string> extends ChoiceOptions<Value> {
   onChange(value: Value): void;
 }
 
-/** A single choice, shown as wrapping chips. */
+/** A single choice, shown as wrapping chips or as rows. */
 export function ChoiceField<Value extends string>({
   options,
   labels,
+  isStacked,
   value,
   onChange,
   ...fieldProps
 }: ChoiceFieldProps<Value>) {
+  const Option = isStacked ? RadioRow : Chip;
   return (
     <Field {...fieldProps}>
-      <Row role="radiogroup" aria-label={fieldProps.label} wrap gap="sm">
+      <Column
+        role="radiogroup"
+        aria-label={fieldProps.label}
+        gap="sm"
+        style={!isStacked && styles.chips}
+      >
         {options.map((option) => (
-          <Chip
+          <Option
             key={option}
             label={labels[option]}
             isSelected={option === value}
             onPress={() => onChange(option)}
           />
         ))}
-      </Row>
+      </Column>
     </Field>
   );
 }
@@ -61,3 +71,5 @@ export function FormChoiceField<Values extends FieldValues, Output, Value extend
     />
   );
 }
+
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap' } });

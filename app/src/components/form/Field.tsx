@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyles, fonts, spacing } from '../../theme';
 import { Column, Text } from '../ui';
 
@@ -11,6 +12,7 @@ export interface FieldProps {
 
 /** Lays out a form control with its label, and its hint or error. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error);
   const note = error ?? hint;
   return (
     <Column gap="sm">

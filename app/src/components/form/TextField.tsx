@@ -10,7 +10,7 @@ import { useTheme } from '../../theme';
 import { Text } from '../ui';
 import { Field, type FieldProps, useInputStyles } from './Field';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   prefix?: string;
   ref?: Ref<TextInput>;
 }

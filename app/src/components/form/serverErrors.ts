@@ -1,5 +1,5 @@
 import type { FieldPath, FieldValues, UseFormSetError } from 'react-hook-form';
-import { RequestError } from '../../services/requestError';
+import { hasErrorCode, RequestError } from '../../services/requestError';
 
 /**
  * Shows the field errors of a refused request at their form fields. `formFieldByRequestField`
@@ -16,4 +16,9 @@ export function applyServerErrors<Values extends FieldValues>(
       message,
     });
   }
+}
+
+/** Returns `error`, or null if `applyServerErrors` already shows it at a field. */
+export function omitFieldError(error: unknown): unknown {
+  return hasErrorCode(error, 'invalid_input') ? null : error;
 }

@@ -17,19 +17,19 @@ import type { HousingFormValues } from './housingForm';
 
 function ApproximatePin({ match }: { match: GeocodedAddress }) {
   const { value: pin, onChange } = useController<HousingFormValues, 'pin'>({ name: 'pin' }).field;
-  const [isTapTooFar, setIsTapTooFar] = useState(false);
+  const [isTapOutOfRange, setIsTapOutOfRange] = useState(false);
 
   function movePin(point: Coordinates) {
     const isAllowed = isPinOffsetAllowed(match, point);
-    setIsTapTooFar(!isAllowed);
+    setIsTapOutOfRange(!isAllowed);
     if (isAllowed) onChange(point);
   }
 
   return (
     <>
       <MapPointPicker point={pin ?? match} onChange={movePin} />
-      <Text aria-live="polite" variant="small" color={isTapTooFar ? 'danger' : 'muted'}>
-        {isTapTooFar
+      <Text aria-live="polite" variant="small" color={isTapOutOfRange ? 'danger' : 'muted'}>
+        {isTapOutOfRange
           ? PIN_OFFSET_MESSAGE
           : `This pin is approximate. Tap the map to move it by up to ${MAX_PIN_OFFSET_METRES} m.`}
       </Text>
@@ -58,7 +58,7 @@ export function AddressField() {
     onChange(address);
   }
 
-  function chooseSuggestion(suggestion: GeocodedAddress) {
+  function selectSuggestion(suggestion: GeocodedAddress) {
     changeAddress(suggestion.address, suggestion.placeId);
     Keyboard.dismiss();
   }
@@ -91,7 +91,7 @@ export function AddressField() {
               icon="location-outline"
               title={suggestion.address}
               hasChevron={false}
-              onPress={() => chooseSuggestion(suggestion)}
+              onPress={() => selectSuggestion(suggestion)}
             />
           ))}
         </View>

@@ -1,41 +1,69 @@
 import { hasActiveFilters, type HousingFilters } from '@quadside/core/housing';
-import { Button, ListRow } from '../ui';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { Button, Column, Row, Text } from '../ui';
 
 interface EmptyAreaProps {
-  hasPlacesElsewhere: boolean;
+  hasPinsOutsideViewport: boolean;
   filters: HousingFilters;
   onClearFilters(): void;
   onPost(): void;
 }
 
-/** The sheet's empty state. It is one row, so that it fits in the resting sheet. */
-export function EmptyArea({ hasPlacesElsewhere, filters, onClearFilters, onPost }: EmptyAreaProps) {
-  if (hasPlacesElsewhere)
+/** The sheet's empty state. It is one row, so that it fits in the collapsed sheet. */
+export function EmptyArea({
+  hasPinsOutsideViewport,
+  filters,
+  onClearFilters,
+  onPost,
+}: EmptyAreaProps) {
+  if (hasPinsOutsideViewport)
     return (
-      <ListRow
-        icon="map-outline"
-        title="Try another area"
-        subtitle="Move the map or zoom out to see more places."
-      />
+      <EmptyRow title="Try another area" subtitle="Move the map or zoom out to see more places." />
     );
   if (hasActiveFilters(filters)) {
     return (
-      <ListRow
-        icon="options-outline"
+      <EmptyRow
         title="Nothing matches"
         subtitle="Try fewer filters."
-        trailing={
+        button={
           <Button isCompact variant="tinted" label="Clear filters" onPress={onClearFilters} />
         }
       />
     );
   }
   return (
-    <ListRow
-      icon="home-outline"
+    <EmptyRow
       title="No housing yet"
       subtitle="Be the first to post."
-      trailing={<Button isCompact label="Post a place" onPress={onPost} />}
+      button={<Button isCompact label="Post a place" onPress={onPost} />}
     />
   );
 }
+
+function EmptyRow({
+  title,
+  subtitle,
+  button,
+}: {
+  title: string;
+  subtitle: string;
+  button?: ReactNode;
+}) {
+  return (
+    <Row gap="md" style={styles.row}>
+      <Column grow>
+        <Text variant="label" maxFontSizeMultiplier={1.2}>
+          {title}
+        </Text>
+        <Text variant="small" color="muted" maxFontSizeMultiplier={1.2}>
+          {subtitle}
+        </Text>
+      </Column>
+      {button}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

@@ -10,30 +10,20 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useSaveHousing } from '../../hooks/housing/useHousingMutations';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsUploadingPhotos } from '../../hooks/photos/usePhotoUpload';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { hasErrorCode } from '../../services/requestError';
 import {
   applyServerErrors,
   FormChoiceField,
   FormTextField,
+  omitFieldError,
   PRICE_INPUT_PROPS,
   StepperField,
-  useDiscardGuard,
+  SubmitButton,
 } from '../form';
 import { PhotoField } from '../photos';
-import {
-  Banner,
-  Button,
-  Card,
-  ErrorBanner,
-  Row,
-  ScrollBody,
-  SectionTitle,
-  Text,
-  Toggle,
-  useToast,
-} from '../ui';
+import { Banner, Card, Row, ScrollBody, SectionTitle, Text, Toggle, useToast } from '../ui';
 import { AddressField } from './AddressField';
 import {
   EMPTY_HOUSING_FORM,
@@ -47,7 +37,7 @@ import { PeriodFields } from './PeriodFields';
 export function HousingEditor({ housing }: { housing?: Housing }) {
   const navigation = useAppNavigation();
   const toast = useToast();
-  const isOnline = useIsOnline();
+  const isUploading = useIsUploadingPhotos();
   const [housingId] = useState(() => housing?.id ?? randomUUID());
   const save = useSaveHousing(housingId);
   const form = useForm({
@@ -79,19 +69,18 @@ export function HousingEditor({ housing }: { housing?: Housing }) {
       <ScrollBody
         footer={
           <>
-            {errorCount > 0 ? (
+            {errorCount > 0 && (
               <Banner
                 tone="danger"
                 icon="alert-circle-outline"
                 title={`Check the ${errorCount === 1 ? 'field' : `${errorCount} fields`} marked above.`}
               />
-            ) : (
-              <ErrorBanner error={hasErrorCode(save.error, 'invalid_input') ? null : save.error} />
             )}
-            <Button
+            <SubmitButton
+              error={errorCount > 0 ? null : omitFieldError(save.error)}
               label={housing ? 'Save changes' : 'Publish'}
               isLoading={save.isPending}
-              disabled={!isOnline}
+              disabled={isUploading}
               onPress={form.handleSubmit(submitForm)}
             />
           </>

@@ -6,8 +6,8 @@ import {
   MAX_BEDROOM_FILTER,
 } from '@quadside/core/housing';
 import { FormProvider, useController, useForm } from 'react-hook-form';
-import { Field, FormTextField, PRICE_INPUT_PROPS } from '../form';
-import { Button, Chip, Column, Row, Sheet } from '../ui';
+import { Field, PriceRangeFields } from '../form';
+import { Button, Chip, Row, Sheet } from '../ui';
 import { filterFormSchema, toFilterFormValues } from './filterForm';
 import { PeriodFields } from './PeriodFields';
 
@@ -71,33 +71,18 @@ export function HousingFilterSheet({ filters, onApply, onClose }: HousingFilterS
       onClose={onClose}
       footer={
         <Row gap="sm">
-          <Button variant="secondary" label="Clear" onPress={() => applyFilters({})} />
+          <Button variant="tinted" label="Clear" onPress={() => applyFilters({})} />
           <Button grow label="Show places" onPress={form.handleSubmit(applyFilters)} />
         </Row>
       }
     >
       <FormProvider {...form}>
         <OptionalChoice name="kind" label="Kind" options={KIND_OPTIONS} />
-        <Row gap="md" align="flex-start">
-          <Column grow>
-            <FormTextField
-              control={form.control}
-              name="minRentCents"
-              label="Lowest rent"
-              placeholder="Any"
-              {...PRICE_INPUT_PROPS}
-            />
-          </Column>
-          <Column grow>
-            <FormTextField
-              control={form.control}
-              name="maxRentCents"
-              label="Highest rent"
-              placeholder="Any"
-              {...PRICE_INPUT_PROPS}
-            />
-          </Column>
-        </Row>
+        <PriceRangeFields
+          control={form.control}
+          min={{ name: 'minRentCents', label: 'Lowest rent' }}
+          max={{ name: 'maxRentCents', label: 'Highest rent' }}
+        />
         <OptionalChoice name="bedrooms" label="Bedrooms" options={BEDROOM_OPTIONS} />
         <PeriodFields isFilter />
       </FormProvider>

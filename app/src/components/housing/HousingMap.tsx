@@ -15,7 +15,7 @@ interface HousingMapProps {
   pins: HousingPin[] | undefined;
   viewport: MapViewport | undefined;
   selectedId: string | undefined;
-  /** The height of the resting sheet. */
+  /** The height of the collapsed sheet. */
   sheetHeight: number;
   onViewportChange(viewport: MapViewport): void;
   onSelect(housingId: string | undefined): void;

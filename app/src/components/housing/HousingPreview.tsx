@@ -1,19 +1,18 @@
 import type { Housing } from '@quadside/core/housing';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHousing } from '../../hooks/housing/useHousing';
 import { useAccount } from '../../hooks/useAccount';
+import { useBottomPadding } from '../../hooks/useScrollBehavior';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme';
-import { SafetyMenu } from '../safety/SafetyMenu';
-import { Button, IconButton, QueryView, Row, SkeletonRows, useBottomPadding } from '../ui';
+import { SafetyButton } from '../safety/SafetyButton';
+import { Button, IconButton, QueryView, Row, SkeletonRows } from '../ui';
 import { SheetSurface } from './HousingSheet';
 import { HousingSummary } from './HousingSummary';
 
 function PreviewContent({ housing, onClose }: { housing: Housing; onClose(): void }) {
   const navigation = useAppNavigation();
   const isOwner = useAccount().id === housing.owner.id;
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <>
       <HousingSummary card={housing} />
@@ -25,21 +24,15 @@ function PreviewContent({ housing, onClose }: { housing: Housing; onClose(): voi
           onPress={() => navigation.navigate('HousingDetail', { housingId: housing.id })}
         />
         {!isOwner && (
-          <IconButton
+          <SafetyButton
             icon="flag-outline"
-            label="Report or block"
-            onPress={() => setIsMenuOpen(true)}
+            target={{ type: 'housing', id: housing.id }}
+            member={housing.owner}
+            onBlocked={onClose}
           />
         )}
         <IconButton icon="close" label="Close preview" onPress={onClose} />
       </Row>
-      <SafetyMenu
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        target={{ type: 'housing', id: housing.id }}
-        member={housing.owner}
-        onBlocked={onClose}
-      />
     </>
   );
 }

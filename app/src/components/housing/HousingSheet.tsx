@@ -10,18 +10,9 @@ import { type ReactElement, type Ref, useEffect, useMemo, useRef, useState } fro
 import { View } from 'react-native';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { useBottomPadding } from '../../hooks/useScrollBehavior';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
-import {
-  Button,
-  Divider,
-  Icon,
-  ListRow,
-  QueryFallback,
-  Row,
-  Text,
-  Touchable,
-  useBottomPadding,
-} from '../ui';
+import { Button, Divider, Icon, ListRow, QueryFallback, Row, Text, Touchable } from '../ui';
 import { HousingSummary } from './HousingSummary';
 
 /** The surface of the sheet, and of the preview that covers it. */
@@ -76,17 +67,17 @@ interface HousingSheetProps {
   pins: HousingPin[] | undefined;
   query: PagedQuery<HousingCard>;
   emptyState: ReactElement;
-  restingHeight: number;
+  collapsedHeight: number;
   ref: Ref<BottomSheet>;
 }
 
 /** The draggable list of the places in the visible map area. */
-export function HousingSheet({ pins, query, emptyState, restingHeight, ref }: HousingSheetProps) {
+export function HousingSheet({ pins, query, emptyState, collapsedHeight, ref }: HousingSheetProps) {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const snapPoints = useMemo(() => [restingHeight, '100%'], [restingHeight]);
+  const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
   // Offline, a new area cannot load, so the previous area's places that are in view are listed.
   const isPartial = query.isPaused && (query.isPlaceholderData || !query.data);
   const cards = isPartial

@@ -4,15 +4,15 @@ import { useServerEvent } from '../../hooks/useSocket';
 
 const REFETCH_DELAY_MS = 500;
 
-/** Keeps the map live. A burst of changes causes one refetch. */
+/** Refetches housing when it changes. A burst of changes causes one refetch. */
 export function HousingSubscriber() {
-  const invalidate = useInvalidate('housing');
+  const invalidateHousing = useInvalidate('housing');
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useServerEvent('housing.update', () => {
     timer.current ??= setTimeout(() => {
       timer.current = undefined;
-      invalidate();
+      invalidateHousing();
     }, REFETCH_DELAY_MS);
   });
   useEffect(() => () => clearTimeout(timer.current), []);

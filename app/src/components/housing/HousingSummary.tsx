@@ -26,7 +26,7 @@ export function HousingSummary({ card }: { card: HousingCard }) {
             <Text variant="heading">
               {formatPrice(card.rentCents)}
               <Text variant="small" color="muted">
-                /mo
+                /month
               </Text>
             </Text>
             <KindPill kind={card.kind} />

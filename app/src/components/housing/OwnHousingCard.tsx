@@ -2,7 +2,7 @@ import type { HousingCard } from '@quadside/core/housing';
 import { useDeleteHousing, useSetHousingStatus } from '../../hooks/housing/useHousingMutations';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { Button, Card, Divider, IconButton, Pill, Row, useConfirm, useToast } from '../ui';
+import { Button, Card, Divider, IconButton, Pill, Row, useConfirmAction } from '../ui';
 import { HousingSummary } from './HousingSummary';
 import { STATUS_APPEARANCE } from './statusAppearance';
 
@@ -10,22 +10,22 @@ import { STATUS_APPEARANCE } from './statusAppearance';
 export function OwnHousingCard({ card }: { card: HousingCard }) {
   const { id: housingId, address, status } = card;
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
-  const toast = useToast();
+  const confirmAction = useConfirmAction();
+
   const isOnline = useIsOnline();
   const statusChange = useSetHousingStatus(housingId);
   const deletion = useDeleteHousing(housingId);
   const { label, tone } = STATUS_APPEARANCE[status];
   const isTaken = status === 'taken';
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirm({
+  function confirmDeletion() {
+    return confirmAction({
       title: 'Delete this place?',
       message: `${address} and its photos will be removed. This can't be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
+      onConfirm: () => deletion.mutate(),
     });
-    if (isConfirmed) deletion.mutate(undefined, { onError: toast.showError });
   }
 
   return (
@@ -42,9 +42,7 @@ export function OwnHousingCard({ card }: { card: HousingCard }) {
               label={isTaken ? 'Relist' : 'Mark taken'}
               isLoading={statusChange.isPending}
               disabled={!isOnline}
-              onPress={() =>
-                statusChange.mutate(isTaken ? 'active' : 'taken', { onError: toast.showError })
-              }
+              onPress={() => statusChange.mutate(isTaken ? 'active' : 'taken')}
             />
           )}
           {status !== 'hidden' && (

@@ -37,8 +37,8 @@ export const filterFormSchema = z
 export function toFilterFormValues(filters: HousingFilters): z.input<typeof filterFormSchema> {
   return {
     kind: filters.kind ?? null,
-    minRentCents: formatPriceInput(filters.minRentCents ?? null),
-    maxRentCents: formatPriceInput(filters.maxRentCents ?? null),
+    minRentCents: formatPriceInput(filters.minRentCents),
+    maxRentCents: formatPriceInput(filters.maxRentCents),
     bedrooms: filters.bedrooms ?? null,
     startDate: filters.startDate ?? null,
     endDate: filters.endDate ?? null,

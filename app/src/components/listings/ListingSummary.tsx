@@ -7,14 +7,10 @@ type SummaryFields = 'type' | 'title' | 'photos' | 'condition' | 'unitPriceCents
 
 /** The cover, title and price of a listing that may still be incomplete. */
 export function ListingSummary({ listing }: { listing: Pick<OwnListing, SummaryFields> }) {
-  const { formatPrice } = useCampusFormat();
+  const { formatListingPrice } = useCampusFormat();
   const { type, title, photos, condition, unitPriceCents } = listing;
 
-  function formatUnitPrice(): string {
-    if (unitPriceCents === null) return 'No price yet';
-    if (unitPriceCents === 0) return 'Free';
-    return formatPrice(unitPriceCents) + (type === 'rental' ? '/day' : '');
-  }
+  const price = unitPriceCents === null ? 'No price yet' : formatListingPrice(type, unitPriceCents);
 
   return (
     <Row gap="md">
@@ -24,7 +20,7 @@ export function ListingSummary({ listing }: { listing: Pick<OwnListing, SummaryF
           {title || 'No title yet'}
         </Text>
         <Text variant="small" color="muted">
-          <Text variant="smallLabel">{formatUnitPrice()}</Text>
+          <Text variant="smallLabel">{price}</Text>
           {condition && ` · ${CONDITION_LABELS[condition]}`}
         </Text>
         <Row>

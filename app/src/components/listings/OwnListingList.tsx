@@ -1,9 +1,9 @@
 import type { OwnListing, OwnListingStatus } from '@quadside/core/listings';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOwnerActions } from '../../hooks/listings/useOwnerActions';
 import { useOwnListings } from '../../hooks/listings/useOwnListings';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSheetSelection } from '../../hooks/useSheetSelection';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import {
@@ -49,7 +49,7 @@ export function OwnListingList({ status }: { status: OwnListingStatus }) {
   const query = useOwnListings(status);
   const isOnline = useIsOnline();
   const listOwnerActions = useOwnerActions();
-  const [menu, setMenu] = useState<{ listing?: OwnListing; isOpen: boolean }>({ isOpen: false });
+  const menu = useSheetSelection<OwnListing | null>(null);
   const postAction = {
     label: 'Post a listing',
     onPress: () => navigation.navigate('ListingForm', { type: 'sale' }),
@@ -78,7 +78,7 @@ export function OwnListingList({ status }: { status: OwnListingStatus }) {
                 icon="ellipsis-horizontal"
                 label={`Options for ${listing.title || 'this draft'}`}
                 disabled={!isOnline}
-                onPress={() => setMenu({ listing, isOpen: true })}
+                onPress={() => menu.open(listing)}
               />
             </View>
           </View>
@@ -86,9 +86,9 @@ export function OwnListingList({ status }: { status: OwnListingStatus }) {
       />
       <ActionSheet
         isOpen={menu.isOpen}
-        title={menu.listing?.title || 'Draft'}
-        actions={menu.listing ? listOwnerActions(menu.listing) : []}
-        onClose={() => setMenu({ ...menu, isOpen: false })}
+        title={menu.selection?.title || 'Draft'}
+        actions={menu.selection ? listOwnerActions(menu.selection) : []}
+        onClose={menu.close}
       />
     </>
   );

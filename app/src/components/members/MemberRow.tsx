@@ -2,11 +2,14 @@ import type { MemberSummary } from '@quadside/core/accounts';
 import { formatCount } from '@quadside/core/common';
 import { ListRow } from '../ui';
 import { Avatar } from './Avatar';
+import { formatRating } from './reputation';
 import { TierPill } from './TierPill';
 
-function formatReputation({ ratingAvg, ratingCount, completedTrades }: MemberSummary): string {
-  const rating = ratingCount > 0 ? `★ ${ratingAvg.toFixed(1)}` : 'No reviews yet';
-  return `${rating} · ${formatCount(completedTrades, 'trade')}`;
+function formatReputation(member: MemberSummary): string {
+  if (member.completedTrades === 0) return 'No trades yet';
+  return [formatRating(member), formatCount(member.completedTrades, 'trade')]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** A member's name, rating and tier, as one row of a `RowGroup`. */
@@ -16,6 +19,7 @@ export function MemberRow({ member, onPress }: { member: MemberSummary; onPress?
       leading={<Avatar member={member} />}
       title={member.displayName}
       subtitle={formatReputation(member)}
+      wrapsTrailing
       trailing={<TierPill tier={member.trustTier} />}
       onPress={onPress}
     />

@@ -1,3 +1,4 @@
 export * from './Avatar';
 export * from './MemberRow';
 export * from './TierPill';
+export * from './reputation';

@@ -1,6 +1,6 @@
 import { isUndoableAction, type ModerationAction } from '@quadside/core/moderation';
 import { useModerationActions, useUndoAction } from '../../hooks/moderation/useActionLog';
-import { useSheetSelection } from '../../hooks/safety/useSheetSelection';
+import { useSheetSelection } from '../../hooks/useSheetSelection';
 import { Button, Card, PagedList, StateMessage, useToast } from '../ui';
 import { ActionSummary } from './ActionSummary';
 import { DecisionSheet, type DecisionWording } from './DecisionSheet';

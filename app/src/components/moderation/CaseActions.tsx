@@ -6,7 +6,7 @@ import {
 } from '@quadside/core/moderation';
 import { useDecisionCallbacks } from '../../hooks/moderation/useDecisionCallbacks';
 import { useDecideReportCase } from '../../hooks/moderation/useReportCases';
-import { useSheetSelection } from '../../hooks/safety/useSheetSelection';
+import { useSheetSelection } from '../../hooks/useSheetSelection';
 import { Banner, Button, Row } from '../ui';
 import { DecisionSheet, type DecisionWording } from './DecisionSheet';
 

@@ -2,9 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { decisionReasonSchema } from '@quadside/core/moderation';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { FormTextField } from '../form';
-import { Button, ErrorBanner, Sheet, Text } from '../ui';
+import { FormTextField, SubmitButton } from '../form';
+import { Sheet, Text } from '../ui';
 
 export interface DecisionWording {
   title: string;
@@ -34,7 +33,6 @@ export function DecisionSheet({
   onClose,
   children,
 }: DecisionSheetProps) {
-  const isOnline = useIsOnline();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(decisionReasonSchema),
     defaultValues: { reason: '' },
@@ -51,16 +49,15 @@ export function DecisionSheet({
       title={wording.title}
       onClose={handleClose}
       footer={
-        <>
-          <ErrorBanner error={mutation.error} />
-          <Button
-            variant={wording.isDestructive ? 'danger' : 'primary'}
-            label={isOnline ? wording.confirmLabel : 'Reconnect to decide'}
-            disabled={!isOnline}
-            isLoading={mutation.isPending}
-            onPress={handleSubmit(({ reason }) => onSubmit(reason))}
-          />
-        </>
+        <SubmitButton
+          error={mutation.error}
+          variant={wording.isDestructive ? 'danger' : 'primary'}
+          label={wording.confirmLabel}
+          offlineLabel="Reconnect to decide"
+
+          isLoading={mutation.isPending}
+          onPress={handleSubmit(({ reason }) => onSubmit(reason))}
+        />
       }
     >
       <Text color="muted">{wording.consequence}</Text>

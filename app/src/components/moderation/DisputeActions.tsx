@@ -4,8 +4,8 @@ import { type DisputeDecision, getDivisibleCents, type OrderRecord } from '@quad
 import { useState } from 'react';
 import { useDecisionCallbacks } from '../../hooks/moderation/useDecisionCallbacks';
 import { useDecideDispute } from '../../hooks/moderation/useDisputes';
-import { useSheetSelection } from '../../hooks/safety/useSheetSelection';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
+import { useSheetSelection } from '../../hooks/useSheetSelection';
 import { PRICE_INPUT_PROPS, TextField } from '../form';
 import { Button, Row } from '../ui';
 import { DecisionSheet, type DecisionWording } from './DecisionSheet';

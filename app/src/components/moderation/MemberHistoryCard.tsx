@@ -1,12 +1,12 @@
 import type { MemberHistory } from '@quadside/core/moderation';
 import { Fragment } from 'react';
-import { useFormatMonth } from '../../hooks/reviews/useFormatMonth';
+import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { MemberRow } from '../members';
 import { Card, Divider, Pill, SectionTitle, ValueRow } from '../ui';
 import { ActionSummary } from './ActionSummary';
 
 export function MemberHistoryCard({ history }: { history: MemberHistory }) {
-  const formatMonth = useFormatMonth();
+  const { formatMonth } = useCampusFormat();
   return (
     <Card>
       <SectionTitle

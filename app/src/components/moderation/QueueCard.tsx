@@ -1,8 +1,8 @@
 import type { Photo } from '@quadside/core/media';
 import type { ReactNode } from 'react';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
-import { Thumbnail } from '../photos';
-import { Card, Column, Divider, Icon, type IconName, Row, Text } from '../ui';
+import { PhotoRow } from '../photos';
+import { Card, Divider, Icon, type IconName, Row, Text } from '../ui';
 
 interface QueueCardProps {
   photo?: Photo;
@@ -28,18 +28,13 @@ export function QueueCard({
   const { formatDay } = useCampusFormat();
   return (
     <Card onPress={onPress}>
-      <Row gap="md">
-        <Thumbnail photo={photo} fallbackIcon={fallbackIcon} />
-        <Column grow gap="xs">
-          <Text variant="label" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="small" color="muted" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        </Column>
-        {onPress && <Icon name="chevron-forward" size={18} color="muted" />}
-      </Row>
+      <PhotoRow
+        photo={photo}
+        fallbackIcon={fallbackIcon}
+        title={title}
+        subtitle={subtitle}
+        trailing={onPress && <Icon name="chevron-forward" size={18} color="muted" />}
+      />
       <Divider />
       <Row gap="sm">
         <Row grow wrap gap="xs">

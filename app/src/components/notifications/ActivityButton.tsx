@@ -1,4 +1,4 @@
-import { useUnreadNotificationCount } from '../../hooks/useActivity';
+import { useUnreadNotificationCount } from '../../hooks/notifications/useActivity';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { IconButton } from '../ui';
 

@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState, Text } from 'react-native';
+import { pressText } from '../../../../test/app/interactions';
 import { createMemoryNotifier } from '../../../../test/app/memoryNotifier';
 import { renderScreen } from '../../../../test/app/renderScreen';
 import { createTestServices } from '../../../../test/app/testServices';
-import { useHasNotificationPermission } from '../../hooks/useNotificationChannels';
+import { useHasNotificationPermission } from '../../hooks/notifications/useNotificationChannels';
 import { NotificationSubscriber } from './NotificationSubscriber';
 
 const NOTIFICATION = {
@@ -43,7 +44,7 @@ async function receiveNotification({
 
 it('opens the target when the banner is pressed', async () => {
   const { navigationActions } = await receiveNotification();
-  await userEvent.press(screen.getByText('Is 5 pm OK?'));
+  await pressText('Is 5 pm OK?');
   expect(navigationActions).toMatchObject([OPEN_CHAT_ACTION]);
 });
 

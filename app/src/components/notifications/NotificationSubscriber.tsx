@@ -1,8 +1,8 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useHasNotificationPermission } from '../../hooks/notifications/useNotificationChannels';
 import { useInvalidate } from '../../hooks/useInvalidate';
-import { useHasNotificationPermission } from '../../hooks/useNotificationChannels';
 import { useServerEvent } from '../../hooks/useSocket';
 import { useOpenTarget } from '../../navigation/useOpenTarget';
 import { useAppServices } from '../../services/appServices';

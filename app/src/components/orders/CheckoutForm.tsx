@@ -25,22 +25,22 @@ export function CheckoutForm({ order, payment, holdRemainingMs }: CheckoutFormPr
   const isFree = order.totalCents === 0;
   const cards = useCards(!isFree);
   const cardSetup = useAddCard();
-  const [chosenCardId, setChosenCardId] = useState<string>();
+  const [selectedCardId, setSelectedCardId] = useState<string>();
 
-  const card = cards.data?.find(({ id }) => id === chosenCardId) ?? cards.data?.[0];
+  const card = cards.data?.find(({ id }) => id === selectedCardId) ?? cards.data?.[0];
   const isPaying = payment.isPending || order.isPaymentProcessing;
   const failureMessage = payment.error ? getErrorMessage(payment.error) : order.declineMessage;
-  const hasChangedCard = payment.isIdle && chosenCardId !== undefined;
+  const hasChangedCard = payment.isIdle && selectedCardId !== undefined;
   const heldSubject = order.kind === 'sale' ? 'This item is' : 'These dates are';
 
-  function chooseCard(cardId: string | undefined) {
+  function selectCard(cardId: string | undefined) {
     if (cardId === undefined) return;
-    setChosenCardId(cardId);
+    setSelectedCardId(cardId);
     payment.reset();
   }
 
   function addCard() {
-    cardSetup.mutate(undefined, { onSuccess: (newCard) => chooseCard(newCard?.id) });
+    cardSetup.mutate(undefined, { onSuccess: (newCard) => selectCard(newCard?.id) });
   }
 
   const footer = (
@@ -95,7 +95,7 @@ export function CheckoutForm({ order, payment, holdRemainingMs }: CheckoutFormPr
               cards={savedCards}
               selectedCard={card}
               disabled={isPaying || cardSetup.isPending || !isOnline}
-              onChoose={chooseCard}
+              onSelect={selectCard}
               onAdd={addCard}
             />
           )}

@@ -9,7 +9,7 @@ import { getErrorMessage, hasErrorCode } from '../../services/requestError';
 import { fonts } from '../../theme';
 import { Field, useInputStyles } from '../form';
 import { Button, OfflineBar, Sheet, Text } from '../ui';
-import { getPartner, joinSentences } from './wording/orderFacts';
+import { getPartner, joinSentences } from './wording/orderFields';
 
 /** The buyer's code form. It is open while it is mounted. */
 export function ConfirmPickupSheet({ order, onClose }: { order: Order; onClose(): void }) {

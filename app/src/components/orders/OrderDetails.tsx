@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { OrderMeetup } from '../chat/OrderMeetup';
 import { MemberRow } from '../members';
 import { ReviewPrompt } from '../reviews/ReviewPrompt';
-import { Banner, Button, ListRow, Row, RowGroup, Text } from '../ui';
+import { Button, ListRow, Row, RowGroup, Text } from '../ui';
 import { ConditionPhotosCard } from './ConditionPhotosCard';
 import { DisputeCard } from './DisputeCard';
 import { OrderItemCard } from './OrderItemCard';
@@ -14,7 +14,7 @@ import { OrderMoneyCard } from './OrderMoneyCard';
 import { OrderTimeline } from './OrderTimeline';
 import { LockedCodeCard, PickupCodeCard } from './PickupCodeCard';
 import { StatusCard } from './StatusCard';
-import { findOpenDispute, getPartner } from './wording/orderFacts';
+import { findOpenDispute, getPartner } from './wording/orderFields';
 
 interface OrderDetailsProps {
   order: Order;
@@ -34,15 +34,9 @@ export function OrderDetails({ order, listButtons }: OrderDetailsProps) {
 
   return (
     <>
-      <LeadingCard order={order} listButtons={listButtons} />
-      {order.isItemOverdueElsewhere && (
-        <Banner
-          tone="warning"
-          icon="alarm-outline"
-          title="The previous renter is late"
-          message="The item may not be back in time. Cancelling before pickup refunds everything."
-        />
-      )}
+      {(order.pickupCode === null || order.isItemOverdueElsewhere) && <StatusCard order={order} />}
+      <CodeCard order={order} listButtons={listButtons} />
+
       {openDispute && (
         <DisputeCard order={order} dispute={openDispute}>
           {listButtons('answer_dispute', 'withdraw_dispute').map((button) => (
@@ -57,13 +51,6 @@ export function OrderDetails({ order, listButtons }: OrderDetailsProps) {
       <OrderMeetup orderId={order.id} />
       {order.status === 'completed' && <ReviewPrompt orderId={order.id} />}
       <OrderTimeline order={order} />
-      {secondaryButtons.length > 0 && (
-        <Row wrap justify="space-evenly">
-          {secondaryButtons.map((button) => (
-            <Button key={button.label} variant="plain" isCompact {...button} />
-          ))}
-        </Row>
-      )}
       <ConditionPhotosCard
         order={order}
         addButtons={listButtons('add_pickup_photos', 'add_return_photos')}
@@ -75,6 +62,13 @@ export function OrderDetails({ order, listButtons }: OrderDetailsProps) {
           <DisputeCard key={dispute.id} order={order} dispute={dispute} />
         ))}
       <RelatedRows order={order} />
+      {secondaryButtons.length > 0 && (
+        <Row wrap justify="space-evenly">
+          {secondaryButtons.map((button) => (
+            <Button key={button.label} variant="plain" isCompact {...button} />
+          ))}
+        </Row>
+      )}
       <Text selectable variant="caption" color="muted" align="center">
         Order {order.number}
       </Text>
@@ -82,8 +76,8 @@ export function OrderDetails({ order, listButtons }: OrderDetailsProps) {
   );
 }
 
-function LeadingCard({ order, listButtons }: OrderDetailsProps) {
-  if (order.pickupCode === null) return <StatusCard order={order} />;
+function CodeCard({ order, listButtons }: OrderDetailsProps) {
+  if (order.pickupCode === null) return null;
   if (order.pickupAttemptsLeft === 0)
     return <LockedCodeCard renewButton={listButtons('renew_code')[0]} />;
   return <PickupCodeCard code={order.pickupCode} kind={order.kind} />;

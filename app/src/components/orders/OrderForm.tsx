@@ -1,5 +1,5 @@
-import { MAX_STATEMENT_LENGTH, type Order, type StatementInput } from '@quadside/core/orders';
 import type { Photo } from '@quadside/core/media';
+import { MAX_STATEMENT_LENGTH, type Order, type StatementInput } from '@quadside/core/orders';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactNode, useRef, useState } from 'react';
 import {
@@ -11,21 +11,12 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useIsUploadingPhotos } from '../../hooks/usePhotoUpload';
+import { useIsUploadingPhotos } from '../../hooks/photos/usePhotoUpload';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { applyServerErrors, type FieldProps, FormTextField, useDiscardGuard } from '../form';
+import { applyServerErrors, type FieldProps, FormTextField, SubmitButton } from '../form';
 import { PhotoField } from '../photos';
-import {
-  Banner,
-  type BannerProps,
-  Button,
-  Card,
-  Column,
-  ErrorBanner,
-  Screen,
-  ScrollBody,
-} from '../ui';
+import { Banner, type BannerProps, Card, Column, Screen, ScrollBody } from '../ui';
 
 interface OrderFormProps<Values extends FieldValues, Input> {
   title: string;
@@ -46,7 +37,6 @@ export function OrderForm<Values extends FieldValues, Input>({
   children,
 }: OrderFormProps<Values, Input>) {
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const isUploading = useIsUploadingPhotos();
   const markSaved = useDiscardGuard(form.formState.isDirty);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -62,20 +52,18 @@ export function OrderForm<Values extends FieldValues, Input>({
   }
 
   // An invalid text field takes focus, which reveals it. The photo field is last and cannot.
-  function revealPhotoError({ photoIds, ...otherErrors }: FieldErrors<Values>) {
+  function scrollToPhotoError({ photoIds, ...otherErrors }: FieldErrors<Values>) {
     if (photoIds && Object.keys(otherErrors).length === 0) scrollRef.current?.scrollToEnd();
   }
 
   const footer = (
-    <>
-      <ErrorBanner error={mutation.error} />
-      <Button
-        label={isUploading ? 'Uploading photos' : submitLabel}
-        isLoading={mutation.isPending || isUploading}
-        disabled={!isOnline}
-        onPress={() => form.handleSubmit(sendInput, revealPhotoError)()}
-      />
-    </>
+    <SubmitButton
+      error={mutation.error}
+      label={isUploading ? 'Uploading photos' : submitLabel}
+      isLoading={mutation.isPending || isUploading}
+
+      onPress={() => form.handleSubmit(sendInput, scrollToPhotoError)()}
+    />
   );
 
   return (

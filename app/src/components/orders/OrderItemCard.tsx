@@ -20,7 +20,7 @@ export function OrderItemCard({
         <ListRow
           leading={<Thumbnail photo={order.photos[0]} />}
           title={order.title}
-          subtitle={range ? `${formatDateRange(range)} · ${note}` : note}
+          subtitle={range ? `${formatDateRange(range)}\n${note}` : note}
           onPress={() => setIsSheetOpen(true)}
         />
       </RowGroup>

@@ -4,6 +4,7 @@ import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { PendingTransferBanner } from '../payments/PendingTransferBanner';
 import { Banner, Card, Divider, SectionTitle, Text, ValueRow } from '../ui';
 import { ItemPriceRow, PriceBreakdown } from './PriceBreakdown';
+import { getPayoutCents } from './wording/orderFields';
 
 const COMPLETED_TRANSFER_VERBS: Record<TransferKind, string> = {
   refund: 'refunded',
@@ -49,11 +50,11 @@ function BuyerRows({ order }: { order: Order }) {
 
 function SellerRows({ order }: { order: Order }) {
   const { formatMoney } = useCampusFormat();
-  const { funds, itemCents, depositCents, transfers } = order;
+  const { funds, itemCents, depositCents } = order;
   const isHeld = funds.heldCents > 0;
   const earnedCents = isHeld ? itemCents : funds.sellerCents;
   const adjustmentCents = earnedCents - itemCents;
-  const unsentCents = transfers.reduce((total, { cents }) => total - cents, funds.sellerCents);
+  const unsentCents = funds.sellerCents - getPayoutCents(order);
 
   return (
     <>

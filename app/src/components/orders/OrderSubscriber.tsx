@@ -1,7 +1,7 @@
 import { useInvalidateOrders } from '../../hooks/orders/useOrderMutation';
 import { useServerEvent } from '../../hooks/useSocket';
 
-/** Keeps every screen about orders and money live. */
+/** Refetches the order and money queries when an order changes. */
 export function OrderSubscriber() {
   useServerEvent('order.update', useInvalidateOrders());
   return null;

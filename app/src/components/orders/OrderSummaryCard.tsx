@@ -2,10 +2,10 @@ import { formatDateRange } from '@quadside/core/common';
 import { findRentalRange, type OrderSummary } from '@quadside/core/orders';
 import { type CampusFormat, useCampusFormat } from '../../hooks/useCampusFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { Thumbnail } from '../photos';
-import { Card, Column, Divider, Row, Text } from '../ui';
+import { PhotoRow } from '../photos';
+import { Card, Divider, Row, Text } from '../ui';
 import { OrderStatusPill } from './OrderStatusPill';
-import { formatLastDay, getPartner } from './wording/orderFacts';
+import { formatLastDay, getPartner } from './wording/orderFields';
 
 const RELATION_LABELS = {
   sale: { buyer: 'Bought from', seller: 'Sold to' },
@@ -13,14 +13,14 @@ const RELATION_LABELS = {
 };
 
 /** Returns the next date that matters for an open order, and otherwise when it took place. */
-function describeTiming(order: OrderSummary, { formatDay }: CampusFormat): string {
+function describeTiming(order: OrderSummary, { formatDay, formatInlineDay }: CampusFormat): string {
   const { status, deadlineAt } = order;
   const range = findRentalRange(order);
-  if (status === 'picked_up') return `Due: ${formatLastDay(order)}`;
-  if (status === 'returned' && deadlineAt) return `Completes: ${formatDay(deadlineAt)}`;
+  if (status === 'picked_up') return `Due ${formatLastDay(order)}`;
+  if (status === 'returned' && deadlineAt) return `Completes ${formatInlineDay(deadlineAt)}`;
   if (range) return formatDateRange(range);
   return status === 'paid' && deadlineAt
-    ? `Until: ${formatDay(deadlineAt)}`
+    ? `Pick up by ${formatInlineDay(deadlineAt)}`
     : formatDay(order.createdAt);
 }
 
@@ -31,17 +31,11 @@ export function OrderSummaryCard({ order }: { order: OrderSummary }) {
 
   return (
     <Card onPress={() => navigation.navigate('Order', { orderId: order.id })}>
-      <Row gap="md">
-        <Thumbnail photo={order.photos[0]} />
-        <Column grow gap="xs">
-          <Text variant="label" numberOfLines={2}>
-            {order.title}
-          </Text>
-          <Text variant="small" color="muted" numberOfLines={1}>
-            {RELATION_LABELS[order.kind][order.role]} {getPartner(order).displayName}
-          </Text>
-        </Column>
-      </Row>
+      <PhotoRow
+        photo={order.photos[0]}
+        title={order.title}
+        subtitle={`${RELATION_LABELS[order.kind][order.role]} ${getPartner(order).displayName}`}
+      />
       <Divider />
       <Row gap="sm">
         <Row grow wrap gap="sm">

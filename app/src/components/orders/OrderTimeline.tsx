@@ -1,34 +1,37 @@
 import { View } from 'react-native';
-import { useOrderFormat } from '../../hooks/orders/useOrderFormat';
+import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { createStyles, spacing } from '../../theme';
 import { Card, Column, Icon, type IconName, Row, Text } from '../ui';
 import { listTimelineSteps, type TimelineOrder, type TimelineStep } from './wording/timelineSteps';
 
 const DOT_SIZE = 22;
 
-const STEP_APPEARANCE: Record<TimelineStep['state'], { spokenPrefix: string; icon?: IconName }> = {
-  done: { spokenPrefix: '', icon: 'checkmark' },
-  disputed: { spokenPrefix: '', icon: 'alert' },
-  reversed: { spokenPrefix: '', icon: 'close' },
-  current: { spokenPrefix: 'Next: ' },
-  upcoming: { spokenPrefix: 'Later: ' },
+const STEP_APPEARANCE: Record<
+  TimelineStep['state'],
+  { accessibilityPrefix: string; icon?: IconName }
+> = {
+  done: { accessibilityPrefix: '', icon: 'checkmark' },
+  disputed: { accessibilityPrefix: '', icon: 'alert' },
+  reversed: { accessibilityPrefix: '', icon: 'close' },
+  current: { accessibilityPrefix: 'Next: ' },
+  upcoming: { accessibilityPrefix: 'Later: ' },
 };
 
 export function OrderTimeline({ order }: { order: TimelineOrder }) {
   const styles = useStyles();
-  const steps = listTimelineSteps(order, useOrderFormat());
+  const steps = listTimelineSteps(order, useCampusFormat());
   return (
     <Card>
       <View role="list" aria-label="Timeline">
         {steps.map(({ title, detail, state }, index) => {
-          const { spokenPrefix, icon } = STEP_APPEARANCE[state];
+          const { accessibilityPrefix, icon } = STEP_APPEARANCE[state];
           const isLast = index === steps.length - 1;
           return (
             <Row
               key={index}
               accessible
               role="listitem"
-              aria-label={`${spokenPrefix}${title}. ${detail}`}
+              aria-label={`${accessibilityPrefix}${title}. ${detail}`}
               gap="md"
               align="stretch"
             >

@@ -1,5 +1,5 @@
 import type { Order } from '@quadside/core/orders';
-import { useOrderFormat } from '../../hooks/orders/useOrderFormat';
+import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useServerTime } from '../../hooks/useServerTime';
 import { Icon, Row, Text } from '../ui';
 import { HERO_COLORS, HeroCard, HeroNote } from './HeroCard';
@@ -11,7 +11,7 @@ const COUNTDOWN_INTERVAL_MS = 10_000;
 /** Says where the order stands, what happens next, who acts and by when. */
 export function StatusCard({ order }: { order: Order }) {
   const now = useServerTime(COUNTDOWN_INTERVAL_MS);
-  const { tone, icon, title, message, countdownSuffix } = describeStatus(order, useOrderFormat());
+  const { tone, icon, title, message, countdownSuffix } = describeStatus(order, useCampusFormat());
   const color = HERO_COLORS[tone].content;
   const remainingMs = order.deadlineAt ? Date.parse(order.deadlineAt) - now.getTime() : 0;
 

@@ -12,7 +12,7 @@ interface LineAppearance {
 
 export const MONEY_LINE_APPEARANCE: Record<MoneyLineKind, LineAppearance> = {
   held: { label: 'Held', icon: 'lock-closed-outline', tone: 'brand' },
-  paid: { label: 'Paid', icon: 'card-outline', tone: 'muted' },
+  paid: { label: 'You paid', icon: 'card-outline', tone: 'muted' },
   refunded: { label: 'Refunded', icon: 'arrow-undo-outline', tone: 'good' },
   incoming: { label: 'Coming to you', icon: 'time-outline', tone: 'brand' },
   earned: { label: 'Earned', icon: 'trending-up-outline', tone: 'good' },
@@ -33,6 +33,7 @@ export function MoneyLineCard({ line }: { line: MoneyLine }) {
   const navigation = useAppNavigation();
   const { formatMoney, formatDay } = useCampusFormat();
   const { label, icon, tone } = getAppearance(line);
+  const isCredit = tone === 'good';
   return (
     <Card onPress={() => navigation.navigate('Order', { orderId: line.orderId })}>
       <Row gap="md">
@@ -46,7 +47,10 @@ export function MoneyLineCard({ line }: { line: MoneyLine }) {
           </Text>
         </Column>
         <Column align="flex-end" gap="xs">
-          <Text variant="label">{formatMoney(line.cents)}</Text>
+          <Text variant="label" color={isCredit ? 'good' : 'text'}>
+            {isCredit && '+'}
+            {formatMoney(line.cents)}
+          </Text>
           <Pill tone={tone} label={label} />
         </Column>
       </Row>

@@ -4,7 +4,7 @@ import { createStyles, radius, spacing } from '../../theme';
 import { Banner, BrandSurface, Column, Row, Text } from '../ui';
 import { PendingTransferBanner } from './PendingTransferBanner';
 
-/** The member's four totals, then whatever is still on its way or owed. */
+/** The member's four totals, then their pending transfers and any debt. */
 export function MoneyOverview({ summary }: { summary: MoneySummary }) {
   const styles = useStyles();
   const { formatMoney } = useCampusFormat();
@@ -12,12 +12,12 @@ export function MoneyOverview({ summary }: { summary: MoneySummary }) {
     <Column gap="md">
       <BrandSurface style={styles.card}>
         <Row gap="sm" align="stretch">
-          <Figure label="Held" note="For your open orders" cents={summary.heldCents} />
-          <Figure label="Refunded" note="Back on your cards" cents={summary.refundedCents} />
+          <TotalTile label="Held" note="For your open orders" cents={summary.heldCents} />
+          <TotalTile label="Refunded" note="Back on your cards" cents={summary.refundedCents} />
         </Row>
         <Row gap="sm" align="stretch">
-          <Figure label="Earned" note="Sales and rentals" cents={summary.earnedCents} />
-          <Figure label="Paid out" note="Sent to your bank" cents={summary.paidOutCents} />
+          <TotalTile label="Earned" note="Sales and rentals" cents={summary.earnedCents} />
+          <TotalTile label="Paid out" note="Sent to your bank" cents={summary.paidOutCents} />
         </Row>
       </BrandSurface>
       <PendingTransferBanner kind="refund" cents={summary.pendingRefundCents} />
@@ -39,7 +39,7 @@ export function MoneyOverview({ summary }: { summary: MoneySummary }) {
   );
 }
 
-function Figure({ label, note, cents }: { label: string; note: string; cents: number }) {
+function TotalTile({ label, note, cents }: { label: string; note: string; cents: number }) {
   const styles = useStyles();
   const { formatMoney } = useCampusFormat();
   return (

@@ -10,7 +10,7 @@ export function PaymentsOffMessage() {
       <StateMessage
         icon="card-outline"
         tone="muted"
-        title="Paying is off"
+        title="Payments are turned off"
         message={PAYMENTS_OFF_MESSAGE}
         action={{ label: 'Go back', onPress: navigation.goBack }}
       />

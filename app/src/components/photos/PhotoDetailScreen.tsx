@@ -3,13 +3,15 @@ import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
-import { BackButton, Column, FocusedStatusBar, OfflineBar, Row, ScrollBody } from '../ui';
+import { BackButton, Column, FocusedStatusBar, OfflineBar, Row, ScrollBody, Text } from '../ui';
 import { PhotoCarousel } from './PhotoCarousel';
 
-const PHOTO_HEIGHT_RATIO = 0.34;
+const PHOTO_HEIGHT_RATIO = 0.42;
 const CONTROLS_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.md;
 
 interface PhotoDetailScreenProps {
+  /** Shown in the top bar once the photo has scrolled away. */
+  title: string;
   photos: Photo[];
   /** `IconButton`s shown over the photo, opposite the back button. */
   headerActions?: ReactNode;
@@ -21,6 +23,7 @@ interface PhotoDetailScreenProps {
 
 /** The frame of a listing or housing detail screen: photos on top and content below them. */
 export function PhotoDetailScreen({
+  title,
   photos,
   headerActions,
   footer,
@@ -45,6 +48,17 @@ export function PhotoDetailScreen({
         ]}
       >
         <BackButton />
+        {isPhotoHidden && (
+          <Text
+            aria-hidden
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        )}
         <Row gap="sm" style={styles.actions}>
           {headerActions}
         </Row>
@@ -81,6 +95,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     pointerEvents: 'box-none',
   },
   opaqueControls: { backgroundColor: colors.card, boxShadow: shadows.card, pointerEvents: 'auto' },
+  title: { marginLeft: spacing.xs },
   actions: { marginLeft: 'auto' },
   scrollContent: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
   panel: {

@@ -5,13 +5,14 @@ import {
   type PhotoVisibility,
 } from '@quadside/core/media';
 import { useState } from 'react';
+import { type PendingUpload, useUploadQueue } from '../../hooks/photos/useUploadQueue';
+import { useSheetSelection } from '../../hooks/useSheetSelection';
 import { createStyles, spacing } from '../../theme';
 import { Field, type FieldProps } from '../form';
 import { ActionSheet, Icon, Pill, Row, type SheetAction, Text, Touchable } from '../ui';
 import { Thumbnail } from './PhotoImage';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { UploadTile } from './UploadTile';
-import { type PendingUpload, useUploadQueue } from './useUploadQueue';
 
 const TILE_SIZE = 92;
 
@@ -32,10 +33,7 @@ export function PhotoField({
 }: PhotoFieldProps) {
   const styles = useStyles();
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
-  const [menu, setMenu] = useState<{ tileId: string; isOpen: boolean }>({
-    tileId: '',
-    isOpen: false,
-  });
+  const menu = useSheetSelection<string | null>(null);
   const [hasExceededLimit, setHasExceededLimit] = useState(false);
   const { uploads, addUploads, retryUpload, removeUpload } = useUploadQueue(visibility, {
     photos,
@@ -59,9 +57,9 @@ export function PhotoField({
 
   function listPhotoActions(photo: Photo): SheetAction[] {
     const index = photos.indexOf(photo);
-    const others = photos.filter((other) => other !== photo);
+    const otherPhotos = photos.filter((other) => other !== photo);
     const moveToIndex = (newIndex: number) =>
-      onChange([...others.slice(0, newIndex), photo, ...others.slice(newIndex)]);
+      onChange([...otherPhotos.slice(0, newIndex), photo, ...otherPhotos.slice(newIndex)]);
     const actions: SheetAction[] = [];
     if (isOrdered && index > 0) {
       actions.push({ label: 'Make cover', icon: 'star-outline', onPress: () => moveToIndex(0) });
@@ -71,14 +69,14 @@ export function PhotoField({
         onPress: () => moveToIndex(index - 1),
       });
     }
-    if (isOrdered && index < others.length) {
+    if (isOrdered && index < otherPhotos.length) {
       actions.push({
         label: 'Move later',
         icon: 'arrow-forward',
         onPress: () => moveToIndex(index + 1),
       });
     }
-    return [...actions, buildRemoveAction(() => onChange(others))];
+    return [...actions, buildRemoveAction(() => onChange(otherPhotos))];
   }
 
   function listUploadActions(upload: PendingUpload): SheetAction[] {
@@ -89,8 +87,8 @@ export function PhotoField({
   }
 
   const menuActions = [
-    ...photos.filter((photo) => photo.id === menu.tileId).flatMap(listPhotoActions),
-    ...uploads.filter((upload) => upload.id === menu.tileId).flatMap(listUploadActions),
+    ...photos.filter((photo) => photo.id === menu.selection).flatMap(listPhotoActions),
+    ...uploads.filter((upload) => upload.id === menu.selection).flatMap(listUploadActions),
   ];
 
   return (
@@ -100,7 +98,7 @@ export function PhotoField({
           <Touchable
             key={photo.id}
             aria-label={`Edit photo ${index + 1}`}
-            onPress={() => setMenu({ tileId: photo.id, isOpen: true })}
+            onPress={() => menu.open(photo.id)}
           >
             <Thumbnail photo={photo} size={TILE_SIZE} />
             {isOrdered && index === 0 && (
@@ -115,13 +113,16 @@ export function PhotoField({
             key={upload.id}
             upload={upload}
             size={TILE_SIZE}
-            onPress={() => setMenu({ tileId: upload.id, isOpen: true })}
+            onPress={() => menu.open(upload.id)}
           />
         ))}
         <Touchable aria-label="Add photos" onPress={handleAddPress} style={styles.addTile}>
           <Icon name="camera-outline" size={24} color="brand" />
           <Text variant="smallLabel" color="brand" maxFontSizeMultiplier={1.3}>
-            Add {MAX_PHOTO_COUNT - freeSlotCount}/{MAX_PHOTO_COUNT}
+            Add
+          </Text>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+            {MAX_PHOTO_COUNT - freeSlotCount} of {MAX_PHOTO_COUNT}
           </Text>
         </Touchable>
       </Row>
@@ -131,12 +132,7 @@ export function PhotoField({
         onPick={handlePick}
         onClose={() => setIsSourceSheetOpen(false)}
       />
-      <ActionSheet
-        isOpen={menu.isOpen}
-        title="Photo"
-        actions={menuActions}
-        onClose={() => setMenu({ ...menu, isOpen: false })}
-      />
+      <ActionSheet isOpen={menu.isOpen} title="Photo" actions={menuActions} onClose={menu.close} />
     </Field>
   );
 }
@@ -152,7 +148,6 @@ const useStyles = createStyles(({ colors }) => ({
     height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: colors.brand,

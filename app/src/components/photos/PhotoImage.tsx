@@ -1,15 +1,14 @@
 import { getPhotoPath, type Photo, type PhotoSize } from '@quadside/core/media';
-import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
+import { Image, type ImageStyle } from 'expo-image';
 import type { StyleProp } from 'react-native';
 import { useStoreSelector } from '../../redux/hooks';
 import { useAppServices } from '../../services/appServices';
-import { IconTile, type IconName } from '../ui';
+import { type IconName, IconTile } from '../ui';
 
 interface PhotoImageProps {
   photo: Photo;
   size: PhotoSize;
   style: StyleProp<ImageStyle>;
-  contentFit?: ImageContentFit;
   hasPlaceholder?: boolean;
   /** The accessible label. Omit it when adjacent text already names the subject. */
   label?: string;
@@ -19,7 +18,6 @@ export function PhotoImage({
   photo,
   size,
   style,
-  contentFit = 'cover',
   hasPlaceholder = true,
   label = '',
 }: PhotoImageProps) {
@@ -30,8 +28,7 @@ export function PhotoImage({
     <Image
       source={{ uri: apiUrl + getPhotoPath(photo, size), headers }}
       placeholder={hasPlaceholder ? { thumbhash: photo.thumbhash } : undefined}
-      placeholderContentFit={contentFit}
-      contentFit={contentFit}
+      placeholderContentFit="cover"
       recyclingKey={photo.id}
       cachePolicy="memory-disk"
       accessible={label !== ''}

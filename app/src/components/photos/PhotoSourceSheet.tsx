@@ -1,4 +1,4 @@
-import { type PhotoSource, usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { type PhotoSource, usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
 import { ActionSheet } from '../ui';
 
 interface PhotoSourceSheetProps {

@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
+import type { PendingUpload } from '../../hooks/photos/useUploadQueue';
 import { createStyles, spacing } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
-import type { PendingUpload } from './useUploadQueue';
 
 interface UploadTileProps {
   upload: PendingUpload;

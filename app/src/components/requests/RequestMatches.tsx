@@ -1,14 +1,14 @@
-import { CONDITION_LABELS } from '@quadside/core/listings';
 import { useRequestMatches } from '../../hooks/requests/useRequests';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { describeListing } from '../listings/listingAppearance';
 import { Thumbnail } from '../photos';
 import { Banner, ListRow, QueryView, RowGroup, SectionTitle, SkeletonRows } from '../ui';
 
 /** The listings that match a request. Only its owner sees them. */
 export function RequestMatches({ requestId }: { requestId: string }) {
   const navigation = useAppNavigation();
-  const { formatPrice } = useCampusFormat();
+  const format = useCampusFormat();
   return (
     <QueryView query={useRequestMatches(requestId)} skeleton={<SkeletonRows rowCount={1} />}>
       {(cards) =>
@@ -27,7 +27,7 @@ export function RequestMatches({ requestId }: { requestId: string }) {
                   key={card.id}
                   leading={<Thumbnail photo={card.coverPhoto} />}
                   title={card.title}
-                  subtitle={`${formatPrice(card.unitPriceCents)}${card.type === 'rental' ? '/day' : ''} · ${CONDITION_LABELS[card.condition]}`}
+                  subtitle={describeListing(card, format)}
                   onPress={() => navigation.navigate('ListingDetail', { listingId: card.id, card })}
                 />
               ))}

@@ -1,4 +1,4 @@
-import { addCalendarDays, formatRelativeDate } from '@quadside/core/common';
+import { addCalendarDays } from '@quadside/core/common';
 import type { ItemRequest } from '@quadside/core/requests';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { Pill, Row } from '../ui';
@@ -7,7 +7,7 @@ const URGENT_DAY_COUNT = 3;
 
 /** The status, budget and wanted-by date of a request, as pills. */
 export function RequestTerms({ request }: { request: ItemRequest }) {
-  const { formatPrice, getToday } = useCampusFormat();
+  const { formatInlineDate, formatPrice, getToday } = useCampusFormat();
   const { status, maxBudgetCents, wantedBy } = request;
   const today = getToday();
   return (
@@ -23,7 +23,7 @@ export function RequestTerms({ request }: { request: ItemRequest }) {
         <Pill
           tone={wantedBy <= addCalendarDays(today, URGENT_DAY_COUNT) ? 'warning' : 'brand'}
           icon="time"
-          label={`Wanted by ${formatRelativeDate(wantedBy, today)}`}
+          label={`Wanted by ${formatInlineDate(wantedBy)}`}
         />
       )}
     </Row>

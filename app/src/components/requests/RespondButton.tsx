@@ -1,7 +1,5 @@
 import type { ItemRequest } from '@quadside/core/requests';
-import { useOpenThread } from '../../hooks/chat/useOpenThread';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { Button } from '../ui';
+import { MessageButton } from '../chat/MessageButton';
 
 /** Opens the chat that is tied to `request`. */
 export function RespondButton({
@@ -11,18 +9,14 @@ export function RespondButton({
   request: ItemRequest;
   isCompact?: boolean;
 }) {
-  const openThread = useOpenThread();
-  const isOnline = useIsOnline();
   return (
-    <Button
+    <MessageButton
+      target={{ requestId: request.id }}
       label="I have this"
       accessibilityLabel={isCompact ? `I have this: ${request.title}` : undefined}
       icon="hand-right-outline"
       variant={isCompact ? 'tinted' : 'primary'}
       isCompact={isCompact}
-      isLoading={openThread.isPending}
-      disabled={!isOnline}
-      onPress={() => openThread.mutate({ requestId: request.id })}
     />
   );
 }

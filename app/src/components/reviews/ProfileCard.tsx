@@ -1,21 +1,20 @@
 import { formatCount } from '@quadside/core/common';
 import type { MemberProfile } from '@quadside/core/reviews';
 import { StyleSheet } from 'react-native';
-import { useFormatMonth } from '../../hooks/reviews/useFormatMonth';
+import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { radius, spacing } from '../../theme';
-import { Avatar, TierPill } from '../members';
+import { Avatar, buildReputationStats, TierPill } from '../members';
 import { BrandSurface, Column, Row, StatRow, Text } from '../ui';
 
-function buildStats({ ratingAvg, ratingCount, completedTrades, partnerCount }: MemberProfile) {
+function buildStats(profile: MemberProfile) {
   return [
-    { value: ratingCount > 0 ? `★ ${ratingAvg.toFixed(1)}` : '–', label: 'Rating' },
-    { value: String(completedTrades), label: completedTrades === 1 ? 'Trade' : 'Trades' },
-    { value: formatCount(partnerCount, 'person', 'people'), label: 'Traded with' },
+    ...buildReputationStats(profile),
+    { value: formatCount(profile.partnerCount, 'person', 'people'), label: 'Traded with' },
   ];
 }
 
 export function ProfileCard({ profile }: { profile: MemberProfile }) {
-  const formatMonth = useFormatMonth();
+  const { formatMonth } = useCampusFormat();
   return (
     <BrandSurface style={styles.card}>
       <Row gap="lg">

@@ -2,7 +2,7 @@ import { formatCount } from '@quadside/core/common';
 import type { MemberProfile } from '@quadside/core/reviews';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Row, Text } from '../ui';
-import { ProgressBar } from './ProgressBar';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Stars } from './Stars';
 
 /** The average rating beside one bar for each star value. */

@@ -1,5 +1,5 @@
 import type { Review } from '@quadside/core/reviews';
-import { useFormatMonth } from '../../hooks/reviews/useFormatMonth';
+import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { Avatar } from '../members';
 import { Column, IconTile, Row, Text } from '../ui';
 import { Stars } from './Stars';
@@ -15,7 +15,7 @@ const ROLE_LABELS: Record<Review['authorRole'], string> = {
 
 /** One review's author, stars and text. Place it in a `Card`. */
 export function ReviewContent({ review }: { review: Review }) {
-  const formatMonth = useFormatMonth();
+  const { formatMonth } = useCampusFormat();
   const { author, authorRole, stars, text, createdAt } = review;
   return (
     <Column gap="sm">

@@ -2,14 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { REVIEW_TEXT_MAX_LENGTH, reviewInputSchema } from '@quadside/core/reviews';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useCreateReview } from '../../hooks/reviews/useOrderReviews';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { applyServerErrors, FormTextField, useDiscardGuard } from '../form';
-import { Button, ErrorBanner } from '../ui';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { applyServerErrors, FormTextField, SubmitButton } from '../form';
 import { StarInput } from './Stars';
 
 /** Starts as five stars. Choosing one reveals the text field and the button. */
 export function ReviewForm({ orderId }: { orderId: string }) {
-  const isOnline = useIsOnline();
   const createReview = useCreateReview(orderId);
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(reviewInputSchema),
@@ -36,10 +34,11 @@ export function ReviewForm({ orderId }: { orderId: string }) {
             hint={`${text.length} of ${REVIEW_TEXT_MAX_LENGTH} characters. You can't edit it later.`}
             multiline
           />
-          <ErrorBanner error={createReview.error} />
-          <Button
-            label={isOnline ? 'Send review' : 'Reconnect to send'}
-            disabled={!isOnline}
+          <SubmitButton
+            error={createReview.error}
+            label="Send review"
+            offlineLabel="Reconnect to send"
+
             isLoading={createReview.isPending}
             onPress={submitReview}
           />

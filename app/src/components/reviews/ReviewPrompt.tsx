@@ -11,7 +11,7 @@ export function ReviewPrompt({ orderId }: { orderId: string }) {
 }
 
 function OrderReviewsCard({ orderId }: { orderId: string }) {
-  const { formatTimestamp } = useCampusFormat();
+  const { formatDeadline } = useCampusFormat();
   const { data: reviews, isError, refetch } = useOrderReviews(orderId);
 
   if (!reviews && isError)
@@ -19,7 +19,7 @@ function OrderReviewsCard({ orderId }: { orderId: string }) {
   if (!reviews?.closesAt) return null;
 
   const { partnerName, canReview, ownReview, partnerReview, hasPartnerReviewed } = reviews;
-  const deadline = formatTimestamp(reviews.closesAt);
+  const deadline = formatDeadline(reviews.closesAt);
 
   if (canReview) {
     return (
@@ -36,7 +36,7 @@ function OrderReviewsCard({ orderId }: { orderId: string }) {
         </Column>
         <ReviewForm orderId={orderId} />
         <Text variant="caption" color="muted" align="center">
-          Reviews close: {deadline}
+          Reviews close {deadline}
         </Text>
       </Card>
     );
@@ -53,7 +53,7 @@ function OrderReviewsCard({ orderId }: { orderId: string }) {
         <Banner
           icon="lock-closed-outline"
           title={`Sealed until ${partnerName} reviews you`}
-          message={`Otherwise it goes public when reviews close: ${deadline}.`}
+          message={`Otherwise it goes public when reviews close on ${deadline}.`}
         />
       )}
     </Card>

@@ -3,7 +3,7 @@ import { getNextTier, type TierGoal } from '@quadside/core/reviews';
 import { useAccount } from '../../hooks/useAccount';
 import { TierPill } from '../members';
 import { Banner, Card, Column, Row, SectionTitle, Text } from '../ui';
-import { ProgressBar } from './ProgressBar';
+import { ProgressBar } from '../ui/ProgressBar';
 
 const METRIC_LABELS: Record<TierGoal['metric'], string> = {
   photo: 'Profile photo',

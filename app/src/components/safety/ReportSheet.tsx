@@ -11,9 +11,8 @@ import {
 } from '@quadside/core/moderation';
 import { useForm, useWatch } from 'react-hook-form';
 import { useCreateReport } from '../../hooks/safety/useCreateReport';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { applyServerErrors, FormChoiceField, FormTextField } from '../form';
-import { Banner, Button, ErrorBanner, Sheet, useToast } from '../ui';
+import { applyServerErrors, FormChoiceField, FormTextField, SubmitButton } from '../form';
+import { Banner, Sheet, useToast } from '../ui';
 
 const REASON_HINTS: Record<ReportReason, string> = {
   scam: 'A fake post, or asking to be paid outside the app.',
@@ -32,7 +31,6 @@ interface ReportSheetProps {
 
 /** The report form. It keeps its draft while closed, so key it by `target.id`. */
 export function ReportSheet({ isOpen, target, memberName, onClose }: ReportSheetProps) {
-  const isOnline = useIsOnline();
   const { showToast } = useToast();
   const createReport = useCreateReport();
   const { control, handleSubmit, reset, setError } = useForm({
@@ -68,15 +66,14 @@ export function ReportSheet({ isOpen, target, memberName, onClose }: ReportSheet
       title={`Report this ${noun}`}
       onClose={onClose}
       footer={
-        <>
-          <ErrorBanner error={createReport.error} />
-          <Button
-            label={isOnline ? 'Send report' : 'Reconnect to send'}
-            disabled={!isOnline}
-            isLoading={createReport.isPending}
-            onPress={submitReport}
-          />
-        </>
+        <SubmitButton
+          error={createReport.error}
+          label="Send report"
+          offlineLabel="Reconnect to send"
+
+          isLoading={createReport.isPending}
+          onPress={submitReport}
+        />
       }
     >
       <FormChoiceField

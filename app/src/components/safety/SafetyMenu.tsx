@@ -2,10 +2,10 @@ import type { MemberSummary } from '@quadside/core/accounts';
 import { REPORT_TARGET_NOUNS, type ReportTarget } from '@quadside/core/moderation';
 import { useState } from 'react';
 import { useBlockMember } from '../../hooks/safety/useBlocks';
-import { ActionSheet, type SheetAction, useConfirm, useToast } from '../ui';
+import { ActionSheet, type SheetAction, useConfirmAction, useToast } from '../ui';
 import { ReportSheet } from './ReportSheet';
 
-interface SafetyMenuProps {
+export interface SafetyMenuProps {
   isOpen: boolean;
   onClose(): void;
   target: ReportTarget;
@@ -26,26 +26,24 @@ export function SafetyMenu({
   onBlocked,
   extraActions = [],
 }: SafetyMenuProps) {
-  const confirm = useConfirm();
-  const { showSuccess, showError } = useToast();
+  const confirmAction = useConfirmAction();
+  const { showSuccess } = useToast();
   const blockMember = useBlockMember();
   const [isReportOpen, setIsReportOpen] = useState(false);
 
-  async function confirmBlock() {
-    const isConfirmed = await confirm({
+  function handleBlocked() {
+    showSuccess(`${member.displayName} is blocked`);
+    onBlocked?.();
+  }
+
+  function confirmBlock() {
+    return confirmAction({
       title: `Block ${member.displayName}?`,
       message:
         "You won't see each other's posts or messages, and we won't tell them. Open orders carry on. You can unblock them under Me.",
       confirmLabel: 'Block',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    blockMember.mutate(member.id, {
-      onSuccess() {
-        showSuccess(`${member.displayName} is blocked`);
-        onBlocked?.();
-      },
-      onError: showError,
+      onConfirm: () => blockMember.mutate(member.id, { onSuccess: handleBlocked }),
     });
   }
 

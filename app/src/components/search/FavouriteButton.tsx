@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useIsFavourite, useSetFavourite } from '../../hooks/search/useFavourites';
+import { useOnlineGuard } from '../../hooks/useOnlineGuard';
 import { createStyles, MIN_TOUCH_SIZE, radius } from '../../theme';
 import { Icon, IconButton, Touchable, useToast } from '../ui';
-import { useOnlineGuard } from './useOnlineGuard';
 
 interface FavouriteButtonProps {
   listingId: string;

@@ -3,8 +3,8 @@ import { type Condition, CONDITION_LABELS, CONDITIONS } from '@quadside/core/lis
 import { SORT_ORDER_LABELS, SORT_ORDERS } from '@quadside/core/search';
 import { Controller, useForm } from 'react-hook-form';
 import type { FeedSearch } from '../../hooks/search/useFeedSearch';
-import { Field, FormChoiceField, FormTextField, PRICE_INPUT_PROPS } from '../form';
-import { Button, Chip, Column, Row, Sheet } from '../ui';
+import { Field, FormChoiceField, PriceRangeFields } from '../form';
+import { Button, Chip, Row, Sheet } from '../ui';
 import { CATEGORY_OPTION_LABELS, CATEGORY_OPTIONS } from './categoryOptions';
 import { filterFormSchema, toFilterFormValues } from './filterForm';
 
@@ -52,26 +52,11 @@ export function FilterSheet({ isOpen, search, onClose }: FilterSheetProps) {
         </Row>
       }
     >
-      <Row gap="md" align="flex-start">
-        <Column grow>
-          <FormTextField
-            {...PRICE_INPUT_PROPS}
-            control={control}
-            name="minPriceCents"
-            label={`Min ${priceNoun}`}
-            placeholder="0"
-          />
-        </Column>
-        <Column grow>
-          <FormTextField
-            {...PRICE_INPUT_PROPS}
-            control={control}
-            name="maxPriceCents"
-            label={`Max ${priceNoun}`}
-            placeholder="Any"
-          />
-        </Column>
-      </Row>
+      <PriceRangeFields
+        control={control}
+        min={{ name: 'minPriceCents', label: `Min ${priceNoun}` }}
+        max={{ name: 'maxPriceCents', label: `Max ${priceNoun}` }}
+      />
       <Controller
         control={control}
         name="conditions"

@@ -1,23 +1,19 @@
 import { TRUST_TIER_LABELS } from '@quadside/core/accounts';
-import { CONDITION_LABELS, type ListingCard, type ListingStatus } from '@quadside/core/listings';
-import { computeOrderAmounts } from '@quadside/core/orders';
+import { CONDITION_LABELS, type ListingCard } from '@quadside/core/listings';
 import { memo } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useDistanceBand } from '../../hooks/search/useDistanceBand';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles, radius, spacing } from '../../theme';
+import { findUnavailablePill } from '../listings/listingAppearance';
+import { ListingPrice } from '../listings/ListingPrice';
 import { TierPill } from '../members';
 import { PhotoImage } from '../photos';
-import { Column, Icon, Pill, type PillProps, Row, Text, Touchable } from '../ui';
+import { Column, Icon, Pill, Row, Text, Touchable } from '../ui';
 import { FavouriteButton } from './FavouriteButton';
 
 export const TILE_PHOTO_ASPECT_RATIO = 1.1;
-
-const STATUS_PILLS: Partial<Record<ListingStatus, PillProps>> = {
-  reserved: { label: 'Reserved', tone: 'warning' },
-  sold: { label: 'Sold', tone: 'muted' },
-};
 
 function formatHeadline({ title, courseCode }: ListingCard): string {
   return courseCode && !title.toUpperCase().includes(courseCode)
@@ -28,23 +24,19 @@ function formatHeadline({ title, courseCode }: ListingCard): string {
 export const ListingTile = memo(function ListingTile({ card }: { card: ListingCard }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { formatPrice } = useCampusFormat();
+  const { formatListingPrice, formatPriceWithFee } = useCampusFormat();
   const getBand = useDistanceBand();
 
-  const { unitPriceCents } = card;
-  const isFree = unitPriceCents === 0;
-  const price = isFree ? 'Free' : formatPrice(unitPriceCents);
-  const priceUnit = card.type === 'rental' && !isFree ? '/day' : '';
-  const { totalCents } = computeOrderAmounts({ unitPriceCents });
-  const feeNote = isFree ? undefined : `${formatPrice(totalCents)} with fee`;
+  const { type, unitPriceCents } = card;
+  const feeNote = unitPriceCents > 0 ? `${formatPriceWithFee(unitPriceCents)} with fee` : undefined;
   const headline = formatHeadline(card);
   const condition = CONDITION_LABELS[card.condition];
   const band = getBand({ lat: card.meetLat, lng: card.meetLng });
-  const statusPill = STATUS_PILLS[card.status];
+  const statusPill = findUnavailablePill(card);
   const labelParts = [
     headline,
     statusPill?.label,
-    price + priceUnit,
+    formatListingPrice(type, unitPriceCents),
     feeNote,
     condition,
     band?.label,
@@ -80,15 +72,8 @@ export const ListingTile = memo(function ListingTile({ card }: { card: ListingCa
         </View>
         <Column style={styles.details}>
           <Row wrap align="baseline" style={styles.priceRow}>
-            <Text variant="heading">
-              {price}
-              <Text variant="smallLabel">{priceUnit}</Text>
-            </Text>
-            <Text
-              variant="caption"
-              color="muted"
-              style={card.type === 'rental' && styles.rentalFee}
-            >
+            <ListingPrice type={type} unitPriceCents={unitPriceCents} />
+            <Text variant="caption" color="muted" style={type === 'rental' && styles.rentalFee}>
               {feeNote}
             </Text>
           </Row>
@@ -124,7 +109,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   },
   link: { flexGrow: 1, borderRadius: radius.card, overflow: 'hidden' },
   photo: { width: '100%', aspectRatio: TILE_PHOTO_ASPECT_RATIO },
-  unavailablePhoto: { opacity: 0.45 },
+  unavailablePhoto: { opacity: 0.7 },
   details: { flexGrow: 1, gap: 2, padding: 10 },
   priceRow: { columnGap: spacing.xs },
   // Some daily rates leave no room for the note, so every rental puts it on its own line.

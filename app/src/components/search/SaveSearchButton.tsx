@@ -1,9 +1,9 @@
 import type { SearchCriteria } from '@quadside/core/search';
 import { hashKey } from '@tanstack/react-query';
 import { useSavedSearches, useSaveSearch } from '../../hooks/search/useSavedSearches';
+import { useOnlineGuard } from '../../hooks/useOnlineGuard';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Button, useToast } from '../ui';
-import { useOnlineGuard } from './useOnlineGuard';
 
 const hashCriteria = (criteria: SearchCriteria) => hashKey(['searches', criteria]);
 

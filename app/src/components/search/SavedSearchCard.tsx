@@ -14,7 +14,7 @@ import {
   Row,
   RowGroup,
   Text,
-  useConfirm,
+  useConfirmAction,
   useToast,
 } from '../ui';
 import { AlertToggle } from './AlertToggle';
@@ -25,18 +25,18 @@ export function SavedSearchCard({ search }: { search: SavedSearch }) {
   const { currency } = useAccount().campus;
   const isOnline = useIsOnline();
   const deletion = useDeleteSavedSearch();
-  const confirm = useConfirm();
+  const confirmAction = useConfirmAction();
   const { showError } = useToast();
   const name = formatSearchName(criteria);
 
-  async function confirmDelete() {
-    const isConfirmed = await confirm({
+  function confirmDelete() {
+    return confirmAction({
       title: 'Delete this saved search?',
       message: `You won't hear about new matches for “${name}”.`,
       confirmLabel: 'Delete',
       isDestructive: true,
+      onConfirm: () => deletion.mutate(id, { onError: showError }),
     });
-    if (isConfirmed) deletion.mutate(id, { onError: showError });
   }
 
   return (

@@ -3,7 +3,17 @@ import { StyleSheet } from 'react-native';
 import type { SearchHistory } from '../../hooks/search/useSearchHistory';
 import { useAccount } from '../../hooks/useAccount';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { Button, Card, Column, Icon, IconButton, Row, Text, Touchable, useConfirm } from '../ui';
+import {
+  Button,
+  Card,
+  Column,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+  useConfirmAction,
+} from '../ui';
 
 interface SearchHistoryCardProps {
   history: SearchHistory;
@@ -12,16 +22,16 @@ interface SearchHistoryCardProps {
 
 export function SearchHistoryCard({ history, onSelect }: SearchHistoryCardProps) {
   const { currency } = useAccount().campus;
-  const confirm = useConfirm();
+  const confirmAction = useConfirmAction();
 
-  async function confirmClear() {
-    const isConfirmed = await confirm({
+  function confirmClear() {
+    return confirmAction({
       title: 'Clear your recent searches?',
       message: 'Your saved searches stay.',
       confirmLabel: 'Clear history',
       isDestructive: true,
+      onConfirm: () => history.clearEntries(),
     });
-    if (isConfirmed) history.clearEntries();
   }
 
   if (history.entries.length === 0) return null;

@@ -37,7 +37,7 @@ export function toFilterFormValues(
     sort,
     category: criteria.category ?? 'all',
     conditions: criteria.conditions ?? [],
-    minPriceCents: formatPriceInput(criteria.minPriceCents ?? null),
-    maxPriceCents: formatPriceInput(criteria.maxPriceCents ?? null),
+    minPriceCents: formatPriceInput(criteria.minPriceCents),
+    maxPriceCents: formatPriceInput(criteria.maxPriceCents),
   };
 }

@@ -7,17 +7,17 @@ import house from '../../../assets/welcome/house.svg';
 import { createStyles, radius, spacing } from '../../theme';
 import { Column, Row, Text } from '../ui';
 
-interface Highlight {
+interface Feature {
   title: string;
   detail: string;
-  picture: number;
-  tiltDegrees: number;
+  image: number;
+  rotationDegrees: number;
 }
 
-const HIGHLIGHTS: Highlight[] = [
-  { title: 'Buy & sell', detail: 'Money held until pickup', picture: books, tiltDegrees: -5 },
-  { title: 'Rent', detail: 'By the day, from nearby', picture: bicycle, tiltDegrees: 0 },
-  { title: 'Move in', detail: 'Sublets and roommates', picture: house, tiltDegrees: 5 },
+const FEATURES: Feature[] = [
+  { title: 'Buy & sell', detail: 'Money held until pickup', image: books, rotationDegrees: -5 },
+  { title: 'Rent', detail: 'By the day, from nearby', image: bicycle, rotationDegrees: 0 },
+  { title: 'Move in', detail: 'Sublets and roommates', image: house, rotationDegrees: 5 },
 ];
 
 /** The logo, the pitch and what Quadside offers. It sits on a `BrandSurface`. */
@@ -45,8 +45,8 @@ export function WelcomeHero() {
         <Text color="onFillMuted">The marketplace where everyone is a student at your school.</Text>
       </Column>
       <Row gap="md" align="stretch">
-        {HIGHLIGHTS.map((highlight) => (
-          <HighlightCard key={highlight.title} {...highlight} />
+        {FEATURES.map((feature) => (
+          <FeatureCard key={feature.title} {...feature} />
         ))}
       </Row>
     </View>
@@ -54,12 +54,15 @@ export function WelcomeHero() {
 }
 
 /** It is white in both themes, like the other content of the violet surface. */
-function HighlightCard({ title, detail, picture, tiltDegrees }: Highlight) {
+function FeatureCard({ title, detail, image, rotationDegrees }: Feature) {
   const styles = useStyles();
-  const transform = [{ translateY: Math.abs(tiltDegrees) }, { rotate: `${tiltDegrees}deg` }];
+  const transform = [
+    { translateY: Math.abs(rotationDegrees) },
+    { rotate: `${rotationDegrees}deg` },
+  ];
   return (
     <View accessible style={[styles.card, { transform }]}>
-      <Image source={picture} accessibilityLabel="" aria-hidden style={styles.picture} />
+      <Image source={image} accessibilityLabel="" aria-hidden style={styles.image} />
       <Text variant="smallLabel" color="headerStart" align="center" maxFontSizeMultiplier={1.2}>
         {title}
       </Text>
@@ -92,5 +95,5 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.onFill,
     boxShadow: shadows.floating,
   },
-  picture: { width: '100%', aspectRatio: 1.2, marginBottom: spacing.sm, borderRadius: 14 },
+  image: { width: '100%', aspectRatio: 1.2, marginBottom: spacing.sm, borderRadius: 14 },
 }));

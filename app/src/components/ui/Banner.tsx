@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../services/requestError';
 import { createStyles, radius, spacing, type Tone, useTheme } from '../../theme';
@@ -23,6 +24,7 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  useAnnouncement(tone === 'danger' ? title : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}

@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant =
+type ButtonVariant =
   'primary' | 'accent' | 'danger' | 'secondary' | 'tinted' | 'plain' | 'plainDanger';
 
 const VARIANT_COLORS: Record<

@@ -67,6 +67,34 @@ export function ChipRow({ children }: { children: ReactNode }) {
   );
 }
 
+interface FilterChipsProps<Option> {
+  options: readonly Option[];
+  getLabel(option: Option): string;
+  value: Option;
+  onChange(option: Option): void;
+}
+
+/** A `ChipRow` that selects one of `options`. */
+export function FilterChips<Option>({
+  options,
+  getLabel,
+  value,
+  onChange,
+}: FilterChipsProps<Option>) {
+  return (
+    <ChipRow>
+      {options.map((option) => (
+        <Chip
+          key={getLabel(option)}
+          label={getLabel(option)}
+          isSelected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
   chip: {
     minHeight: MIN_TOUCH_SIZE,

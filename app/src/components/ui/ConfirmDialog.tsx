@@ -15,31 +15,32 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
-type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+type ConfirmAction = (options: ConfirmOptions & { onConfirm(): unknown }) => Promise<void>;
 type DialogProps = ConfirmOptions & { onAnswer(isConfirmed: boolean): void };
 
-const ConfirmContext = createContext<Confirm | null>(null);
+const ConfirmContext = createContext<ConfirmAction | null>(null);
 
-/** Returns a function that opens the confirmation dialog and resolves to the user's answer. */
-export function useConfirm(): Confirm {
+/** Returns a function that opens the confirmation dialog, and calls `onConfirm` if the user agrees. */
+export function useConfirmAction(): ConfirmAction {
   return useRequiredContext(ConfirmContext, 'ConfirmContext');
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [dialogProps, setDialogProps] = useState<DialogProps | null>(null);
-  const confirm = useCallback<Confirm>((options) => {
+  const confirmAction = useCallback<ConfirmAction>(async ({ onConfirm, ...options }) => {
     Keyboard.dismiss();
-    return new Promise((resolve) => {
-      function onAnswer(isConfirmed: boolean) {
+    const isConfirmed = await new Promise<boolean>((resolve) => {
+      function handleAnswer(answer: boolean) {
         setDialogProps(null);
-        resolve(isConfirmed);
+        resolve(answer);
       }
-      setDialogProps({ ...options, onAnswer });
+      setDialogProps({ ...options, onAnswer: handleAnswer });
     });
+    if (isConfirmed) await onConfirm();
   }, []);
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={confirmAction}>
       {children}
       {dialogProps && <ConfirmDialog {...dialogProps} />}
     </ConfirmContext>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../theme';
 import { Icon, type IconName, IconTile } from './Icon';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,6 +14,8 @@ interface ListRowProps {
   /** Replaces the icon tile, for example with a photo. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Moves `trailing` below the text when they do not fit on one line. */
+  wrapsTrailing?: boolean;
   onPress?(): void;
   /** Defaults to true when the row has `onPress`. */
   hasChevron?: boolean;
@@ -28,6 +30,7 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  wrapsTrailing,
   onPress,
   hasChevron = Boolean(onPress),
   accessibilityLabel,
@@ -35,17 +38,19 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
-      <Column grow>
-        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" color="muted">
-            {subtitle}
+      <Row grow wrap={wrapsTrailing} style={styles.body}>
+        <Column grow={!wrapsTrailing} style={wrapsTrailing && styles.wrappingText}>
+          <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {trailing}
+          {subtitle ? (
+            <Text variant="small" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {trailing}
+      </Row>
       {hasChevron && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   );
@@ -58,6 +63,8 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
+  body: { columnGap: spacing.md, rowGap: spacing.xs },
+  wrappingText: { flexGrow: 1, maxWidth: '100%' },
   row: {
     minHeight: 56,
     flexDirection: 'row',

@@ -4,10 +4,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { useBottomPadding, usePullToRefresh } from '../../hooks/useScrollBehavior';
 import { spacing, useTheme } from '../../theme';
 import { Button } from './Button';
 import { QueryFallback } from './QueryView';
-import { useBottomPadding, usePullToRefresh } from './useScrollBehavior';
 
 // Each cell carries half of the gap between cells.
 const CELL_PADDING = spacing.md / 2;

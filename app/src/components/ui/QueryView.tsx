@@ -1,12 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useRetryFailedQueries } from '../../hooks/useInvalidate';
 import { getErrorMessage, hasErrorCode } from '../../services/requestError';
 import { SkeletonRows } from './Skeleton';
 import { StateMessage } from './StateMessage';
 
-type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & {
-  refetch(): unknown;
-};
+type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'>;
 
 interface QueryFallbackProps {
   query: QueryState<unknown>;
@@ -15,6 +14,8 @@ interface QueryFallbackProps {
 
 /** The loading, offline, not-found or error state of a query that has nothing to show. */
 export function QueryFallback({ query, skeleton = <SkeletonRows /> }: QueryFallbackProps) {
+  const retryFailedQueries = useRetryFailedQueries();
+
   if (hasErrorCode(query.error, 'not_found')) {
     return (
       <StateMessage
@@ -42,7 +43,7 @@ export function QueryFallback({ query, skeleton = <SkeletonRows /> }: QueryFallb
       tone="danger"
       title="This didn't load"
       message={getErrorMessage(query.error)}
-      action={{ label: 'Try again', onPress: () => query.refetch() }}
+      action={{ label: 'Try again', onPress: retryFailedQueries }}
     />
   );
 }

@@ -12,11 +12,11 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomPadding, usePullToRefresh } from '../../hooks/useScrollBehavior';
 import { createStyles, spacing } from '../../theme';
 import { OfflineBar } from './Banner';
 import { Column } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { useBottomPadding, usePullToRefresh } from './useScrollBehavior';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Says what being offline means on this screen, for example "Reconnect to pay". */

@@ -2,7 +2,7 @@ import { createStyles, radius, spacing } from '../../theme';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-/** A row of figures inside the violet header. */
+/** A row of statistics inside the violet header. */
 export function StatRow({ stats }: { stats: { label: string; value: string }[] }) {
   return (
     <Row align="flex-start" style={useStyles().row}>

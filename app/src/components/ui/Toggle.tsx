@@ -11,8 +11,6 @@ interface ToggleProps {
 
 export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
   const { colors } = useTheme();
-  // react-native-web reads `activeThumbColor` for the on state. Native switches ignore it.
-  const thumbColors = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };
   return (
     <View style={styles.touchArea}>
       <Switch
@@ -22,7 +20,7 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
         disabled={disabled}
         trackColor={{ false: colors.outline, true: colors.brandFill }}
         ios_backgroundColor={colors.outline}
-        {...thumbColors}
+        thumbColor={colors.onFill}
       />
     </View>
   );

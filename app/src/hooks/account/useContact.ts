@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { legalApi } from '../../services/legalApi';
+import { legalApi } from '../../services/api/legalApi';
 
 export function useContact() {
   return useQuery({ queryKey: ['campuses', 'contact'], queryFn: () => legalApi.getContact() });

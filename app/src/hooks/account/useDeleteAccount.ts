@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useToast } from '../../components/ui';
 import { useStoreDispatch } from '../../redux/hooks';
 import { endSession } from '../../redux/sessionThunks';
-import { accountsApi } from '../../services/accountsApi';
+import { accountsApi } from '../../services/api/accountsApi';
 
 export function useDeleteAccount() {
   const dispatch = useStoreDispatch();

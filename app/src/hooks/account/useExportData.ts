@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { accountsApi } from '../../services/accountsApi';
+import { accountsApi } from '../../services/api/accountsApi';
 import { useAppServices } from '../../services/appServices';
 
 /** Downloads the user's data and opens the share sheet for it. */

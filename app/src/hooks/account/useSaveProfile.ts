@@ -1,6 +1,6 @@
 import type { ProfileSetup } from '@quadside/core/accounts';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { accountsApi } from '../../services/accountsApi';
+import { accountsApi } from '../../services/api/accountsApi';
 import { accountQueryOptions, useAccount } from '../useAccount';
 import { useInvalidate } from '../useInvalidate';
 

@@ -25,32 +25,32 @@ export function useReceiveMessage(): (message: Message) => void {
   };
 }
 
-/** Keeps the cached threads and messages in step with the server. */
+/** Keeps the cached threads and messages synchronized with the server. */
 export function useChatEvents(): void {
   const queryClient = useQueryClient();
   const account = useAccount();
   const isConnected = useIsSocketConnected();
   const receiveMessage = useReceiveMessage();
-  const refresh = (...queryKeys: QueryKey[]) =>
+  const refreshKeys = (...queryKeys: QueryKey[]) =>
     queryKeys.forEach((queryKey) => void refreshQueries(queryClient, queryKey));
 
-  // Catches up on what happened while the app was disconnected or closed.
+  // Refetches the changes made while the app was disconnected or closed.
   useEffect(() => {
     if (isConnected) void refreshQueries(queryClient, ['chat']);
   }, [isConnected, queryClient]);
 
   useServerEvent('message.new', (message) => {
     receiveMessage(message);
-    refresh(INBOX_KEY);
+    refreshKeys(INBOX_KEY);
     // The listing's own screen shows the agreed price.
-    if (message.offer?.status === 'accepted') refresh(['listings']);
+    if (message.offer?.status === 'accepted') refreshKeys(['listings']);
   });
   useServerEvent('read.mark', (readMark) => {
     cacheReadMark(queryClient, readMark);
-    if (readMark.userId === account.id) refresh(INBOX_KEY, ['notifications']);
+    if (readMark.userId === account.id) refreshKeys(INBOX_KEY, ['notifications']);
   });
   useServerEvent('thread.update', ({ threadId }) =>
-    refresh(getThreadKey(threadId), getMessagesKey(threadId)),
+    refreshKeys(getThreadKey(threadId), getMessagesKey(threadId)),
   );
-  useServerEvent('order.update', () => refresh(INBOX_KEY, THREADS_KEY, ORDER_MEETUPS_KEY));
+  useServerEvent('order.update', () => refreshKeys(INBOX_KEY, THREADS_KEY, ORDER_MEETUPS_KEY));
 }

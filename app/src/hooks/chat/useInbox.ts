@@ -1,6 +1,6 @@
 import type { InboxFilter } from '@quadside/core/chat';
 import { useQuery } from '@tanstack/react-query';
-import { chatApi } from '../../services/chatApi';
+import { chatApi } from '../../services/api/chatApi';
 import { usePagedQuery } from '../usePagedQuery';
 import { INBOX_KEY } from './queryKeys';
 

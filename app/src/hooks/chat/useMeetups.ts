@@ -1,7 +1,7 @@
 import type { MeetupAnswer, MeetupProposal } from '@quadside/core/chat';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useToast } from '../../components/ui';
-import { chatApi } from '../../services/chatApi';
+import { chatApi } from '../../services/api/chatApi';
 import { useInvalidate } from '../useInvalidate';
 import { ORDER_MEETUPS_KEY } from './queryKeys';
 

@@ -1,7 +1,7 @@
 import type { OfferAnswer } from '@quadside/core/chat';
 import { useMutation } from '@tanstack/react-query';
 import { useToast } from '../../components/ui';
-import { chatApi } from '../../services/chatApi';
+import { chatApi } from '../../services/api/chatApi';
 import { useInvalidate } from '../useInvalidate';
 
 export function useMakeOffer(threadId: string) {

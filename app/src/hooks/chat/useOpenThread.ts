@@ -2,7 +2,7 @@ import type { ThreadTarget } from '@quadside/core/chat';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useToast } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { chatApi } from '../../services/chatApi';
+import { chatApi } from '../../services/api/chatApi';
 import { getThreadKey } from './queryKeys';
 
 /** Finds or creates the thread about a target and opens it. A refusal shows as a toast. */

@@ -7,8 +7,8 @@ import { entryFailed, selectNextEntry } from '../../redux/outboxSlice';
 import type { OutboxContent, OutboxEntry } from '../../services/outboxStorage';
 import { getErrorMessage, isRetryableError } from '../../services/requestError';
 import { sendClientEvent } from '../../services/socket';
+import { usePhotoUpload } from '../photos/usePhotoUpload';
 import { useAccount } from '../useAccount';
-import { usePhotoUpload } from '../usePhotoUpload';
 import { useIsSocketConnected, useSocket } from '../useSocket';
 import { useReceiveMessage } from './useChatEvents';
 
@@ -24,7 +24,7 @@ export function useOutboxSender(): void {
   const receiveMessage = useReceiveMessage();
   const { mutateAsync: uploadPhoto } = usePhotoUpload();
   const { showToast } = useToast();
-  const [retryCount, retry] = useReducer((count: number) => count + 1, 0);
+  const [retryCount, triggerRetry] = useReducer((count: number) => count + 1, 0);
 
   async function prepareContent(content: OutboxContent): Promise<MessageContent> {
     if (content.kind === 'text') return content;
@@ -44,9 +44,9 @@ export function useOutboxSender(): void {
       if (!signal.aborted) receiveMessage(message);
     } catch (error) {
       if (signal.aborted) return;
-      // A failed upload has had its own retry, and must not hold up the entries behind it.
+      // A failed upload has had its own retry, and must not block the later entries.
       if (content && isRetryableError(error)) {
-        const timer = setTimeout(retry, RETRY_DELAY_MS);
+        const timer = setTimeout(triggerRetry, RETRY_DELAY_MS);
         signal.addEventListener('abort', () => clearTimeout(timer));
         return;
       }

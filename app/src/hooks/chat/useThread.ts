@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { chatApi } from '../../services/chatApi';
+import { chatApi } from '../../services/api/chatApi';
 import { usePagedQuery } from '../usePagedQuery';
 import { getMessagesKey, getThreadKey } from './queryKeys';
 

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { housingApi } from '../../services/housingApi';
+import { housingApi } from '../../services/api/housingApi';
 import { useDebouncedValue } from '../useDebouncedValue';
 
 /** Geocodes `text` as it is typed. While `isCurrent` is false, `result` is for earlier text. */

@@ -2,7 +2,7 @@ import type { Bounds } from '@quadside/core/campuses';
 import { hasActiveFilters, type HousingFilters } from '@quadside/core/housing';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
-import { housingApi } from '../../services/housingApi';
+import { housingApi } from '../../services/api/housingApi';
 import { CACHE_MAX_AGE_MS } from '../../services/queryClient';
 import { usePagedQuery } from '../usePagedQuery';
 

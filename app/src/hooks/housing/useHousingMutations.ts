@@ -1,16 +1,17 @@
 import type { HousingInput } from '@quadside/core/housing';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { housingApi } from '../../services/housingApi';
+import { useToast } from '../../components/ui';
+import { housingApi } from '../../services/api/housingApi';
 import { useInvalidate } from '../useInvalidate';
 import { buildHousingQueryOptions } from './useHousing';
 
 export function useSaveHousing(housingId: string) {
   const queryClient = useQueryClient();
-  const invalidate = useInvalidate('housing', 'chat');
+  const invalidateHousing = useInvalidate('housing', 'chat');
   return useMutation({
     mutationFn: (body: HousingInput) => housingApi.saveHousing({ params: { id: housingId }, body }),
     onSuccess(housing) {
-      invalidate();
+      invalidateHousing();
       queryClient.setQueryData(buildHousingQueryOptions(housingId).queryKey, housing);
     },
   });
@@ -21,6 +22,7 @@ export function useSetHousingStatus(housingId: string) {
     mutationFn: (status: 'active' | 'taken') =>
       housingApi.setHousingStatus({ params: { id: housingId }, body: { status } }),
     onSuccess: useInvalidate('housing', 'chat'),
+    onError: useToast().showError,
   });
 }
 
@@ -28,5 +30,6 @@ export function useDeleteHousing(housingId: string) {
   return useMutation({
     mutationFn: () => housingApi.deleteHousing({ params: { id: housingId } }),
     onSuccess: useInvalidate('housing', 'chat'),
+    onError: useToast().showError,
   });
 }

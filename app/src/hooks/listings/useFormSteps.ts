@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import type { ListingFormValues } from './listingFormValues';
+import type { ListingFormValues } from '../../components/listings/form/listingForm';
 import type { ListingForm } from './useListingForm';
 
 const FORM_STEPS = ['item', 'details', 'dates', 'meetUp'] as const;

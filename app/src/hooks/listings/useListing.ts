@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { listingsApi } from '../../services/listingsApi';
+import { listingsApi } from '../../services/api/listingsApi';
 
 // Other members change holds and bookings, so both queries refetch whenever they mount.
 const STALE_TIME_MS = 0;

@@ -2,8 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { isFreeListing, type ListingInput } from '@quadside/core/listings';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import {
+  listingFormSchema,
+  type ListingFormValues,
+  parseAmounts,
+} from '../../components/listings/form/listingForm';
 import { useAccount } from '../useAccount';
-import { listingFormSchema, type ListingFormValues, parseAmounts } from './listingFormValues';
 import { type UnfinishedForm, useFormStorage } from './useUnfinishedForm';
 
 export type ListingForm = UseFormReturn<ListingFormValues, unknown, ListingInput>;
@@ -41,10 +45,10 @@ export function useFormPricing({ control }: ListingForm) {
     unitPriceCents: amounts.price.data ?? null,
     depositCents: amounts.deposit.data ?? null,
   };
-  const lacksPayouts = !payoutsEnabled && !isFreeListing(pricing);
+  const isMissingPayoutSetup = !payoutsEnabled && !isFreeListing(pricing);
   return {
     ...pricing,
-    needsPayoutSetup: lacksPayouts && paymentsAvailable,
-    isPayingOff: lacksPayouts && !paymentsAvailable,
+    needsPayoutSetup: isMissingPayoutSetup && paymentsAvailable,
+    isPaymentUnavailable: isMissingPayoutSetup && !paymentsAvailable,
   };
 }

@@ -1,6 +1,6 @@
 import type { ListingInput, OwnListingStatus } from '@quadside/core/listings';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { listingsApi } from '../../services/listingsApi';
+import { listingsApi } from '../../services/api/listingsApi';
 import { useInvalidate } from '../useInvalidate';
 import { usePagedQuery } from '../usePagedQuery';
 

@@ -1,12 +1,12 @@
 import type { OwnListing } from '@quadside/core/listings';
-import { type SheetAction, useConfirm, useToast } from '../../components/ui';
+import { type SheetAction, useConfirmAction, useToast } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDeleteListing, useUnpublishListing } from './useOwnListings';
 
 /** Returns a function that lists what an owner can do. `onRemoved` follows an unpublish or delete. */
 export function useOwnerActions(onRemoved?: () => void) {
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirmAction = useConfirmAction();
   const toast = useToast();
   const unpublishListing = useUnpublishListing();
   const deleteListing = useDeleteListing();
@@ -18,14 +18,14 @@ export function useOwnerActions(onRemoved?: () => void) {
     }, toast.showError);
   }
 
-  async function confirmDelete(listingId: string) {
-    const isConfirmed = await confirm({
+  function confirmDelete(listingId: string) {
+    return confirmAction({
       title: 'Delete this listing?',
       message: "This can't be undone. Past orders and receipts are kept.",
       confirmLabel: 'Delete listing',
       isDestructive: true,
+      onConfirm: () => reportRemoval(deleteListing.mutateAsync(listingId), 'Listing deleted'),
     });
-    if (isConfirmed) await reportRemoval(deleteListing.mutateAsync(listingId), 'Listing deleted');
   }
 
   return function listOwnerActions({ id, type, status }: OwnListing): SheetAction[] {

@@ -1,8 +1,8 @@
 import type { ListingInput } from '@quadside/core/listings';
-import { applyServerErrors } from '../../components/form';
+import { applyServerErrors, omitFieldError } from '../../components/form';
+import { FORM_FIELD_BY_REQUEST_FIELD } from '../../components/listings/form/listingForm';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { hasErrorCode } from '../../services/requestError';
-import { FORM_FIELD_BY_REQUEST_FIELD } from './listingFormValues';
 import { type ListingForm, useFormPricing } from './useListingForm';
 import { useSaveListing } from './useOwnListings';
 
@@ -23,18 +23,16 @@ export function useSubmitListing(form: ListingForm, listingId: string, onInvalid
     else save.mutate(input, { onError: handleError });
   }
 
-  const publish = form.handleSubmit(sendInput, onInvalid);
+  const submitForm = form.handleSubmit(sendInput, onInvalid);
 
   async function saveDraft() {
     // `isDraft` selects the rules that the resolver applies.
     form.setValue('isDraft', true);
-    await publish();
+    await submitForm();
     form.setValue('isDraft', false);
   }
 
-  // A field error shows at its field, and goes away when that field is corrected.
-  const error = hasErrorCode(save.error, 'invalid_input') ? null : save.error;
-  return { save, error, needsPayoutSetup, publish, saveDraft };
+  return { save, error: omitFieldError(save.error), needsPayoutSetup, submitForm, saveDraft };
 }
 
 export type ListingSubmission = ReturnType<typeof useSubmitListing>;

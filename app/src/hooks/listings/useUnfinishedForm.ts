@@ -2,9 +2,9 @@ import { idSchema } from '@quadside/core/common';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { z } from 'zod';
+import { listingFormValuesSchema } from '../../components/listings/form/listingForm';
 import { getStorageEntry } from '../../services/deviceStorage';
 import { useAccount } from '../useAccount';
-import { listingFormValuesSchema } from './listingFormValues';
 
 const unfinishedFormSchema = z.object({ listingId: idSchema, values: listingFormValuesSchema });
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { moderationApi } from '../../services/moderationApi';
+import { moderationApi } from '../../services/api/moderationApi';
 import { usePagedQuery } from '../usePagedQuery';
 import { useInvalidateModeratedContent } from './useModerationOverview';
 

@@ -1,6 +1,6 @@
 import type { DisputeDecisionInput } from '@quadside/core/moderation';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { moderationApi } from '../../services/moderationApi';
+import { moderationApi } from '../../services/api/moderationApi';
 import { usePagedQuery } from '../usePagedQuery';
 import { useInvalidateModeratedContent } from './useModerationOverview';
 

@@ -1,9 +1,9 @@
 import { useIsFetching, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { moderationApi } from '../../services/moderationApi';
+import { moderationApi } from '../../services/api/moderationApi';
 import { useInvalidate } from '../useInvalidate';
 
-/** Returns the console's figures. They are refetched with each queue, so the two agree. */
+/** Returns the console's counts. They are refetched with each queue, so the two agree. */
 export function useModerationOverview() {
   const isQueueFetching = useIsFetching({ queryKey: ['moderation', 'queue'] }) > 0;
   const { data: overview, refetch } = useQuery({

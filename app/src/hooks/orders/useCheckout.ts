@@ -2,7 +2,7 @@ import type { Order } from '@quadside/core/orders';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { ordersApi } from '../../services/ordersApi';
+import { ordersApi } from '../../services/api/ordersApi';
 import { useInvalidate } from '../useInvalidate';
 import { useOrderMutation } from './useOrderMutation';
 import { CHECKOUT_SCOPE } from './useStartCheckout';

@@ -1,6 +1,7 @@
-import type { OrderListQuery } from '@quadside/core/orders';
-import { useQuery } from '@tanstack/react-query';
-import { ordersApi } from '../../services/ordersApi';
+import type { OrderListQuery, Receipt } from '@quadside/core/orders';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { ordersApi } from '../../services/api/ordersApi';
+import { useAppServices } from '../../services/appServices';
 import { usePagedQuery } from '../usePagedQuery';
 
 export const getOrderKey = (orderId: string) => ['orders', 'detail', orderId] as const;
@@ -26,4 +27,9 @@ export function useReceipt(orderId: string, receiptId: string) {
     queryKey: ['orders', 'receipt', receiptId],
     queryFn: () => ordersApi.getReceipt({ params: { id: orderId, receiptId } }),
   });
+}
+
+export function useShareReceipt(receipt: Receipt) {
+  const { sharePdf } = useAppServices();
+  return useMutation({ mutationFn: () => sharePdf(receipt.html) });
 }

@@ -1,12 +1,17 @@
 import type { Order, OrderAction } from '@quadside/core/orders';
 import { describeConfirmations } from '../../components/orders/wording/confirmations';
-import { getClaimCents } from '../../components/orders/wording/orderFacts';
-import { type ButtonProps, type ConfirmOptions, useConfirm, useToast } from '../../components/ui';
+import { getClaimCents } from '../../components/orders/wording/orderFields';
+import {
+  type ButtonProps,
+  type ConfirmOptions,
+  useConfirmAction,
+  useToast,
+} from '../../components/ui';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { ordersApi } from '../../services/ordersApi';
+import { ordersApi } from '../../services/api/ordersApi';
 import { generatePickupCode } from '../../services/pickupCode';
+import { useCampusFormat } from '../useCampusFormat';
 import { useIsOnline } from '../useIsOnline';
-import { useOrderFormat } from './useOrderFormat';
 import { useOrderMutation } from './useOrderMutation';
 
 /** Returns the buttons of those `actions` that the order table allows the reader now. */
@@ -20,23 +25,24 @@ interface OrderRequest {
 
 export function useOrderButtons(order: Order, onConfirmPickup: () => void): ListOrderButtons {
   const { navigate } = useAppNavigation();
-  const confirm = useConfirm();
+  const confirmAction = useConfirmAction();
   const toast = useToast();
   const isOnline = useIsOnline();
-  const confirmations = describeConfirmations(order, useOrderFormat());
+  const confirmations = describeConfirmations(order, useCampusFormat());
   const mutation = useOrderMutation((request: OrderRequest) => request.send());
   const { id: orderId, depositCents } = order;
   const params = { id: orderId };
   const claimCents = getClaimCents(order);
 
   function buildRequestButton(request: OrderRequest): ButtonProps {
+    const { label, confirmation } = request;
+    const sendRequest = () => mutation.mutate(request, { onError: toast.showError });
     return {
-      label: request.label,
-      isLoading: mutation.isPending && mutation.variables.label === request.label,
-      async onPress() {
-        if (request.confirmation && !(await confirm(request.confirmation))) return;
-        mutation.mutate(request, { onError: toast.showError });
-      },
+      label,
+      isLoading: mutation.isPending && mutation.variables.label === label,
+      onPress: confirmation
+        ? () => confirmAction({ ...confirmation, onConfirm: sendRequest })
+        : sendRequest,
     };
   }
 

@@ -4,7 +4,7 @@ import type {
   DisputeInput,
   StatementInput,
 } from '@quadside/core/orders';
-import { ordersApi } from '../../services/ordersApi';
+import { ordersApi } from '../../services/api/ordersApi';
 import { useOrderMutation } from './useOrderMutation';
 
 export function useConfirmPickup(id: string) {

@@ -2,11 +2,11 @@ import type { CheckoutInput } from '@quadside/core/orders';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useToast } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { ordersApi } from '../../services/ordersApi';
+import { ordersApi } from '../../services/api/ordersApi';
 import { useInvalidate } from '../useInvalidate';
 import { getOrderKey } from './useOrder';
 
-/** Mutations in one scope run in order, so releasing a hold cannot overtake paying or a new hold. */
+/** Mutations in one scope run in order, so releasing a hold cannot race with a payment or a new hold. */
 export const CHECKOUT_SCOPE = { id: 'checkout' };
 
 /** Holds a listing or its dates and opens Checkout. A refusal shows as a toast. */

@@ -1,7 +1,7 @@
 import { formatCard, type SavedCard } from '@quadside/core/payments';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useConfirm, useToast } from '../../components/ui';
-import { paymentsApi } from '../../services/paymentsApi';
+import { useConfirmAction, useToast } from '../../components/ui';
+import { paymentsApi } from '../../services/api/paymentsApi';
 import { openProcessorPage } from '../../services/processorPages';
 import { useAccount } from '../useAccount';
 
@@ -10,9 +10,9 @@ const cardsQueryOptions = queryOptions({
   queryFn: () => paymentsApi.listCards(),
 });
 
-export function useCards(isNeeded = true) {
+export function useCards(isEnabled = true) {
   const { paymentsAvailable } = useAccount();
-  return useQuery({ ...cardsQueryOptions, enabled: isNeeded && paymentsAvailable });
+  return useQuery({ ...cardsQueryOptions, enabled: isEnabled && paymentsAvailable });
 }
 
 /** Opens the processor's card form. Resolves to the new card, if one was added. */
@@ -33,7 +33,7 @@ export function useAddCard() {
 /** Returns a function that asks first, then removes a card. */
 export function useRemoveCard(): (card: SavedCard) => Promise<void> {
   const queryClient = useQueryClient();
-  const confirm = useConfirm();
+  const confirmAction = useConfirmAction();
   const toast = useToast();
   const { mutate } = useMutation({
     mutationFn: (cardId: string) => paymentsApi.removeCard({ params: { cardId } }),
@@ -41,14 +41,13 @@ export function useRemoveCard(): (card: SavedCard) => Promise<void> {
     onError: toast.showError,
   });
 
-  return async (card) => {
-    const isConfirmed = await confirm({
+  return (card) =>
+    confirmAction({
       title: `Remove ${formatCard(card)}?`,
       message: 'Refunds for orders that you paid with it still go back to it.',
       confirmLabel: 'Remove card',
       cancelLabel: 'Keep card',
       isDestructive: true,
+      onConfirm: () => mutate(card.id),
     });
-    if (isConfirmed) mutate(card.id);
-  };
 }

@@ -1,6 +1,6 @@
 import type { MoneyLineKind } from '@quadside/core/payments';
 import { useQuery } from '@tanstack/react-query';
-import { paymentsApi } from '../../services/paymentsApi';
+import { paymentsApi } from '../../services/api/paymentsApi';
 import { usePagedQuery } from '../usePagedQuery';
 
 // Both queries are in the `orders` scope, because they change whenever an order does.

@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { paymentsApi } from '../../services/paymentsApi';
+import { paymentsApi } from '../../services/api/paymentsApi';
 import { openProcessorPage } from '../../services/processorPages';
 import { accountQueryOptions, useAccount } from '../useAccount';
 

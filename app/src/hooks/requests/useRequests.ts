@@ -1,6 +1,6 @@
 import type { ItemRequest, RequestInput, RequestScope } from '@quadside/core/requests';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { requestsApi } from '../../services/requestsApi';
+import { requestsApi } from '../../services/api/requestsApi';
 import { useInvalidate } from '../useInvalidate';
 import { usePagedQuery } from '../usePagedQuery';
 
@@ -33,12 +33,12 @@ export function useRequestMatches(requestId: string) {
 
 function useRequestMutation<Input = void>(mutationFn: (input: Input) => Promise<ItemRequest>) {
   const queryClient = useQueryClient();
-  const invalidate = useInvalidate('requests', 'chat');
+  const invalidateRequests = useInvalidate('requests', 'chat');
   return useMutation({
     mutationFn,
     onSuccess(request) {
       queryClient.setQueryData(getRequestKey(request.id), request);
-      invalidate();
+      invalidateRequests();
     },
   });
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { reviewsApi } from '../../services/reviewsApi';
+import { reviewsApi } from '../../services/api/reviewsApi';
 import { usePagedQuery } from '../usePagedQuery';
 
 export function useMemberProfile(id: string) {

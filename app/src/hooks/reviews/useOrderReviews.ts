@@ -1,6 +1,6 @@
 import type { ReviewInput } from '@quadside/core/reviews';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { reviewsApi } from '../../services/reviewsApi';
+import { reviewsApi } from '../../services/api/reviewsApi';
 import { useInvalidate } from '../useInvalidate';
 import { useServerEvent } from '../useSocket';
 

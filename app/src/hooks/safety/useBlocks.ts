@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { safetyApi } from '../../services/safetyApi';
+import { useToast } from '../../components/ui';
+import { safetyApi } from '../../services/api/safetyApi';
 import { useInvalidate } from '../useInvalidate';
 import { usePagedQuery } from '../usePagedQuery';
 
@@ -18,6 +19,7 @@ export function useBlockMember() {
   return useMutation({
     mutationFn: (id: string) => safetyApi.blockMember({ params: { id } }),
     onSuccess: useInvalidateBlockedContent(),
+    onError: useToast().showError,
   });
 }
 
@@ -25,5 +27,6 @@ export function useUnblockMember() {
   return useMutation({
     mutationFn: (id: string) => safetyApi.unblockMember({ params: { id } }),
     onSuccess: useInvalidateBlockedContent(),
+    onError: useToast().showError,
   });
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { safetyApi } from '../../services/safetyApi';
+import { safetyApi } from '../../services/api/safetyApi';
 
 export function useSuspension() {
   return useQuery({

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@quadside/core/common';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { searchApi } from '../../services/searchApi';
+import { searchApi } from '../../services/api/searchApi';
 import { usePagedQuery } from '../usePagedQuery';
 
 const LIST_KEY = ['listings', 'favourites'] as const;

@@ -8,8 +8,8 @@ import {
   useInfiniteQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { searchApi } from '../../services/api/searchApi';
 import { CACHE_MAX_AGE_MS } from '../../services/queryClient';
-import { searchApi } from '../../services/searchApi';
 import { useIsOnline } from '../useIsOnline';
 import type { PagedQuery } from '../usePagedQuery';
 

@@ -14,7 +14,7 @@ export function useFeedSearch(type: ListingType) {
   const text = inputText && debouncedText ? debouncedText : undefined;
   const criteria: SearchCriteria = { ...filters, text };
   const activeFilters = listActiveFilters(criteria, useAccount().campus.currency);
-  const isNarrowed = text !== undefined || activeFilters.length > 0;
+  const isFiltered = text !== undefined || activeFilters.length > 0;
 
   function updateFilters(changes: Partial<SearchCriteria>) {
     setFilters((current) => ({ ...current, ...changes }));
@@ -29,7 +29,7 @@ export function useFeedSearch(type: ListingType) {
     inputText,
     criteria,
     activeFilters,
-    isNarrowed,
+    isFiltered,
     sort,
     setInputText,
     setSort,

@@ -1,4 +1,4 @@
-import { searchApi } from '../../services/searchApi';
+import { searchApi } from '../../services/api/searchApi';
 import { usePagedQuery } from '../usePagedQuery';
 
 /** Queries a member's active sales and rentals, newest first. */

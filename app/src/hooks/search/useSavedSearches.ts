@@ -1,6 +1,6 @@
 import type { SavedSearch, SearchCriteria } from '@quadside/core/search';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { searchApi } from '../../services/searchApi';
+import { searchApi } from '../../services/api/searchApi';
 
 const savedSearchesQueryOptions = queryOptions({
   queryKey: ['searches', 'saved'],

@@ -22,7 +22,7 @@ export function useSearchHistory(type: ListingType) {
     return entries.filter((entry) => entry.text?.toLowerCase() !== text?.toLowerCase());
   }
 
-  /** Dates are left out, because they soon lie in the past. */
+  /** Dates are omitted, because they expire. */
   function addEntry({ startDate, endDate, ...entry }: SearchCriteria) {
     if (entry.text) storeEntries([entry, ...listOtherEntries(entry)].slice(0, MAX_ENTRY_COUNT));
   }

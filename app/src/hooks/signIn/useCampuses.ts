@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { campusesApi } from '../../services/campusesApi';
+import { campusesApi } from '../../services/api/campusesApi';
 
 export function useCampuses() {
   return useQuery({ queryKey: ['campuses', 'list'], queryFn: () => campusesApi.listCampuses() });

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStoreDispatch } from '../../redux/hooks';
 import { startSession } from '../../redux/sessionThunks';
-import { signInApi } from '../../services/signInApi';
+import { signInApi } from '../../services/api/signInApi';
 
 export function useSendEmailCode(ticket: string) {
   return useMutation({

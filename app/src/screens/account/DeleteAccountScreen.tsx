@@ -1,36 +1,35 @@
 import { DELETION_PRECONDITION, ERASED_ON_DELETION, KEPT_ON_DELETION } from '@quadside/core/legal';
 import { ExportDataRow } from '../../components/account/ExportDataRow';
+import { SubmitButton } from '../../components/form';
 import {
   Banner,
   Button,
-  ErrorBanner,
   ListRow,
   RowGroup,
   Screen,
   ScrollBody,
   SectionTitle,
-  useConfirm,
+  useConfirmAction,
 } from '../../components/ui';
 import { useDeleteAccount } from '../../hooks/account/useDeleteAccount';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { hasErrorCode } from '../../services/requestError';
 
 export function DeleteAccountScreen() {
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
-  const isOnline = useIsOnline();
+  const confirmAction = useConfirmAction();
+
   const deleteAccount = useDeleteAccount();
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirm({
+  function confirmDeletion() {
+    return confirmAction({
       title: 'Delete your account?',
       message: "Your profile, posts and messages will be gone for good. This can't be undone.",
       confirmLabel: 'Delete for good',
       cancelLabel: 'Keep my account',
       isDestructive: true,
+      onConfirm: () => deleteAccount.mutate(),
     });
-    if (isConfirmed) deleteAccount.mutate();
   }
 
   function openOrders() {
@@ -49,16 +48,14 @@ export function DeleteAccountScreen() {
       <Button label="View my orders" onPress={openOrders} />
     </>
   ) : (
-    <>
-      <ErrorBanner error={deleteAccount.error} />
-      <Button
-        variant="danger"
-        label="Delete my account"
-        disabled={!isOnline}
-        isLoading={deleteAccount.isPending}
-        onPress={confirmDeletion}
-      />
-    </>
+    <SubmitButton
+      error={deleteAccount.error}
+      variant="danger"
+      label="Delete my account"
+
+      isLoading={deleteAccount.isPending}
+      onPress={confirmDeletion}
+    />
   );
 
   return (

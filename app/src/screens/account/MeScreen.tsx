@@ -1,24 +1,19 @@
 import { type Account, TRUST_TIER_LABELS } from '@quadside/core/accounts';
-import { formatCount } from '@quadside/core/common';
+import { AccountActions } from '../../components/account/AccountActions';
 import { ExportDataRow } from '../../components/account/ExportDataRow';
 import { MenuRow, MenuSection } from '../../components/account/MenuSection';
 import { ShortcutRow } from '../../components/account/ShortcutRow';
-import { Avatar } from '../../components/members';
+import { Avatar, buildReputationStats } from '../../components/members';
 import { TierProgress } from '../../components/reviews/TierProgress';
 import { IconButton, Pill, RowGroup, ScrollBody, StatRow, TabScreen } from '../../components/ui';
-import { useSignOut } from '../../hooks/account/useSignOut';
 import { useAccount } from '../../hooks/useAccount';
 import { useInvalidate } from '../../hooks/useInvalidate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
-function buildStats({ ratingAvg, ratingCount, completedTrades, trustTier }: Account) {
+function buildStats(account: Account) {
   return [
-    {
-      value: ratingCount > 0 ? `★ ${ratingAvg.toFixed(1)}` : '–',
-      label: ratingCount > 0 ? formatCount(ratingCount, 'review') : 'No reviews',
-    },
-    { value: String(completedTrades), label: completedTrades === 1 ? 'Trade' : 'Trades' },
-    { value: TRUST_TIER_LABELS[trustTier], label: 'Trust tier' },
+    ...buildReputationStats(account),
+    { value: TRUST_TIER_LABELS[account.trustTier], label: 'Trust tier' },
   ];
 }
 
@@ -26,7 +21,6 @@ export function MeScreen() {
   const account = useAccount();
   const { navigate } = useAppNavigation();
   const refreshAccount = useInvalidate('account');
-  const signOut = useSignOut();
 
   return (
     <TabScreen
@@ -115,22 +109,7 @@ export function MeScreen() {
           />
           <MenuRow icon="mail-outline" title="Contact us" onPress={() => navigate('Contact')} />
         </MenuSection>
-        <RowGroup>
-          <MenuRow
-            icon="log-out-outline"
-            tone="muted"
-            title="Sign out"
-            subtitle={account.email}
-            hasChevron={false}
-            onPress={signOut}
-          />
-          <MenuRow
-            icon="trash-outline"
-            tone="danger"
-            title="Delete account"
-            onPress={() => navigate('DeleteAccount')}
-          />
-        </RowGroup>
+        <AccountActions />
       </ScrollBody>
     </TabScreen>
   );

@@ -1,8 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { buildAccount } from '../../../../test/app/builders';
+import { pressButton, pressElement } from '../../../../test/app/interactions';
 import { renderScreen } from '../../../../test/app/renderScreen';
-import { accountsApi } from '../../services/accountsApi';
+import { accountsApi } from '../../services/api/accountsApi';
 import { createConnectionError, RequestError } from '../../services/requestError';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { EditProfileScreen } from './EditProfileScreen';
@@ -12,11 +13,6 @@ import { ProfileSetupScreen } from './ProfileSetupScreen';
 const setUpProfile = jest.spyOn(accountsApi, 'setUpProfile').mockResolvedValue(buildAccount());
 const deleteAccount = jest.spyOn(accountsApi, 'deleteAccount').mockResolvedValue(undefined);
 jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
-
-/** Presses the last match, which is the dialog's button when a dialog is open. */
-async function pressButton(name: string) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
 
 async function renderWithToken(Component) {
   const { services } = await renderScreen(Component);
@@ -40,7 +36,7 @@ describe('Profile setup', () => {
   });
 
   it('saves the suggested name without a photo or programme', async () => {
-    await userEvent.press(screen.getByRole('checkbox'));
+    await pressElement(screen.getByRole('checkbox'));
     await pressButton('Continue');
     await waitFor(() =>
       expect(setUpProfile).toHaveBeenCalledWith({
@@ -81,13 +77,14 @@ describe('Me', () => {
     jest.spyOn(accountsApi, 'signOut').mockRejectedValue(createConnectionError());
     const tokenStore = await renderWithToken(MeScreen);
     await pressButton('Sign out');
-    await pressButton('Sign out');
+    const dialogButton = screen.getAllByRole('button', { name: 'Sign out' }).at(-1);
+    await pressElement(dialogButton);
     await expectSignedOut(tokenStore);
   });
 });
 
 describe('Delete account', () => {
-  it('deletes nothing when the question is declined', async () => {
+  it('deletes nothing when the confirmation is declined', async () => {
     await renderScreen(DeleteAccountScreen);
     await pressButton('Delete my account');
     await pressButton('Keep my account');

@@ -3,8 +3,9 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { Image } from 'expo-image';
 import { buildAccount } from '../../../../test/app/builders';
 import { stubChatBackend } from '../../../../test/app/chatBackend';
+import { pressButton, pressElement } from '../../../../test/app/interactions';
 import { endSession } from '../../redux/sessionThunks';
-import { chatApi } from '../../services/chatApi';
+import { chatApi } from '../../services/api/chatApi';
 import { RequestError } from '../../services/requestError';
 
 const NOT_FOUND_BODY = { code: 'not_found', message: "This conversation isn't available." };
@@ -13,10 +14,6 @@ const REFUSAL = { ok: false, status: 404, error: NOT_FOUND_BODY };
 // FlatList renders in batches on a timer, which must fire inside act().
 jest.useFakeTimers();
 jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
-
-function pressButton(name: string) {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
-}
 
 async function sendTexts(...texts: string[]) {
   for (const text of texts) {
@@ -33,7 +30,7 @@ describe('outbox', () => {
     expect(screen.getByText('Waiting for connection')).toBeOnTheScreen();
     expect(screen.getByText('Queued')).toBeOnTheScreen();
 
-    await app.connect();
+    await app.connectSocket();
     expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
     expect(screen.queryByText('Queued')).not.toBeOnTheScreen();
     expect(backend.listBodies()).toEqual(['Is this still available?']);
@@ -47,7 +44,7 @@ describe('outbox', () => {
       await app.acknowledgeEvent(name, payload);
       return new Promise(() => {});
     });
-    await app.connect();
+    await app.connectSocket();
     await screen.unmountAsync();
     for (const body of ['Great', 'See you']) backend.addMessage({ body });
 
@@ -60,7 +57,7 @@ describe('outbox', () => {
     expect(bubbles.map((bubble) => bubble.props.children)).toEqual(backend.listBodies());
   });
 
-  it('holds back later messages while it retries one that timed out', async () => {
+  it('defers later messages while it retries one that timed out', async () => {
     const backend = stubChatBackend();
     const app = await backend.startApp();
     app.socket.emitWithAck.mockRejectedValueOnce(new Error('operation has timed out'));
@@ -73,7 +70,7 @@ describe('outbox', () => {
     const app = await backend.startApp({ isConnected: false });
     await sendTexts('First', 'Second');
     app.socket.emitWithAck.mockResolvedValueOnce(REFUSAL);
-    await app.connect();
+    await app.connectSocket();
     expect(await screen.findByText(/^Not sent\./)).toBeOnTheScreen();
     await waitFor(() => expect(backend.listBodies()).toEqual(['Second']));
   });
@@ -83,7 +80,7 @@ describe('outbox', () => {
     await sendTexts('Hello?');
     app.socket.emitWithAck.mockResolvedValue(REFUSAL);
     jest.mocked(chatApi.getThread).mockRejectedValue(new RequestError(404, NOT_FOUND_BODY));
-    await app.connect();
+    await app.connectSocket();
     await waitFor(() => expect(screen.queryAllByLabelText('Message')).toHaveLength(0));
     expect(screen.getByText(/^Not sent\./)).toBeOnTheScreen();
   });
@@ -134,7 +131,8 @@ describe('outbox', () => {
 
   it('keeps a message that is too long in the composer, and says why', async () => {
     await stubChatBackend().startApp();
-    await sendTexts('a'.repeat(2001));
+    await fireEventAsync.changeText(screen.getByLabelText('Message'), 'a'.repeat(2001));
+    expect(screen.getByLabelText('Send')).toBeDisabled();
     expect(screen.getByText('Use 2000 characters or fewer.')).toBeOnTheScreen();
   });
 });
@@ -183,7 +181,7 @@ describe('receiving', () => {
   });
 });
 
-describe('closing the deal', () => {
+describe('offers and meet-ups', () => {
   const makeOffer = jest.spyOn(chatApi, 'makeOffer');
 
   async function submitOffer(text: string) {
@@ -216,12 +214,12 @@ describe('closing the deal', () => {
     expect(screen.getByLabelText('Your offer')).toHaveDisplayValue('30');
   });
 
-  it('reads the time of a meet-up on the clocks of the campus', async () => {
+  it('reads the time of a meet-up in the campus time zone', async () => {
     const proposeMeetup = jest.spyOn(chatApi, 'proposeMeetup').mockResolvedValue(undefined);
     jest.setSystemTime(new Date('2027-03-13T17:00:00Z'));
     await stubChatBackend({ isOwner: true }).startApp();
     await pressButton('Meet up');
-    await fireEventAsync.press(screen.getByLabelText(/^Day:/));
+    await pressElement(screen.getByLabelText(/^Day:/));
     await fireEventAsync.changeText(screen.getByLabelText('Pick a date'), '2027-03-14');
     await pressButton('Suggest meet-up');
     // The default time is 2 pm, and daylight saving time starts on 14 March.

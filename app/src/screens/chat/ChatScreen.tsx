@@ -1,24 +1,25 @@
 import { TRUST_TIER_LABELS } from '@quadside/core/accounts';
 import type { Message, Thread } from '@quadside/core/chat';
 import { formatCount } from '@quadside/core/common';
-import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChatSkeleton } from '../../components/chat/ChatSkeleton';
 import { Conversation } from '../../components/chat/Conversation';
 import { OutboxRow } from '../../components/chat/OutboxRow';
+import { formatRating } from '../../components/members';
 import { SafetyMenu } from '../../components/safety/SafetyMenu';
 import { IconButton, QueryFallback, Screen, ScreenHeader, ScrollBody } from '../../components/ui';
 import { useOutboxEntries } from '../../hooks/chat/useOutbox';
 import { useMessages, useThread } from '../../hooks/chat/useThread';
+import { useSheetSelection } from '../../hooks/useSheetSelection';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/requestError';
 
 function describeMember({ otherMember: member }: Thread): string {
   const parts = [
     `${TRUST_TIER_LABELS[member.trustTier]} member`,
-    member.ratingCount > 0 && `★ ${member.ratingAvg.toFixed(1)}`,
+    formatRating(member),
     member.completedTrades > 0 && formatCount(member.completedTrades, 'trade'),
   ];
   return parts.filter(Boolean).join(' · ');
@@ -30,20 +31,18 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
   const threadQuery = useThread(threadId);
   const messagesQuery = useMessages(threadId);
   const outboxEntries = useOutboxEntries(threadId);
-  // The menu is about one message when `messageId` is set, and about the member otherwise.
-  const [menu, setMenu] = useState<{ isOpen: boolean; messageId?: string }>({ isOpen: false });
-  const openMenu = useCallback((message?: Message) => {
-    setMenu({ isOpen: true, messageId: message?.id });
-  }, []);
+  // The menu reports the selected message, or the member when the selection is null.
+  const menu = useSheetSelection<Message | null>(null);
 
   const thread = threadQuery.data;
-  if (!thread || hasErrorCode(threadQuery.error, 'not_found')) {
+  const isUnavailable = hasErrorCode(threadQuery.error, 'not_found');
+  if (!thread || isUnavailable) {
     return (
       <Screen title="Chat">
         <ScrollBody>
           <QueryFallback query={threadQuery} skeleton={<ChatSkeleton />} />
           {outboxEntries.map((entry) => (
-            <OutboxRow key={entry.localId} entry={entry} />
+            <OutboxRow key={entry.localId} entry={entry} isThreadUnavailable={isUnavailable} />
           ))}
         </ScrollBody>
       </Screen>
@@ -62,14 +61,20 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
         title={member.displayName}
         subtitle={describeMember(thread)}
         headerAction={
-          <IconButton icon="ellipsis-horizontal" label="Chat options" onPress={openMenu} />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="Chat options"
+            onPress={() => menu.open(null)}
+          />
         }
       />
-      <Conversation thread={thread} messagesQuery={messagesQuery} onOpenMessageMenu={openMenu} />
+      <Conversation thread={thread} messagesQuery={messagesQuery} onOpenMessageMenu={menu.open} />
       <SafetyMenu
         isOpen={menu.isOpen}
         target={
-          menu.messageId ? { type: 'message', id: menu.messageId } : { type: 'user', id: member.id }
+          menu.selection
+            ? { type: 'message', id: menu.selection.id }
+            : { type: 'user', id: member.id }
         }
         member={member}
         extraActions={[
@@ -80,7 +85,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
           },
         ]}
         onBlocked={navigation.popToTop}
-        onClose={() => setMenu({ ...menu, isOpen: false })}
+        onClose={menu.close}
       />
     </KeyboardAvoidingView>
   );

@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { ThreadCard } from '../../components/chat/ThreadCard';
 import { ActivityButton } from '../../components/notifications/ActivityButton';
 import {
-  Chip,
-  ChipRow,
+  FilterChips,
   PagedList,
   SearchField,
   StateMessage,
@@ -14,7 +13,7 @@ import {
 } from '../../components/ui';
 import { useInbox, useUnreadThreadCount } from '../../hooks/chat/useInbox';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useBrowseAction } from '../../navigation/useBrowseAction';
 
 const FILTER_LABELS: Record<InboxFilter, string> = {
   all: 'All',
@@ -25,7 +24,7 @@ const FILTER_LABELS: Record<InboxFilter, string> = {
 };
 
 export function InboxScreen() {
-  const navigation = useAppNavigation();
+  const browseAction = useBrowseAction();
   const [filter, setFilter] = useState<InboxFilter>('all');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
@@ -42,11 +41,8 @@ export function InboxScreen() {
       return {
         icon: 'chatbubbles-outline',
         title: 'No chats yet',
-        message: 'Tap Message on a listing to ask a question, make an offer or plan a meet-up.',
-        action: {
-          label: 'Browse Marketplace',
-          onPress: () => navigation.navigate('Tabs', { screen: 'Marketplace' }),
-        },
+        message: 'Tap Message on a listing to ask a question or make an offer.',
+        action: browseAction,
       };
     }
     const action = { label: 'Show all chats', onPress: showAllThreads };
@@ -79,16 +75,12 @@ export function InboxScreen() {
         renderItem={(thread) => <ThreadCard thread={thread} />}
         emptyState={<StateMessage {...getEmptyState()} />}
         header={
-          <ChipRow>
-            {INBOX_FILTERS.map((option) => (
-              <Chip
-                key={option}
-                label={FILTER_LABELS[option]}
-                isSelected={option === filter}
-                onPress={() => setFilter(option)}
-              />
-            ))}
-          </ChipRow>
+          <FilterChips<InboxFilter>
+            options={INBOX_FILTERS}
+            getLabel={(option) => FILTER_LABELS[option]}
+            value={filter}
+            onChange={setFilter}
+          />
         }
       />
     </TabScreen>

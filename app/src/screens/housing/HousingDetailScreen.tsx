@@ -1,5 +1,6 @@
 import { getDistanceKm } from '@quadside/core/common';
 import { formatBedrooms, formatDistance, formatPeriod, type Housing } from '@quadside/core/housing';
+import { MessageButton } from '../../components/chat/MessageButton';
 import { KindPill } from '../../components/housing/KindPill';
 import { STATUS_APPEARANCE } from '../../components/housing/statusAppearance';
 import { MapPreview } from '../../components/map';
@@ -7,7 +8,6 @@ import { MemberRow } from '../../components/members';
 import { PhotoDetailScreen } from '../../components/photos';
 import {
   Banner,
-  Button,
   Card,
   Column,
   ListRow,
@@ -19,29 +19,13 @@ import {
   SectionTitle,
   Text,
 } from '../../components/ui';
-import { useOpenThread } from '../../hooks/chat/useOpenThread';
 import { useHousing } from '../../hooks/housing/useHousing';
 import { useAccount } from '../../hooks/useAccount';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/requestError';
 
-function MessageButton({ housing }: { housing: Housing }) {
-  const isOnline = useIsOnline();
-  const openThread = useOpenThread();
-  return (
-    <Button
-      label="Message"
-      icon="chatbubble-outline"
-      isLoading={openThread.isPending}
-      disabled={!isOnline || housing.status !== 'active'}
-      onPress={() => openThread.mutate({ housingId: housing.id })}
-    />
-  );
-}
-
-function HousingFacts({ housing }: { housing: Housing }) {
+function HousingDetails({ housing }: { housing: Housing }) {
   const { center } = useAccount().campus;
   const { formatPrice } = useCampusFormat();
   const { notice, tone } = STATUS_APPEARANCE[housing.status];
@@ -115,6 +99,7 @@ export function HousingDetailScreen({ route }: ScreenProps<'HousingDetail'>) {
   }
   return (
     <PhotoDetailScreen
+      title={housing.address}
       photos={housing.photos}
       offlineDetail="Reconnect to send a message"
       onRefresh={query.refetch}
@@ -124,11 +109,15 @@ export function HousingDetailScreen({ route }: ScreenProps<'HousingDetail'>) {
             This is your post. Edit it or mark it taken in My listings.
           </Text>
         ) : (
-          <MessageButton housing={housing} />
+          <MessageButton
+            icon="chatbubble-outline"
+            target={{ housingId: housing.id }}
+            disabled={housing.status !== 'active'}
+          />
         )
       }
     >
-      <HousingFacts housing={housing} />
+      <HousingDetails housing={housing} />
     </PhotoDetailScreen>
   );
 }

@@ -10,15 +10,17 @@ import { HousingFilterSheet } from '../../components/housing/HousingFilterSheet'
 import { HousingMap } from '../../components/housing/HousingMap';
 import { HousingPreview } from '../../components/housing/HousingPreview';
 import { HousingSheet } from '../../components/housing/HousingSheet';
-import { Banner, Button, Column, TabScreen, useBottomPadding } from '../../components/ui';
+import { Banner, Button, Column, PostButton, TabScreen } from '../../components/ui';
 import { useHousingInBounds, useHousingPins } from '../../hooks/housing/useHousing';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useRetryFailedQueries } from '../../hooks/useInvalidate';
+import { useBottomPadding } from '../../hooks/useScrollBehavior';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { MapViewport } from '../../services/mapView';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 
 const LIST_ROW_HEIGHT = 108;
-/** In a shorter body, the resting sheet shows only its title, which leaves room for the map. */
+/** In a shorter body, the collapsed sheet shows only its title, which leaves room for the map. */
 const MIN_BODY_HEIGHT_FOR_ROW = 600;
 
 export function HousingScreen() {
@@ -30,7 +32,8 @@ export function HousingScreen() {
   const [selectedId, setSelectedId] = useState<string>();
   const [filters, setFilters] = useState<HousingFilters>({});
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  const { data: pins, isError, refetch } = useHousingPins(filters);
+  const { data: pins, isError } = useHousingPins(filters);
+  const retryFailedQueries = useRetryFailedQueries();
   const listQuery = useHousingInBounds(filters, viewport?.bounds);
 
   // The preview closes when its place leaves the map.
@@ -51,9 +54,7 @@ export function HousingScreen() {
     <TabScreen
       title="Housing"
       overline="Sublets, leases and rooms"
-      headerAction={
-        <Button isCompact variant="accent" icon="add" label="Post" onPress={openForm} />
-      }
+      headerAction={<PostButton onPress={openForm} />}
       headerContent={
         <HousingFilterBar
           filters={filters}
@@ -86,7 +87,7 @@ export function HousingScreen() {
                   isCompact
                   variant="plainDanger"
                   label="Try again"
-                  onPress={() => Promise.all([refetch(), listQuery.refetch()])}
+                  onPress={retryFailedQueries}
                 />
               }
             />
@@ -96,10 +97,10 @@ export function HousingScreen() {
           ref={sheetRef}
           pins={viewport && pins?.filter((pin) => isInsideBounds(pin, viewport.bounds))}
           query={listQuery}
-          restingHeight={sheetHeight}
+          collapsedHeight={sheetHeight}
           emptyState={
             <EmptyArea
-              hasPlacesElsewhere={!hasNoPins}
+              hasPinsOutsideViewport={!hasNoPins}
               filters={filters}
               onClearFilters={() => changeFilters({})}
               onPost={openForm}

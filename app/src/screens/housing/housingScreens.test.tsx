@@ -1,14 +1,22 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
 import { buildMember, buildPhoto } from '../../../../test/app/builders';
+import { pressButton, selectSheetAction } from '../../../../test/app/interactions';
 import { renderScreen } from '../../../../test/app/renderScreen';
 import { HousingSubscriber } from '../../components/housing/HousingSubscriber';
-import { MyHousingList } from '../../components/housing/MyHousingList';
-import { housingApi } from '../../services/housingApi';
+import { OwnHousingList } from '../../components/housing/OwnHousingList';
+import { housingApi } from '../../services/api/housingApi';
+import { uploadPhoto } from '../../services/photoUpload';
 import { RequestError } from '../../services/requestError';
 import { HousingDetailScreen } from './HousingDetailScreen';
 import { HousingFormScreen } from './HousingFormScreen';
 import { HousingScreen } from './HousingScreen';
+
+jest.mock('expo-image-picker');
+jest.mock('../../services/photoUpload');
+// FlatList renders in batches on a timer, which must fire inside act().
+jest.useFakeTimers();
 
 const ADDRESS = {
   placeId: 'albert-street:100:',
@@ -43,7 +51,6 @@ jest.spyOn(housingApi, 'listOwnHousing').mockResolvedValue({ items: [HOUSING], n
 jest.spyOn(housingApi, 'geocodeAddress').mockResolvedValue({ isMatch: true, match: ADDRESS });
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => userEvent.press(await findButton(name));
 const tapMap = async (point) =>
   fireEvent.press(await screen.findByLabelText('Map. Tap to move the pin'), point);
 
@@ -150,6 +157,18 @@ describe('the form', () => {
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Now with a desk.');
   });
 
+  it('disables saving while a photo uploads', async () => {
+    ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+      assets: [{ uri: 'file:///room.jpg' }],
+    });
+    uploadPhoto.mockReturnValue(new Promise(() => {}));
+    await renderScreen(HousingFormScreen, { params });
+    await pressButton('Add photos');
+    await selectSheetAction('Choose from library');
+    await waitFor(() => expect(screen.getByLabelText('Save changes')).toBeDisabled());
+  });
+
   it('disables saving while offline', async () => {
     await renderScreen(HousingFormScreen, { params });
     await screen.findByLabelText('Map. Tap to move the pin');
@@ -159,7 +178,7 @@ describe('the form', () => {
 });
 
 it('deletes an own post only after confirmation', async () => {
-  await renderScreen(MyHousingList);
+  await renderScreen(OwnHousingList);
   await pressButton('Delete 100 Albert St');
   expect(deleteHousing).not.toHaveBeenCalled();
   await pressButton('Delete');

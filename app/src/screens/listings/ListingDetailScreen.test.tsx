@@ -1,10 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildAccount, buildMember, buildPhoto } from '../../../../test/app/builders';
+import { pressElement } from '../../../../test/app/interactions';
 import { renderScreen } from '../../../../test/app/renderScreen';
-import { listingsApi } from '../../services/listingsApi';
+import { listingsApi } from '../../services/api/listingsApi';
+import { searchApi } from '../../services/api/searchApi';
 import { RequestError } from '../../services/requestError';
-import { searchApi } from '../../services/searchApi';
 import { recordServerTime } from '../../services/serverClock';
 import { ListingDetailScreen } from './ListingDetailScreen';
 
@@ -61,7 +62,7 @@ async function renderListing(listing, account = buildAccount()) {
 const findMarchDay = (day) => screen.findByLabelText(new RegExp(`day ${day} March 2027`));
 
 async function pressMarchDays(...days) {
-  for (const day of days) await fireEventAsync.press(await findMarchDay(day));
+  for (const day of days) await pressElement(await findMarchDay(day));
 }
 
 describe('opened from a card', () => {
@@ -96,7 +97,7 @@ describe('a sale', () => {
     expect(screen.getByLabelText('Buy')).toBeDisabled();
   });
 
-  it('lets a free item be claimed while paying is off', async () => {
+  it('lets a free item be claimed while payments are off', async () => {
     await renderListing({ ...SALE, unitPriceCents: 0 }, buildAccount({ paymentsAvailable: false }));
     expect(screen.getByLabelText('Claim for free')).toBeEnabled();
   });
@@ -116,7 +117,7 @@ describe('a sale', () => {
   it("opens the viewer's own order", async () => {
     const viewerOrder = { id: 'order-1', status: 'paid' };
     const { navigationActions } = await renderListing({ ...SALE, status: 'reserved', viewerOrder });
-    await fireEventAsync.press(screen.getByLabelText('View order'));
+    await pressElement(screen.getByLabelText('View order'));
     expect(navigationActions).toMatchObject([{ name: 'Order', params: { orderId: 'order-1' } }]);
   });
 });

@@ -42,6 +42,7 @@ export function ListingDetailScreen({ navigation, route }: ScreenProps<'ListingD
 
   return (
     <PhotoDetailScreen
+      title={summary.title}
       photos={summary.photos}
       headerActions={listing && <ListingMenu listing={listing} />}
       footer={listing && <ListingFooter listing={listing} booking={booking} />}

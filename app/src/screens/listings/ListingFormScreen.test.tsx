@@ -1,13 +1,13 @@
 import { PHOTO_LIMIT_MESSAGE } from '@quadside/core/media';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
-import { Modal } from 'react-native';
 import { buildAccount, buildPhoto } from '../../../../test/app/builders';
+import { pressElement, pressText, selectSheetAction } from '../../../../test/app/interactions';
 import { renderScreen } from '../../../../test/app/renderScreen';
-import { listingFormSchema, toFormValues } from '../../hooks/listings/listingFormValues';
+import { listingFormSchema, toFormValues } from '../../components/listings/form/listingForm';
+import { listingsApi } from '../../services/api/listingsApi';
 import { getStorageEntry } from '../../services/deviceStorage';
-import { listingsApi } from '../../services/listingsApi';
 import { uploadPhoto } from '../../services/photoUpload';
 import { createConnectionError, RequestError } from '../../services/requestError';
 import { recordServerTime } from '../../services/serverClock';
@@ -37,7 +37,6 @@ beforeEach(() => {
   ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
 });
 
-const pressText = async (text) => fireEventAsync.press(await screen.findByText(text));
 const typeText = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
@@ -72,11 +71,8 @@ async function pickPhotos(photoCount) {
     uri: `file:///${index}.jpg`,
   }));
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets });
-  await fireEventAsync.press(screen.getByLabelText('Add photos'));
-  const sheet = screen.UNSAFE_getAllByType(Modal).find((modal) => modal.props.visible);
-  await pressText('Choose from library');
-  // iOS opens the picker once the sheet is dismissed.
-  await act(async () => sheet.props.onDismiss());
+  await pressElement(screen.getByLabelText('Add photos'));
+  await selectSheetAction('Choose from library');
 }
 
 describe('typed prices', () => {
@@ -173,7 +169,7 @@ describe('steps', () => {
   it('clears a restored form on "Start over"', async () => {
     await storeCompleteForm();
     await renderForm();
-    await userEvent.press(screen.getByText('Start over'));
+    await pressText('Start over');
     await pressText('Clear the form');
     await waitFor(() => expect(screen.getByLabelText('Title')).toHaveDisplayValue(''));
   });
@@ -224,7 +220,7 @@ describe('saving', () => {
   it('publishes a point picked on the map under its typed name', async () => {
     await renderLastStep();
     const point = { lat: 44.231, lng: -76.486 };
-    await fireEventAsync.press(screen.getByLabelText('Map. Tap to move the pin'), point);
+    await pressElement(screen.getByLabelText('Map. Tap to move the pin'), point);
     await typeText('Name of the spot', 'Market Square');
     await pressText('Publish');
     await screen.findByText('Your listing is live');

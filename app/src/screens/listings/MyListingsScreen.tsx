@@ -1,7 +1,7 @@
 import type { OwnListingStatus } from '@quadside/core/listings';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MyHousingList } from '../../components/housing/MyHousingList';
+import { OwnHousingList } from '../../components/housing/OwnHousingList';
 import { OwnListingList } from '../../components/listings/OwnListingList';
 import { Chip, ChipRow, IconButton, Screen } from '../../components/ui';
 import { useOwnListingCounts } from '../../hooks/listings/useOwnListings';
@@ -55,7 +55,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
         </ChipRow>
       </View>
       {section === 'housing' ? (
-        <MyHousingList />
+        <OwnHousingList />
       ) : (
         <OwnListingList key={section} status={section} />
       )}

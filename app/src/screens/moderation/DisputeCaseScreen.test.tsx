@@ -1,8 +1,9 @@
 import { computeSplitFunds } from '@quadside/core/orders';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/app/interactions';
 import { buildOrder } from '../../../../test/app/orderBuilders';
 import { renderScreen } from '../../../../test/app/renderScreen';
-import { moderationApi } from '../../services/moderationApi';
+import { moderationApi } from '../../services/api/moderationApi';
 import { RequestError } from '../../services/requestError';
 import { DisputeCaseScreen } from './DisputeCaseScreen';
 
@@ -16,14 +17,14 @@ jest.spyOn(moderationApi, 'listDisputeMessages').mockResolvedValue({ items: [], 
 async function openDecision(name, order = HELD_ORDER) {
   getDisputedOrder.mockResolvedValue(order);
   const rendered = await renderScreen(DisputeCaseScreen, { params: { disputeId: 'dispute-1' } });
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await pressButton(name);
   return rendered;
 }
 
 async function confirmSplit(refundText, reason = 'Half each.') {
   fireEvent.changeText(screen.getByLabelText('Refund to Priya Nair'), refundText);
   fireEvent.changeText(screen.getByLabelText('Reason'), reason);
-  await userEvent.press(screen.getByRole('button', { name: 'Confirm split' }));
+  await pressButton('Confirm split');
 }
 
 it('sends a typed refund in cents', async () => {

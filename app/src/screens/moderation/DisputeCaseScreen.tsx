@@ -3,12 +3,12 @@ import { MemberRow } from '../../components/members';
 import { ConditionComparison } from '../../components/moderation/ConditionComparison';
 import { DisputeActions } from '../../components/moderation/DisputeActions';
 import { DisputeChatCard } from '../../components/moderation/DisputeChatCard';
-import { CardStackSkeleton } from '../../components/orders/CardStackSkeleton';
 import { DisputeCard } from '../../components/orders/DisputeCard';
 import { OrderItemCard } from '../../components/orders/OrderItemCard';
 import { OrderTimeline } from '../../components/orders/OrderTimeline';
 import { PriceBreakdown } from '../../components/orders/PriceBreakdown';
 import { Card, Column, QueryView, Screen, ScrollBody, Text } from '../../components/ui';
+import { CardStackSkeleton } from '../../components/ui/CardStackSkeleton';
 import { useDisputedOrder } from '../../hooks/moderation/useDisputes';
 import type { ScreenProps } from '../../navigation/types';
 

@@ -22,12 +22,12 @@ const SECTION_LABELS = {
 };
 
 function buildStats(overview: ModerationOverview | undefined) {
-  const formatFigure = (key: keyof ModerationOverview) => String(overview?.[key] ?? '–');
+  const formatStat = (key: keyof ModerationOverview) => String(overview?.[key] ?? '–');
   return [
-    { label: 'Reported', value: formatFigure('caseCount') },
-    { label: 'Disputed', value: formatFigure('disputeCount') },
-    { label: 'Stuck', value: formatFigure('failingTransferCount') },
-    { label: 'Urgent', value: formatFigure('safetyCaseCount') },
+    { label: 'Urgent', value: formatStat('safetyCaseCount') },
+    { label: 'Reported', value: formatStat('caseCount') },
+    { label: 'Disputed', value: formatStat('disputeCount') },
+    { label: 'Stuck', value: formatStat('failingTransferCount') },
   ];
 }
 

@@ -3,8 +3,8 @@ import { CaseActions } from '../../components/moderation/CaseActions';
 import { CaseReportsCard } from '../../components/moderation/CaseReportsCard';
 import { MemberHistoryCard } from '../../components/moderation/MemberHistoryCard';
 import { SnapshotCard } from '../../components/moderation/SnapshotCard';
-import { CardStackSkeleton } from '../../components/orders/CardStackSkeleton';
 import { QueryView, Screen, ScrollBody } from '../../components/ui';
+import { CardStackSkeleton } from '../../components/ui/CardStackSkeleton';
 import { useReportCase } from '../../hooks/moderation/useReportCases';
 import type { ScreenProps } from '../../navigation/types';
 

@@ -1,6 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton, pressText } from '../../../../test/app/interactions';
 import { renderScreen } from '../../../../test/app/renderScreen';
-import { notificationsApi } from '../../services/notificationsApi';
+import { notificationsApi } from '../../services/api/notificationsApi';
 import { RequestError } from '../../services/requestError';
 import { ActivityScreen } from './ActivityScreen';
 
@@ -21,7 +22,7 @@ beforeEach(() => listNotifications.mockResolvedValue({ items: [NOTIFICATION], ne
 
 it('opens the target of a pressed notification', async () => {
   const { navigationActions } = await renderScreen(ActivityScreen);
-  await userEvent.press(await screen.findByText('Your desk lamp sold'));
+  await pressText('Your desk lamp sold');
   expect(navigationActions).toMatchObject([{ name: 'Order', params: { orderId: 'order-1' } }]);
 });
 
@@ -34,9 +35,9 @@ it('marks the listed notifications as read', async () => {
 
 it('loads the list on retry after an error', async () => {
   listNotifications.mockRejectedValueOnce(
-    new RequestError(400, { code: 'failed', message: 'No luck.' }),
+    new RequestError(400, { code: 'failed', message: 'The request failed.' }),
   );
   await renderScreen(ActivityScreen);
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
   expect(await screen.findByText('Your desk lamp sold')).toBeOnTheScreen();
 });

@@ -13,12 +13,14 @@ import {
   StateMessage,
   Text,
 } from '../../components/ui';
-import { useActivity, useMarkActivityRead } from '../../hooks/useActivity';
+import { useActivity, useMarkActivityRead } from '../../hooks/notifications/useActivity';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import type { ScreenProps } from '../../navigation/types';
+import { useBrowseAction } from '../../navigation/useBrowseAction';
 import { useOpenTarget } from '../../navigation/useOpenTarget';
 
 export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
+  const browseAction = useBrowseAction();
   const activity = useActivity();
   const { mutate: markRead } = useMarkActivityRead();
   const newestUnreadAt = activity.data?.find((notification) => !notification.isRead)?.createdAt;
@@ -46,10 +48,7 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
             icon="notifications-outline"
             title="You're all caught up"
             message="Offers, order updates and reminders show up here."
-            action={{
-              label: 'Browse Marketplace',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Marketplace' }),
-            }}
+            action={browseAction}
           />
         }
       />
@@ -69,11 +68,13 @@ function ActivityCard({ notification }: { notification: Notification }) {
         <Column grow gap="xs">
           <Text variant="label">{title}</Text>
           <Text variant="small">{body}</Text>
-          <Text variant="caption" color="muted">
-            {formatTimestamp(createdAt)}
-          </Text>
+          <Row gap="sm">
+            <Text variant="caption" color="muted">
+              {formatTimestamp(createdAt)}
+            </Text>
+            {!isRead && <Pill tone="accent" label="New" />}
+          </Row>
         </Column>
-        {!isRead && <Pill tone="accent" label="New" />}
       </Row>
     </Card>
   );

@@ -22,7 +22,7 @@ import {
   useHasNotificationPermission,
   useNotificationSettings,
   useUpdateNotificationChannels,
-} from '../../hooks/useNotificationChannels';
+} from '../../hooks/notifications/useNotificationChannels';
 import { useAppServices } from '../../services/appServices';
 
 export function NotificationChannelsScreen() {

@@ -1,8 +1,9 @@
 import { computeOrderAmounts } from '@quadside/core/orders';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { buildAccount } from '../../../../test/app/builders';
+import { pressButton } from '../../../../test/app/interactions';
 import {
   buildOrder,
   buildUnpaidOrder,
@@ -11,9 +12,9 @@ import {
   RENTAL_FIELDS,
 } from '../../../../test/app/orderBuilders';
 import { renderScreen } from '../../../../test/app/renderScreen';
-import { ordersApi } from '../../services/ordersApi';
-import { paymentsApi } from '../../services/paymentsApi';
-import { RequestError } from '../../services/requestError';
+import { ordersApi } from '../../services/api/ordersApi';
+import { paymentsApi } from '../../services/api/paymentsApi';
+import { createConnectionError, RequestError } from '../../services/requestError';
 import { CheckoutScreen } from './CheckoutScreen';
 
 jest.mock('expo-linking', () => ({ createURL: (path) => `quadside://${path}` }));
@@ -35,10 +36,6 @@ async function markOrderPaid() {
 function renderCheckout(orderOverrides = {}, account = buildAccount()) {
   getOrder.mockResolvedValue(buildUnpaidOrder(orderOverrides));
   return renderScreen(CheckoutScreen, { params: { orderId: ORDER_ID }, account });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 function waitForCharge(cardId) {
@@ -71,6 +68,16 @@ it('charges the chosen card', async () => {
   fireEvent.press(screen.getByText('Mastercard ending 4444'));
   await pressButton('Pay $42.00');
   await waitForCharge(MASTERCARD.id);
+});
+
+it('shows an error toast inside the open card sheet, which covers the screen', async () => {
+  jest.spyOn(paymentsApi, 'removeCard').mockRejectedValue(createConnectionError());
+  await renderCheckout();
+  await pressButton(/Visa ending 4242/);
+  await pressButton('Remove Visa ending 4242');
+  await pressButton('Remove card');
+  const sheet = screen.getByLabelText('Pay with');
+  expect(await within(sheet).findByText(/couldn't reach Quadside/)).toBeOnTheScreen();
 });
 
 it('charges a card that was added during checkout', async () => {
@@ -118,12 +125,12 @@ it('disables paying while offline', async () => {
   expect(screen.getByRole('button', { name: 'Pay $42.00' })).toBeDisabled();
 });
 
-it('says that paying is off when the server has no processor', async () => {
+it('says that payments are off when the server has no processor', async () => {
   await renderCheckout({}, buildAccount({ paymentsAvailable: false }));
-  expect(await screen.findByText('Paying is off')).toBeOnTheScreen();
+  expect(await screen.findByText('Payments are turned off')).toBeOnTheScreen();
 });
 
-it('reserves a free item without a card while paying is off', async () => {
+it('reserves a free item without a card while payments are off', async () => {
   await renderCheckout(
     computeOrderAmounts({ unitPriceCents: 0 }),
     buildAccount({ paymentsAvailable: false }),

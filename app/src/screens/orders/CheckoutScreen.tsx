@@ -1,10 +1,10 @@
 import { findRentalRange, HOLD_MINUTES, type Order } from '@quadside/core/orders';
 import { useEffect } from 'react';
-import { CardStackSkeleton } from '../../components/orders/CardStackSkeleton';
 import { CheckoutForm } from '../../components/orders/CheckoutForm';
-import { joinSentences } from '../../components/orders/wording/orderFacts';
+import { joinSentences } from '../../components/orders/wording/orderFields';
 import { PaymentsOffMessage } from '../../components/payments/PaymentsOffMessage';
 import { QueryView, Screen, ScrollBody, StateMessage } from '../../components/ui';
+import { CardStackSkeleton } from '../../components/ui/CardStackSkeleton';
 import { usePayOrder, useReleaseHoldOnLeave } from '../../hooks/orders/useCheckout';
 import { useOrder } from '../../hooks/orders/useOrder';
 import { useStartCheckout } from '../../hooks/orders/useStartCheckout';

@@ -47,6 +47,7 @@ export function OpenDisputeScreen({ route }: ScreenProps<'OpenDispute'>) {
         control={form.control}
         name="reason"
         label="Reason"
+        isStacked
         options={listRelevantReasons(order)}
         labels={DISPUTE_REASON_LABELS}
       />

@@ -4,6 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { buildAccount } from '../../../../test/app/builders';
+import { pressButton } from '../../../../test/app/interactions';
 import {
   buildOrder,
   getTimestampIn,
@@ -12,10 +13,10 @@ import {
 } from '../../../../test/app/orderBuilders';
 import { renderScreen } from '../../../../test/app/renderScreen';
 import { OrderSubscriber } from '../../components/orders/OrderSubscriber';
-import { chatApi } from '../../services/chatApi';
-import { ordersApi } from '../../services/ordersApi';
+import { chatApi } from '../../services/api/chatApi';
+import { ordersApi } from '../../services/api/ordersApi';
+import { reviewsApi } from '../../services/api/reviewsApi';
 import { RequestError } from '../../services/requestError';
-import { reviewsApi } from '../../services/reviewsApi';
 import { OrderScreen } from './OrderScreen';
 import { ReceiptScreen } from './ReceiptScreen';
 import { ReportDamageScreen } from './ReportDamageScreen';
@@ -47,10 +48,6 @@ function renderOrder(orderOverrides = {}, account = buildAccount()) {
   return renderScreen(LiveOrderScreen, { params: { orderId: ORDER_ID }, account });
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByLabelText(name));
-}
-
 async function submitCode(code) {
   await pressButton('Confirm pickup');
   fireEvent.changeText(screen.getByLabelText('Pickup code'), code);
@@ -67,7 +64,7 @@ describe('pickup', () => {
     );
   });
 
-  it('does not spend an attempt on an incomplete code', async () => {
+  it('does not send an incomplete code', async () => {
     await renderOrder({ actions: ['confirm_pickup'] });
     await submitCode('482');
     expect(await screen.findByText('Enter the 6 digits of the code.')).toBeOnTheScreen();
@@ -116,7 +113,7 @@ describe('pickup', () => {
     expect(await screen.findByText('Picked up')).toBeOnTheScreen();
   });
 
-  it('draws six new digits on the phone for a locked code', async () => {
+  it('generates six new digits on the phone for a locked code', async () => {
     const renewCode = jest.spyOn(ordersApi, 'renewCode').mockResolvedValue(buildOrder());
     await renderOrder({
       role: 'seller',
@@ -137,6 +134,13 @@ it('keeps the order when cancelling is not confirmed', async () => {
   await pressButton('Keep order');
   await waitFor(() => expect(screen.queryByText('Cancel this order?')).toBeNull());
   expect(cancelOrder).not.toHaveBeenCalled();
+});
+
+it('does not invite a pickup while the previous renter is late', async () => {
+  await renderOrder({ ...RENTAL_FIELDS, isItemOverdueElsewhere: true });
+  expect(
+    await screen.findByRole('heading', { name: 'The previous renter is late' }),
+  ).toBeOnTheScreen();
 });
 
 it('shows a refund that the processor has not confirmed as pending', async () => {
@@ -165,7 +169,7 @@ it('shows a deadline at midnight as 11:59 pm of the day before', async () => {
   ).toBeOnTheScreen();
 });
 
-it('offers a suspended user no way into chat', async () => {
+it('hides Message from a suspended user', async () => {
   await renderOrder({}, buildAccount({ suspended: true }));
   await screen.findByText('Order Q-100042');
   expect(screen.queryByLabelText('Message')).toBeNull();

@@ -1,17 +1,16 @@
 import type { Order } from '@quadside/core/orders';
 import { useState } from 'react';
-import { CardStackSkeleton } from '../../components/orders/CardStackSkeleton';
+import { MessageButton } from '../../components/chat/MessageButton';
 import { ConfirmPickupSheet } from '../../components/orders/ConfirmPickupSheet';
 import { OrderDetails } from '../../components/orders/OrderDetails';
 import { PartnerSafetyButton } from '../../components/orders/PartnerSafetyButton';
-import { getRoleVerb } from '../../components/orders/wording/orderFacts';
+import { getRoleVerb } from '../../components/orders/wording/orderFields';
 import { Button, QueryView, Row, Screen, ScrollBody } from '../../components/ui';
-import { useOpenThread } from '../../hooks/chat/useOpenThread';
+import { CardStackSkeleton } from '../../components/ui/CardStackSkeleton';
 import { useOrder } from '../../hooks/orders/useOrder';
 import { useOrderButtons } from '../../hooks/orders/useOrderButtons';
 import { usePickupFeedback } from '../../hooks/orders/usePickupFeedback';
 import { useAccount } from '../../hooks/useAccount';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 
 export function OrderScreen({ route }: ScreenProps<'Order'>) {
@@ -32,8 +31,6 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
 
 function OrderBody({ order, onRefresh }: { order: Order; onRefresh(): unknown }) {
   const { suspended } = useAccount();
-  const isOnline = useIsOnline();
-  const openThread = useOpenThread();
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   const listButtons = useOrderButtons(order, () => setIsEnteringCode(true));
   usePickupFeedback(order);
@@ -47,13 +44,11 @@ function OrderBody({ order, onRefresh }: { order: Order; onRefresh(): unknown })
   );
   const footer = (
     <Row gap="sm">
-      <Button
-        variant={mainButton ? 'secondary' : 'primary'}
+      <MessageButton
+        // On a completed order, the main button belongs to the review form.
+        variant={mainButton || order.status === 'completed' ? 'secondary' : 'primary'}
         grow={!mainButton}
-        label="Message"
-        isLoading={openThread.isPending}
-        disabled={!isOnline}
-        onPress={() => openThread.mutate({ orderId: order.id })}
+        target={{ orderId: order.id }}
       />
       {mainButton && <Button grow {...mainButton} />}
     </Row>

@@ -1,10 +1,10 @@
 import type { OrderListQuery } from '@quadside/core/orders';
 import { useState } from 'react';
 import { OrderSummaryCard } from '../../components/orders/OrderSummaryCard';
-import { Chip, ChipRow, PagedList, Screen, StateMessage } from '../../components/ui';
+import { FilterChips, PagedList, Screen, StateMessage } from '../../components/ui';
 import { useOrderList } from '../../hooks/orders/useOrder';
 import { useAccount } from '../../hooks/useAccount';
-import type { ScreenProps } from '../../navigation/types';
+import { useBrowseAction } from '../../navigation/useBrowseAction';
 
 interface OrderFilter {
   label: string;
@@ -20,15 +20,12 @@ const FILTERS: OrderFilter[] = [
   { label: 'Finished', query: { state: 'closed' } },
 ];
 
-export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
+export function OrdersScreen() {
   const { suspended } = useAccount();
   const [filter, setFilter] = useState(NO_FILTER);
   const orders = useOrderList(filter.query);
 
-  const browseAction = {
-    label: 'Browse Marketplace',
-    onPress: () => navigation.popTo('Tabs', { screen: 'Marketplace' }),
-  };
+  const browseAction = useBrowseAction();
   const emptyState =
     filter === NO_FILTER ? (
       <StateMessage
@@ -51,16 +48,12 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
       <PagedList
         query={orders}
         header={
-          <ChipRow>
-            {FILTERS.map((option) => (
-              <Chip
-                key={option.label}
-                label={option.label}
-                isSelected={option === filter}
-                onPress={() => setFilter(option)}
-              />
-            ))}
-          </ChipRow>
+          <FilterChips<OrderFilter>
+            options={FILTERS}
+            getLabel={(option) => option.label}
+            value={filter}
+            onChange={setFilter}
+          />
         }
         renderItem={(order) => <OrderSummaryCard order={order} />}
         emptyState={emptyState}

@@ -1,7 +1,5 @@
 import type { Receipt } from '@quadside/core/orders';
-import { useMutation } from '@tanstack/react-query';
 import { Fragment } from 'react';
-import { CardStackSkeleton } from '../../components/orders/CardStackSkeleton';
 import {
   Button,
   Card,
@@ -15,9 +13,9 @@ import {
   Text,
   ValueRow,
 } from '../../components/ui';
-import { useReceipt } from '../../hooks/orders/useOrder';
+import { CardStackSkeleton } from '../../components/ui/CardStackSkeleton';
+import { useReceipt, useShareReceipt } from '../../hooks/orders/useOrder';
 import type { ScreenProps } from '../../navigation/types';
-import { useAppServices } from '../../services/appServices';
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
   const receiptQuery = useReceipt(route.params.orderId, route.params.receiptId);
@@ -31,8 +29,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
 }
 
 function ReceiptBody({ receipt }: { receipt: Receipt }) {
-  const { sharePdf } = useAppServices();
-  const sharing = useMutation({ mutationFn: () => sharePdf(receipt.html) });
+  const sharing = useShareReceipt(receipt);
 
   const footer = (
     <>

@@ -1,23 +1,23 @@
 import { MONEY_LINE_KINDS, type MoneyLineKind } from '@quadside/core/payments';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardStackSkeleton } from '../../components/orders/CardStackSkeleton';
 import { MONEY_LINE_APPEARANCE, MoneyLineCard } from '../../components/payments/MoneyLineCard';
 import { MoneyOverview } from '../../components/payments/MoneyOverview';
 import {
-  Chip,
-  ChipRow,
   Column,
+  FilterChips,
   PagedList,
   QueryView,
   Screen,
   StateMessage,
 } from '../../components/ui';
+import { CardStackSkeleton } from '../../components/ui/CardStackSkeleton';
 import { useMoneyLines, useMoneySummary } from '../../hooks/payments/useMoney';
-import type { ScreenProps } from '../../navigation/types';
+import { useBrowseAction } from '../../navigation/useBrowseAction';
 import { spacing } from '../../theme';
 
-export function MoneyScreen({ navigation }: ScreenProps<'Money'>) {
+export function MoneyScreen() {
+  const browseAction = useBrowseAction();
   const [kind, setKind] = useState<MoneyLineKind>();
   const summaryQuery = useMoneySummary();
   const lines = useMoneyLines(kind);
@@ -32,28 +32,17 @@ export function MoneyScreen({ navigation }: ScreenProps<'Money'>) {
       icon="wallet-outline"
       title={kind ? 'Nothing of this kind' : 'No money has moved yet'}
       message="Every payment, refund and payout shows up here, with its order."
-      action={
-        kind
-          ? { label: 'Show everything', onPress: () => setKind(undefined) }
-          : {
-              label: 'Browse Marketplace',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Marketplace' }),
-            }
-      }
+      action={kind ? { label: 'Show everything', onPress: () => setKind(undefined) } : browseAction}
     />
   );
 
   const filters = (
-    <ChipRow>
-      {[undefined, ...MONEY_LINE_KINDS].map((option) => (
-        <Chip
-          key={option ?? 'all'}
-          label={option ? MONEY_LINE_APPEARANCE[option].label : 'All'}
-          isSelected={option === kind}
-          onPress={() => setKind(option)}
-        />
-      ))}
-    </ChipRow>
+    <FilterChips<MoneyLineKind | undefined>
+      options={[undefined, ...MONEY_LINE_KINDS]}
+      getLabel={(option) => (option ? MONEY_LINE_APPEARANCE[option].label : 'All')}
+      value={kind}
+      onChange={setKind}
+    />
   );
 
   return (

@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../../../test/app/builders';
+import { pressButton } from '../../../../test/app/interactions';
 import { renderScreen } from '../../../../test/app/renderScreen';
-import { paymentsApi } from '../../services/paymentsApi';
+import { paymentsApi } from '../../services/api/paymentsApi';
 import { PayoutSetupScreen } from './PayoutSetupScreen';
 
 jest.mock('expo-linking', () => ({ createURL: (path) => `quadside://${path}` }));
@@ -16,7 +17,7 @@ async function runSetup(payoutsEnabled: boolean) {
   syncPayoutAccount.mockResolvedValue({ payoutsEnabled });
   const account = buildAccount({ payoutsEnabled: false });
   const { navigationActions } = await renderScreen(PayoutSetupScreen, { account });
-  await userEvent.press(screen.getByRole('button', { name: 'Set up payouts' }));
+  await pressButton('Set up payouts');
   return navigationActions;
 }
 
@@ -31,7 +32,7 @@ it('stays open when setup was left unfinished', async () => {
   expect(navigationActions).toEqual([]);
 });
 
-it('says that paying is off when the server has no processor', async () => {
+it('says that payments are off when the server has no processor', async () => {
   await renderScreen(PayoutSetupScreen, { account: buildAccount({ paymentsAvailable: false }) });
-  expect(screen.getByText('Paying is off')).toBeOnTheScreen();
+  expect(screen.getByText('Payments are turned off')).toBeOnTheScreen();
 });

@@ -1,9 +1,8 @@
 import { RESPONSE_WINDOW_HOURS, SERVICE_FEE_PERCENT } from '@quadside/core/orders';
+import { SubmitButton } from '../../components/form';
 import { PaymentsOffMessage } from '../../components/payments/PaymentsOffMessage';
 import {
   Banner,
-  Button,
-  ErrorBanner,
   ListRow,
   RowGroup,
   Screen,
@@ -13,7 +12,6 @@ import {
 } from '../../components/ui';
 import { usePayoutSetup } from '../../hooks/payments/usePayoutSetup';
 import { useAccount } from '../../hooks/useAccount';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 export function PayoutSetupScreen() {
@@ -28,7 +26,6 @@ export function PayoutSetupScreen() {
 function PayoutSetupBody() {
   const navigation = useAppNavigation();
   const toast = useToast();
-  const isOnline = useIsOnline();
   const { payoutsEnabled } = useAccount();
   const setup = usePayoutSetup();
 
@@ -40,7 +37,6 @@ function PayoutSetupBody() {
 
   const footer = (
     <>
-      <ErrorBanner error={setup.error} />
       {setup.isSuccess && !setup.data && !payoutsEnabled && (
         <Banner
           tone="warning"
@@ -48,11 +44,11 @@ function PayoutSetupBody() {
           message="Open it again to carry on."
         />
       )}
-      <Button
+      <SubmitButton
+        error={setup.error}
         variant={payoutsEnabled ? 'secondary' : 'primary'}
         label={payoutsEnabled ? 'Update bank details' : 'Set up payouts'}
         isLoading={setup.isPending}
-        disabled={!isOnline}
         onPress={() => setup.mutate(undefined, { onSuccess: handleSetupResult })}
       />
     </>

@@ -1,21 +1,19 @@
 import type { ItemRequest } from '@quadside/core/requests';
-import { useState } from 'react';
 import { MemberRow } from '../../components/members';
 import { RequestMatches } from '../../components/requests/RequestMatches';
 import { RequestTerms } from '../../components/requests/RequestTerms';
 import { RespondButton } from '../../components/requests/RespondButton';
-import { SafetyMenu } from '../../components/safety/SafetyMenu';
+import { SafetyButton } from '../../components/safety/SafetyButton';
 import {
   Button,
   Card,
-  IconButton,
   QueryView,
   Row,
   RowGroup,
   Screen,
   ScrollBody,
   Text,
-  useConfirm,
+  useConfirmAction,
   useToast,
 } from '../../components/ui';
 import { useCloseRequest, useRequest } from '../../hooks/requests/useRequests';
@@ -29,7 +27,6 @@ import { hasErrorCode } from '../../services/requestError';
 export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestDetail'>) {
   const account = useAccount();
   const { formatTimestamp } = useCampusFormat();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const query = useRequest(route.params.requestId, route.params.request);
   const request = hasErrorCode(query.error, 'not_found') ? undefined : query.data;
   const isOwner = request?.owner.id === account.id;
@@ -41,10 +38,11 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
       headerAction={
         request &&
         !isOwner && (
-          <IconButton
+          <SafetyButton
             icon="ellipsis-horizontal"
-            label="Report or block"
-            onPress={() => setIsMenuOpen(true)}
+            target={{ type: 'request', id: request.id }}
+            member={request.owner}
+            onBlocked={navigation.goBack}
           />
         )
       }
@@ -81,35 +79,26 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
           )}
         </QueryView>
       </ScrollBody>
-      {request && (
-        <SafetyMenu
-          isOpen={isMenuOpen}
-          onClose={() => setIsMenuOpen(false)}
-          target={{ type: 'request', id: request.id }}
-          member={request.owner}
-          onBlocked={navigation.goBack}
-        />
-      )}
     </Screen>
   );
 }
 
 function OwnerActions({ request }: { request: ItemRequest }) {
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirmAction = useConfirmAction();
   const { showError } = useToast();
   const isOnline = useIsOnline();
   const closeRequest = useCloseRequest(request.id);
 
-  async function confirmClose() {
-    const isConfirmed = await confirm({
+  function confirmClose() {
+    return confirmAction({
       title: 'Close this request?',
       message: 'It leaves the Requests tab and its alerts stop. Your chats about it stay open.',
       confirmLabel: 'Close request',
       cancelLabel: 'Keep it open',
       isDestructive: true,
+      onConfirm: () => closeRequest.mutate(undefined, { onError: showError }),
     });
-    if (isConfirmed) closeRequest.mutate(undefined, { onError: showError });
   }
 
   return (

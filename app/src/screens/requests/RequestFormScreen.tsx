@@ -14,20 +14,12 @@ import {
   DateField,
   FormTextField,
   PRICE_INPUT_PROPS,
-  useDiscardGuard,
+  SubmitButton,
 } from '../../components/form';
-import {
-  Banner,
-  Button,
-  Card,
-  ErrorBanner,
-  Screen,
-  ScrollBody,
-  useToast,
-} from '../../components/ui';
+import { Banner, Card, Screen, ScrollBody, useToast } from '../../components/ui';
 import { useSaveRequest } from '../../hooks/requests/useRequests';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/types';
 
 const formSchema = requestInputSchema.extend({
@@ -41,7 +33,6 @@ export function RequestFormScreen({ navigation, route }: ScreenProps<'RequestFor
   const saveRequest = useSaveRequest(requestId);
   const { getToday } = useCampusFormat();
   const { showSuccess } = useToast();
-  const isOnline = useIsOnline();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
@@ -69,15 +60,13 @@ export function RequestFormScreen({ navigation, route }: ScreenProps<'RequestFor
     <Screen title={request ? 'Edit request' : 'Post a request'} offlineDetail="Reconnect to post">
       <ScrollBody
         footer={
-          <>
-            <ErrorBanner error={saveRequest.error} />
-            <Button
-              label={request ? 'Save changes' : 'Post request'}
-              isLoading={saveRequest.isPending}
-              disabled={!isOnline}
-              onPress={handleSubmit(submitForm)}
-            />
-          </>
+          <SubmitButton
+            error={saveRequest.error}
+            label={request ? 'Save changes' : 'Post request'}
+            isLoading={saveRequest.isPending}
+
+            onPress={handleSubmit(submitForm)}
+          />
         }
       >
         <Card>

@@ -6,10 +6,9 @@ import {
 import { useState } from 'react';
 import { RequestCard } from '../../components/requests/RequestCard';
 import {
-  Button,
-  Chip,
-  ChipRow,
+  FilterChips,
   PagedList,
+  PostButton,
   SearchField,
   StateMessage,
   TabScreen,
@@ -36,9 +35,7 @@ export function RequestsScreen() {
     <TabScreen
       title="Requests"
       overline="What students are looking for"
-      headerAction={
-        <Button isCompact variant="accent" icon="add" label="Post" onPress={openForm} />
-      }
+      headerAction={<PostButton onPress={openForm} />}
       headerContent={
         <SearchField
           placeholder="Search requests"
@@ -53,16 +50,12 @@ export function RequestsScreen() {
         scrollResetKey={searchText}
         renderItem={(request) => <RequestCard request={request} />}
         header={
-          <ChipRow>
-            {REQUEST_SCOPES.map((option) => (
-              <Chip
-                key={option}
-                label={SCOPE_LABELS[option]}
-                isSelected={option === scope}
-                onPress={() => setScope(option)}
-              />
-            ))}
-          </ChipRow>
+          <FilterChips<RequestScope>
+            options={REQUEST_SCOPES}
+            getLabel={(option) => SCOPE_LABELS[option]}
+            value={scope}
+            onChange={setScope}
+          />
         }
         emptyState={
           <StateMessage

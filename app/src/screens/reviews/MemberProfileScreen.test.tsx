@@ -1,11 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildAccount, buildMember } from '../../../../test/app/builders';
+import { pressButton, pressElement, selectSheetAction } from '../../../../test/app/interactions';
 import { renderScreen } from '../../../../test/app/renderScreen';
+import { reviewsApi } from '../../services/api/reviewsApi';
+import { safetyApi } from '../../services/api/safetyApi';
+import { searchApi } from '../../services/api/searchApi';
 import { createConnectionError } from '../../services/requestError';
-import { reviewsApi } from '../../services/reviewsApi';
-import { safetyApi } from '../../services/safetyApi';
-import { searchApi } from '../../services/searchApi';
 import { MemberProfileScreen } from './MemberProfileScreen';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
@@ -27,17 +28,10 @@ const blockMember = jest.spyOn(safetyApi, 'blockMember').mockResolvedValue(undef
 
 afterEach(() => act(async () => onlineManager.setOnline(true)));
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function selectMenuAction(name) {
   await renderScreen(MemberProfileScreen, { params: { memberId: PROFILE.id } });
   await pressButton('Report or block');
-  const menu = screen.UNSAFE_getByProps({ 'aria-label': 'Report or block', transparent: true });
-  await pressButton(name);
-  // On iOS the action runs once the native modal reports that it has closed.
-  await act(async () => menu.props.onDismiss());
+  await selectSheetAction(name);
 }
 
 it("offers no Report or Block on the member's own profile", async () => {
@@ -47,22 +41,22 @@ it("offers no Report or Block on the member's own profile", async () => {
   expect(screen.queryByRole('button', { name: 'Report or block' })).toBeNull();
 });
 
-it('does not block when the question is cancelled', async () => {
-  await selectMenuAction(/Block Marcus Osei/);
+it('does not block when the confirmation is cancelled', async () => {
+  await selectMenuAction('Block Marcus Osei');
   await pressButton('Cancel');
   expect(blockMember).not.toHaveBeenCalled();
 });
 
 it('asks for a reason before it sends a report', async () => {
-  await selectMenuAction(/Report member/);
+  await selectMenuAction('Report member');
   await pressButton('Send report');
   expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
 });
 
 it('keeps the note when a report fails to send', async () => {
   createReport.mockRejectedValueOnce(createConnectionError());
-  await selectMenuAction(/Report member/);
-  await userEvent.press(screen.getByRole('radio', { name: 'Scam' }));
+  await selectMenuAction('Report member');
+  await pressElement(screen.getByRole('radio', { name: 'Scam' }));
   fireEvent.changeText(screen.getByLabelText('What happened?'), 'Asked for gift cards');
   await pressButton('Send report');
   await screen.findByText(/couldn't reach Quadside/);
@@ -70,7 +64,7 @@ it('keeps the note when a report fails to send', async () => {
 });
 
 it('disables sending a report while offline', async () => {
-  await selectMenuAction(/Report member/);
+  await selectMenuAction('Report member');
   await act(async () => onlineManager.setOnline(false));
   expect(screen.getByRole('button', { name: 'Reconnect to send' })).toBeDisabled();
 });

@@ -4,26 +4,23 @@ import { StyleSheet } from 'react-native';
 import { ProfileCard } from '../../components/reviews/ProfileCard';
 import { RatingSummary } from '../../components/reviews/RatingSummary';
 import { ReviewContent } from '../../components/reviews/ReviewContent';
-import { SafetyMenu } from '../../components/safety/SafetyMenu';
+import { SafetyButton } from '../../components/safety/SafetyButton';
 import { ListingGrid } from '../../components/search/ListingGrid';
 import {
   Card,
+  CardStackSkeleton,
   Column,
-  IconButton,
   PagedList,
   QueryView,
   Screen,
-  ScrollBody,
   SegmentedControl,
-  Skeleton,
-  SkeletonBlock,
   StateMessage,
 } from '../../components/ui';
 import { useMemberProfile, useMemberReviews } from '../../hooks/reviews/useMemberProfile';
 import { useMemberListings } from '../../hooks/search/useMemberListings';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/types';
-import { radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 const SECTIONS = ['reviews', 'listings'] as const;
 type Section = (typeof SECTIONS)[number];
@@ -34,7 +31,6 @@ export function MemberProfileScreen({ navigation, route }: ScreenProps<'MemberPr
   const { memberId } = route.params;
   const isOwnProfile = useAccount().id === memberId;
   const profileQuery = useMemberProfile(memberId);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const otherMember = isOwnProfile ? undefined : profileQuery.data;
 
   return (
@@ -43,26 +39,18 @@ export function MemberProfileScreen({ navigation, route }: ScreenProps<'MemberPr
       subtitle={isOwnProfile ? 'How others see you' : undefined}
       headerAction={
         otherMember && (
-          <IconButton
+          <SafetyButton
             icon="ellipsis-horizontal"
-            label="Report or block"
-            onPress={() => setIsMenuOpen(true)}
+            target={{ type: 'user', id: memberId }}
+            member={otherMember}
+            onBlocked={navigation.popToTop}
           />
         )
       }
     >
-      <QueryView query={profileQuery} skeleton={<ProfileSkeleton />}>
+      <QueryView query={profileQuery} skeleton={<CardStackSkeleton heights={[186, 48, 128]} />}>
         {(profile) => <ProfileSections profile={profile} />}
       </QueryView>
-      {otherMember && (
-        <SafetyMenu
-          isOpen={isMenuOpen}
-          onClose={() => setIsMenuOpen(false)}
-          target={{ type: 'user', id: memberId }}
-          member={otherMember}
-          onBlocked={navigation.popToTop}
-        />
-      )}
     </Screen>
   );
 }
@@ -117,18 +105,6 @@ function ProfileSections({ profile }: { profile: MemberProfile }) {
         />
       }
     />
-  );
-}
-
-function ProfileSkeleton() {
-  return (
-    <ScrollBody>
-      <Skeleton>
-        <SkeletonBlock height={186} borderRadius={radius.card} />
-        <SkeletonBlock height={48} borderRadius={radius.control} />
-        <SkeletonBlock height={128} borderRadius={radius.card} />
-      </Skeleton>
-    </ScrollBody>
   );
 }
 

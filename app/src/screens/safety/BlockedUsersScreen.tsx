@@ -10,13 +10,13 @@ import {
   RowGroup,
   Screen,
   StateMessage,
-  useConfirm,
+  useConfirmAction,
   useToast,
 } from '../../components/ui';
 import { useBlockedMembers, useUnblockMember } from '../../hooks/safety/useBlocks';
-import { useSheetSelection } from '../../hooks/safety/useSheetSelection';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSheetSelection } from '../../hooks/useSheetSelection';
 import type { ScreenProps } from '../../navigation/types';
 
 export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>) {
@@ -58,23 +58,20 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>) 
 }
 
 function BlockedMemberCard({ member, onReport }: { member: BlockedMember; onReport(): void }) {
-  const confirm = useConfirm();
+  const confirmAction = useConfirmAction();
   const isOnline = useIsOnline();
-  const { showSuccess, showError } = useToast();
-  const { formatDay } = useCampusFormat();
+  const { showSuccess } = useToast();
+  const { formatInlineDay } = useCampusFormat();
   const unblockMember = useUnblockMember();
   const { id, displayName, blockedAt } = member;
 
-  async function confirmUnblock() {
-    const isConfirmed = await confirm({
+  function confirmUnblock() {
+    return confirmAction({
       title: `Unblock ${displayName}?`,
       message: "You'll see each other's posts again, and can message and trade.",
       confirmLabel: 'Unblock',
-    });
-    if (!isConfirmed) return;
-    unblockMember.mutate(id, {
-      onSuccess: () => showSuccess(`${displayName} is unblocked`),
-      onError: showError,
+      onConfirm: () =>
+        unblockMember.mutate(id, { onSuccess: () => showSuccess(`${displayName} is unblocked`) }),
     });
   }
 
@@ -83,7 +80,8 @@ function BlockedMemberCard({ member, onReport }: { member: BlockedMember; onRepo
       <ListRow
         leading={<Avatar member={member} />}
         title={displayName}
-        subtitle={formatDay(blockedAt)}
+        subtitle={`Blocked ${formatInlineDay(blockedAt)}`}
+        wrapsTrailing
         trailing={
           <Row>
             <IconButton

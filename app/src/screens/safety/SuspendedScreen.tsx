@@ -1,3 +1,4 @@
+import { AccountActions } from '../../components/account/AccountActions';
 import { MenuRow } from '../../components/account/MenuSection';
 import { OrderSubscriber } from '../../components/orders/OrderSubscriber';
 import {
@@ -12,7 +13,6 @@ import {
   TabScreen,
   Text,
 } from '../../components/ui';
-import { useSignOut } from '../../hooks/account/useSignOut';
 import { useSuspension } from '../../hooks/safety/useSuspension';
 import { useAccount } from '../../hooks/useAccount';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
@@ -21,7 +21,6 @@ import type { ScreenProps } from '../../navigation/types';
 
 export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>) {
   const account = useAccount();
-  const signOut = useSignOut();
   const refreshAccount = useInvalidate('account', 'moderation');
 
   return (
@@ -58,21 +57,7 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>) {
             onPress={() => navigation.navigate('Contact')}
           />
         </RowGroup>
-        <RowGroup>
-          <MenuRow
-            icon="log-out-outline"
-            tone="muted"
-            title="Sign out"
-            hasChevron={false}
-            onPress={signOut}
-          />
-          <MenuRow
-            icon="trash-outline"
-            tone="danger"
-            title="Delete account"
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
-        </RowGroup>
+        <AccountActions />
       </ScrollBody>
     </TabScreen>
   );

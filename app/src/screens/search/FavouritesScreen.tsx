@@ -2,10 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { ListingGrid } from '../../components/search/ListingGrid';
 import { Banner, Screen, StateMessage } from '../../components/ui';
 import { useFavourites } from '../../hooks/search/useFavourites';
-import type { ScreenProps } from '../../navigation/types';
+import { useBrowseAction } from '../../navigation/useBrowseAction';
 import { spacing } from '../../theme';
 
-export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>) {
+export function FavouritesScreen() {
+  const browseAction = useBrowseAction();
   const favourites = useFavourites();
   const alertNote = (
     <View style={styles.note}>
@@ -27,10 +28,7 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>) {
             tone="accent"
             title="No favourites yet"
             message="Tap the heart on a listing to keep it here and hear when its price drops."
-            action={{
-              label: 'Browse Marketplace',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Marketplace' }),
-            }}
+            action={browseAction}
           />
         }
       />

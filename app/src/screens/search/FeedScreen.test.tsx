@@ -1,11 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { pressButton, pressElement, pressText } from '../../../../test/app/interactions';
 import { renderScreen } from '../../../../test/app/renderScreen';
 import { buildFeedPage, buildListingCard } from '../../../../test/app/searchBuilders';
-import { notificationsApi } from '../../services/notificationsApi';
+import { notificationsApi } from '../../services/api/notificationsApi';
+import { searchApi } from '../../services/api/searchApi';
 import { RequestError } from '../../services/requestError';
-import { searchApi } from '../../services/searchApi';
 import { readSearchHistory, writeSearchHistory } from '../../services/searchHistory';
 import { MarketplaceScreen, RentalsScreen } from './FeedScreen';
 
@@ -26,7 +27,6 @@ jest.spyOn(notificationsApi, 'countUnread').mockResolvedValue({ unreadCount: 0 }
 beforeEach(() => searchListings.mockResolvedValue(buildFeedPage([CARD])));
 
 const getLastQuery = () => searchListings.mock.lastCall[0].query;
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const enterSearchText = (text) => userEvent.paste(screen.getByRole('searchbox'), text);
 
 it('Acceptance check 2: Empty feed', async () => {
@@ -34,7 +34,7 @@ it('Acceptance check 2: Empty feed', async () => {
   const { navigationActions } = await renderScreen(MarketplaceScreen);
   expect(await screen.findByText('Nothing here yet — be the first to list')).toBeOnTheScreen();
   const [, emptyStateButton] = screen.getAllByRole('button', { name: 'Post' });
-  await userEvent.press(emptyStateButton);
+  await pressElement(emptyStateButton);
   expect(navigationActions).toMatchObject([{ name: 'ListingForm', params: { type: 'sale' } }]);
 });
 
@@ -126,7 +126,7 @@ describe('search history', () => {
 
   it('repeats a search with its filters', async () => {
     await openHistory();
-    await userEvent.press(await screen.findByText('lamp'));
+    await pressText('lamp');
     await waitFor(() =>
       expect(getLastQuery()).toMatchObject({ text: 'lamp', maxPriceCents: 2000 }),
     );

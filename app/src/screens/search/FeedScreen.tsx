@@ -10,7 +10,7 @@ import { ListingGrid } from '../../components/search/ListingGrid';
 import { LocationPrompt } from '../../components/search/LocationPrompt';
 import { ResultsHeading } from '../../components/search/ResultsHeading';
 import { SearchHistoryCard } from '../../components/search/SearchHistoryCard';
-import { Button, Column, Row, SearchField, StateMessage, TabScreen } from '../../components/ui';
+import { Column, PostButton, Row, SearchField, StateMessage, TabScreen } from '../../components/ui';
 import { useFeed } from '../../hooks/search/useFeed';
 import { type FeedSearch, useFeedSearch } from '../../hooks/search/useFeedSearch';
 import { useSearchHistory } from '../../hooks/search/useSearchHistory';
@@ -77,13 +77,7 @@ function FeedScreen({ type }: { type: ListingType }) {
       headerAction={
         <Row gap="sm">
           <ActivityButton />
-          <Button
-            variant="accent"
-            icon="add"
-            label="Post"
-            isCompact
-            onPress={() => navigation.navigate('ListingForm', { type })}
-          />
+          <PostButton onPress={() => navigation.navigate('ListingForm', { type })} />
         </Row>
       }
       headerContent={
@@ -109,10 +103,10 @@ function FeedScreen({ type }: { type: ListingType }) {
             )}
             <CategoryChips search={search} />
             <AppliedFilterChips search={search} />
-            {search.isNarrowed && (
+            {search.isFiltered && (
               <ResultsHeading criteria={search.criteria} correctedText={correctedText} />
             )}
-            {!search.isNarrowed && Boolean(query.data?.length) && <LocationPrompt />}
+            {!search.isFiltered && Boolean(query.data?.length) && <LocationPrompt />}
           </Column>
         }
       />
@@ -123,7 +117,7 @@ function FeedScreen({ type }: { type: ListingType }) {
 function EmptyFeed({ search }: { search: FeedSearch }) {
   const navigation = useAppNavigation();
   const { type } = search.criteria;
-  if (search.isNarrowed) {
+  if (search.isFiltered) {
     return (
       <StateMessage
         icon="search-outline"

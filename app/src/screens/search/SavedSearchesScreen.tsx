@@ -1,19 +1,17 @@
 import { SavedSearchCard } from '../../components/search/SavedSearchCard';
 import { QueryView, Screen, ScrollBody, StateMessage } from '../../components/ui';
 import { useSavedSearches } from '../../hooks/search/useSavedSearches';
-import type { ScreenProps } from '../../navigation/types';
+import { useBrowseAction } from '../../navigation/useBrowseAction';
 
-export function SavedSearchesScreen({ navigation }: ScreenProps<'SavedSearches'>) {
+export function SavedSearchesScreen() {
+  const browseAction = useBrowseAction();
   const query = useSavedSearches();
   const emptyState = (
     <StateMessage
       icon="bookmark-outline"
       title="No saved searches yet"
       message="Search for a course or an item, then tap Save search to hear about new matches."
-      action={{
-        label: 'Start a search',
-        onPress: () => navigation.popTo('Tabs', { screen: 'Marketplace' }),
-      }}
+      action={{ ...browseAction, label: 'Start a search' }}
     />
   );
 

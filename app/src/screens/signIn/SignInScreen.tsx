@@ -1,28 +1,25 @@
 import { SIGN_IN_REFUSALS, signInRefusalSchema } from '@quadside/core/signIn';
+import { SubmitButton } from '../../components/form';
 import { StepIntro } from '../../components/signIn/StepIntro';
-import { Button, ErrorBanner, ListRow, RowGroup, Screen, ScrollBody } from '../../components/ui';
+import { ListRow, RowGroup, Screen, ScrollBody } from '../../components/ui';
 import { useSignIn } from '../../hooks/signIn/useSignIn';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/requestError';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const { campus } = route.params;
-  const isOnline = useIsOnline();
   const { continueSignIn, isPending, error } = useSignIn({ navigation, route });
   const refusal = signInRefusalSchema.options.find((code) => hasErrorCode(error, code));
   const domainList = campus.emailDomains.map((domain) => `@${domain}`).join(' or ');
 
   const footer = (
-    <>
-      {!refusal && <ErrorBanner error={error} />}
-      <Button
-        label={error ? 'Try again' : 'Sign in with your school'}
-        disabled={!isOnline}
-        isLoading={isPending}
-        onPress={continueSignIn}
-      />
-    </>
+    <SubmitButton
+      error={refusal ? null : error}
+      label={error ? 'Try again' : 'Sign in with your school'}
+
+      isLoading={isPending}
+      onPress={continueSignIn}
+    />
   );
 
   return (

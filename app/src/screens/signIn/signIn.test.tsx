@@ -1,23 +1,17 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
-import {
-  act,
-  fireEvent,
-  renderAsync,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as WebBrowser from 'expo-web-browser';
 import { createHash } from 'node:crypto';
+import { pressButton } from '../../../../test/app/interactions';
 import { createTestServices } from '../../../../test/app/testServices';
 import { AppProviders } from '../../AppProviders';
 import { visitorScreens } from '../../navigation/areas/account';
 import { ScreenStack } from '../../navigation/ScreenStack';
-import { campusesApi } from '../../services/campusesApi';
+import { campusesApi } from '../../services/api/campusesApi';
+import { signInApi } from '../../services/api/signInApi';
 import { createConnectionError, RequestError } from '../../services/requestError';
-import { signInApi } from '../../services/signInApi';
 
 // expo-linking builds and parses links from the manifest, which only a native build embeds.
 jest.mock('expo-constants', () => ({
@@ -69,10 +63,6 @@ async function launchApp() {
     </AppProviders>,
   );
   return services.tokenStore;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function launchAndSignIn() {

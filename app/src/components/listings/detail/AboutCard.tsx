@@ -7,7 +7,7 @@ export function AboutCard({
 }: {
   listing: ListingDetail;
 }) {
-  const { formatDay } = useCampusFormat();
+  const { formatInlineDay } = useCampusFormat();
   return (
     <Card>
       <SectionTitle icon="document-text-outline" title="About this item" />
@@ -15,13 +15,13 @@ export function AboutCard({
         {description || 'No description was added.'}
       </Text>
       <Column>
-        {isbn && (
+        {isbn ? (
           <Text variant="small" color="muted" selectable>
             ISBN: {isbn}
           </Text>
-        )}
+        ) : null}
         <Text variant="small" color="muted">
-          Posted: {formatDay(publishedAt)}
+          Posted {formatInlineDay(publishedAt)}
         </Text>
       </Column>
     </Card>

@@ -4,9 +4,9 @@ import { useStartCheckout } from '../../../hooks/orders/useStartCheckout';
 import { useAccount } from '../../../hooks/useAccount';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { MessageButton } from '../../chat/MessageButton';
 import { Button, Row } from '../../ui';
 import { findUnavailableBanner } from './listingNotice';
-import { MessageButton } from './MessageButton';
 import { RentalActions } from './RentalActions';
 import { ViewerOrderButton } from './ViewerOrderButton';
 
@@ -31,7 +31,7 @@ function SaleActions({ listing, canOrder }: { listing: ListingDetail; canOrder: 
   const checkout = useStartCheckout();
   return (
     <Row gap="sm">
-      <MessageButton listingId={listing.id} />
+      <MessageButton variant="secondary" target={{ listingId: listing.id }} />
       {listing.viewerOrder ? (
         <ViewerOrderButton grow order={listing.viewerOrder} />
       ) : (

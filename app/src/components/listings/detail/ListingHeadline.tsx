@@ -1,9 +1,9 @@
 import { CATEGORY_LABELS, CONDITION_LABELS, type ListingDetail } from '@quadside/core/listings';
-import { computeOrderAmounts } from '@quadside/core/orders';
 import { StyleSheet } from 'react-native';
 import { useCampusFormat } from '../../../hooks/useCampusFormat';
 import { spacing } from '../../../theme';
 import { Column, Pill, Row, Text } from '../../ui';
+import { ListingPrice } from '../ListingPrice';
 
 type CardField = 'type' | 'title' | 'condition' | 'courseCode' | 'unitPriceCents';
 type DetailField = 'category' | 'depositCents' | 'agreedPriceCents';
@@ -14,12 +14,11 @@ interface ListingHeadlineProps {
 }
 
 export function ListingHeadline({ listing }: ListingHeadlineProps) {
-  const { formatPrice } = useCampusFormat();
+  const { formatPrice, formatPriceWithFee } = useCampusFormat();
   const { type, title, condition, category, courseCode, depositCents, agreedPriceCents } = listing;
   const unitPriceCents = agreedPriceCents ?? listing.unitPriceCents;
   const priceNotes = [
-    unitPriceCents > 0 &&
-      `${formatPrice(computeOrderAmounts({ unitPriceCents }).totalCents)} with fee`,
+    unitPriceCents > 0 && `${formatPriceWithFee(unitPriceCents)} with fee`,
     depositCents && `${formatPrice(depositCents)} deposit, returned`,
   ];
 
@@ -29,10 +28,7 @@ export function ListingHeadline({ listing }: ListingHeadlineProps) {
         {title}
       </Text>
       <Row wrap align="baseline" style={styles.price}>
-        <Text variant="display">
-          {unitPriceCents === 0 ? 'Free' : formatPrice(unitPriceCents)}
-          {type === 'rental' && unitPriceCents > 0 && <Text variant="label">/day</Text>}
-        </Text>
+        <ListingPrice isLarge type={type} unitPriceCents={unitPriceCents} />
         <Text variant="small" color="muted">
           {priceNotes.filter(Boolean).join(' · ')}
         </Text>
@@ -45,7 +41,7 @@ export function ListingHeadline({ listing }: ListingHeadlineProps) {
             label={`Your agreed price, was ${formatPrice(listing.unitPriceCents)}`}
           />
         )}
-        {courseCode && <Pill icon="school" label={courseCode} />}
+        {courseCode ? <Pill icon="school" label={courseCode} /> : null}
         <Pill label={`Condition: ${CONDITION_LABELS[condition]}`} tone="muted" />
         {category && <Pill label={CATEGORY_LABELS[category]} tone="muted" />}
       </Row>

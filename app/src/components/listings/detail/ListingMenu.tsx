@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useOwnerActions } from '../../../hooks/listings/useOwnerActions';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { SafetyMenu } from '../../safety/SafetyMenu';
+import { SafetyButton } from '../../safety/SafetyButton';
 import { FavouriteButton } from '../../search/FavouriteButton';
 import { ActionSheet, IconButton } from '../../ui';
 
@@ -11,30 +11,36 @@ import { ActionSheet, IconButton } from '../../ui';
 export function ListingMenu({ listing }: { listing: ListingDetail }) {
   const navigation = useAppNavigation();
   const isOwner = useAccount().id === listing.owner.id;
-  const listOwnerActions = useOwnerActions(navigation.goBack);
-  const [isOpen, setIsOpen] = useState(false);
-  const closeMenu = () => setIsOpen(false);
+  if (isOwner) return <OwnerMenu listing={listing} />;
 
   return (
     <>
-      {!isOwner && <FavouriteButton listingId={listing.id} />}
+      <FavouriteButton listingId={listing.id} />
+      <SafetyButton
+        icon="ellipsis-horizontal"
+        label="More options"
+        target={{ type: 'listing', id: listing.id }}
+        member={listing.owner}
+        onBlocked={navigation.goBack}
+      />
+    </>
+  );
+}
+
+function OwnerMenu({ listing }: { listing: ListingDetail }) {
+  const navigation = useAppNavigation();
+  const listOwnerActions = useOwnerActions(navigation.goBack);
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
       <IconButton icon="ellipsis-horizontal" label="More options" onPress={() => setIsOpen(true)} />
-      {isOwner ? (
-        <ActionSheet
-          isOpen={isOpen}
-          title="Your listing"
-          actions={listOwnerActions(listing)}
-          onClose={closeMenu}
-        />
-      ) : (
-        <SafetyMenu
-          isOpen={isOpen}
-          target={{ type: 'listing', id: listing.id }}
-          member={listing.owner}
-          onBlocked={navigation.goBack}
-          onClose={closeMenu}
-        />
-      )}
+      <ActionSheet
+        isOpen={isOpen}
+        title="Your listing"
+        actions={listOwnerActions(listing)}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

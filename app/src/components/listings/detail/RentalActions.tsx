@@ -5,9 +5,9 @@ import { useState } from 'react';
 import type { BookingState } from '../../../hooks/listings/useBooking';
 import { useStartCheckout } from '../../../hooks/orders/useStartCheckout';
 import { useCampusFormat } from '../../../hooks/useCampusFormat';
+import { MessageButton } from '../../chat/MessageButton';
 import { Button, Column, Row, Sheet, Text } from '../../ui';
 import { BookingCalendar } from './BookingCalendar';
-import { MessageButton } from './MessageButton';
 
 interface RentalActionsProps {
   listing: ListingDetail;
@@ -42,7 +42,7 @@ export function RentalActions({ listing, booking, canOrder }: RentalActionsProps
     <>
       {!isSheetOpen && summary}
       <Row gap="sm">
-        <MessageButton listingId={listing.id} />
+        <MessageButton variant="secondary" target={{ listingId: listing.id }} />
         <Button
           grow
           label="Request rental"

@@ -39,11 +39,11 @@ const NOTICES = {
     message: 'It can be booked again once it has been returned.',
     ownerMessage: 'It takes no new bookings until you mark it returned.',
   },
-  payingOff: {
+  paymentsUnavailable: {
     tone: 'warning',
     icon: 'card-outline',
     title: 'Paying in the app is turned off',
-    message: 'You can still message the owner.',
+    message: 'You can still send a message.',
     ownerMessage: 'People can message you, but they can only order free items.',
   },
 } satisfies Record<string, Notice>;
@@ -53,7 +53,7 @@ function findNotice(listing: ListingDetail, account: Account): Notice | undefine
   if (status === 'hidden' || status === 'sold' || status === 'reserved') return NOTICES[status];
   if (listing.isHeldByOther) return NOTICES.held;
   if (listing.isOverdue) return NOTICES.overdue;
-  if (!account.paymentsAvailable && !isFreeListing(listing)) return NOTICES.payingOff;
+  if (!account.paymentsAvailable && !isFreeListing(listing)) return NOTICES.paymentsUnavailable;
   return undefined;
 }
 

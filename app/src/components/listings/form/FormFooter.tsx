@@ -1,6 +1,6 @@
 import type { ListingSubmission } from '../../../hooks/listings/useSubmitListing';
+import { useIsUploadingPhotos } from '../../../hooks/photos/usePhotoUpload';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useIsUploadingPhotos } from '../../../hooks/usePhotoUpload';
 import { Button, ErrorBanner, Row, Text } from '../../ui';
 
 interface FormFooterProps {
@@ -13,7 +13,7 @@ interface FormFooterProps {
 }
 
 export function FormFooter({ submission, isPublished, hasFieldErrors, onNext }: FormFooterProps) {
-  const { save, needsPayoutSetup, publish, saveDraft } = submission;
+  const { save, needsPayoutSetup, submitForm, saveDraft } = submission;
   const isOnline = useIsOnline();
   const isUploading = useIsUploadingPhotos();
   const canSave = isOnline && !isUploading && !save.isPending;
@@ -53,7 +53,7 @@ export function FormFooter({ submission, isPublished, hasFieldErrors, onNext }: 
             label={needsPayoutSetup ? 'Set up payouts' : publishLabel}
             disabled={!canSave}
             isLoading={save.isPending && !save.variables.isDraft}
-            onPress={publish}
+            onPress={submitForm}
           />
         )}
       </Row>

@@ -6,8 +6,8 @@ import { type FormStep, useFormSteps } from '../../../hooks/listings/useFormStep
 import { useListingForm } from '../../../hooks/listings/useListingForm';
 import { useSubmitListing } from '../../../hooks/listings/useSubmitListing';
 import { type UnfinishedForm, useFormStorage } from '../../../hooks/listings/useUnfinishedForm';
-import { useIsUploadingPhotos } from '../../../hooks/usePhotoUpload';
-import { useDiscardGuard } from '../../form';
+import { useIsUploadingPhotos } from '../../../hooks/photos/usePhotoUpload';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { Banner, Button, Screen, ScrollBody } from '../../ui';
 import { DatesStep } from './DatesStep';
 import { DetailsStep } from './DetailsStep';

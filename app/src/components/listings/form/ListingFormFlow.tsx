@@ -2,12 +2,12 @@ import type { EditableListing, ListingType, OwnListing } from '@quadside/core/li
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
-import { toFormValues } from '../../../hooks/listings/listingFormValues';
 import type { FormStep } from '../../../hooks/listings/useFormSteps';
 import { useFormStorage, useUnfinishedForm } from '../../../hooks/listings/useUnfinishedForm';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useConfirm, useToast } from '../../ui';
+import { useConfirmAction, useToast } from '../../ui';
 import { ListingEditor } from './ListingEditor';
+import { toFormValues } from './listingForm';
 import { PublishedView } from './PublishedView';
 
 interface ListingFormFlowProps {
@@ -37,7 +37,7 @@ function createEditorState(
 /** Restores an unfinished form, runs the editor, and then offers to post another. */
 export function ListingFormFlow(props: ListingFormFlowProps) {
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirmAction = useConfirmAction();
   const toast = useToast();
   const [{ editorKey, ...editor }, setEditor] = useState(() => createEditorState(props));
   const [hasRestarted, setHasRestarted] = useState(false);
@@ -52,16 +52,17 @@ export function ListingFormFlow(props: ListingFormFlowProps) {
     setPublished(null);
   }
 
-  async function confirmStartOver() {
-    const isConfirmed = await confirm({
+  function confirmStartOver() {
+    return confirmAction({
       title: 'Start over?',
       message: "What you've entered here will be cleared.",
       confirmLabel: 'Clear the form',
       isDestructive: true,
+      async onConfirm() {
+        await formStorage.remove();
+        restartEditor(props);
+      },
     });
-    if (!isConfirmed) return;
-    await formStorage.remove();
-    restartEditor(props);
   }
 
   function handleSaved(saved: OwnListing) {
@@ -77,8 +78,8 @@ export function ListingFormFlow(props: ListingFormFlowProps) {
 
   if (unfinishedForm.isPending) return null;
   if (published) {
-    const postAnother = () => restartEditor({ type: published.type }, published.meetSpot);
-    return <PublishedView listing={published} onPostAnother={postAnother} />;
+    const startNextListing = () => restartEditor({ type: published.type }, published.meetSpot);
+    return <PublishedView listing={published} onPostAnother={startNextListing} />;
   }
   return (
     <ListingEditor

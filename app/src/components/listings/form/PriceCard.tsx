@@ -1,13 +1,13 @@
 import { MAX_PRICE_CENTS } from '@quadside/core/listings';
-import { computeOrderAmounts, SERVICE_FEE_PERCENT } from '@quadside/core/orders';
+import { SERVICE_FEE_PERCENT } from '@quadside/core/orders';
 import { type ListingForm, useFormPricing } from '../../../hooks/listings/useListingForm';
 import { useCampusFormat } from '../../../hooks/useCampusFormat';
 import { FormTextField, PRICE_INPUT_PROPS } from '../../form';
 import { Banner, Card, SectionTitle } from '../../ui';
 
 export function PriceCard({ form }: { form: ListingForm }) {
-  const { formatPrice } = useCampusFormat();
-  const { type, unitPriceCents, isPayingOff } = useFormPricing(form);
+  const { formatPrice, formatPriceWithFee } = useCampusFormat();
+  const { type, unitPriceCents, isPaymentUnavailable } = useFormPricing(form);
   const isRental = type === 'rental';
 
   function describePrice(): string {
@@ -15,7 +15,7 @@ export function PriceCard({ form }: { form: ListingForm }) {
       return isRental ? 'Free to borrow.' : 'Free to whoever claims it first.';
     if (unitPriceCents === null || unitPriceCents > MAX_PRICE_CENTS)
       return `You keep all of it. Enter 0 to ${isRental ? 'lend it for free' : 'give it away'}.`;
-    const total = formatPrice(computeOrderAmounts({ unitPriceCents }).totalCents);
+    const total = formatPriceWithFee(unitPriceCents);
     const payment = isRental ? `The renter pays ${total} a day` : `The buyer pays ${total}`;
     return `You get ${formatPrice(unitPriceCents)}. ${payment} with the ${SERVICE_FEE_PERCENT}% fee.`;
   }
@@ -45,7 +45,7 @@ export function PriceCard({ form }: { form: ListingForm }) {
           />
         </>
       )}
-      {isPayingOff && (
+      {isPaymentUnavailable && (
         <Banner
           tone="warning"
           icon="card-outline"

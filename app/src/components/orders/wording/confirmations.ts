@@ -1,10 +1,10 @@
 import { type Order, type OrderAction, RESPONSE_WINDOW_HOURS } from '@quadside/core/orders';
-import type { OrderFormat } from '../../../hooks/orders/useOrderFormat';
+import type { CampusFormat } from '../../../hooks/useCampusFormat';
 import type { ConfirmOptions } from '../../ui';
-import { getClaimCents, getPartner, joinSentences } from './orderFacts';
+import { getClaimCents, getPartner, joinSentences } from './orderFields';
 
 /** Returns the question to ask before each action that cannot be undone. */
-export function describeConfirmations(order: Order, { formatMoney }: OrderFormat) {
+export function describeConfirmations(order: Order, { formatMoney }: CampusFormat) {
   const { role, totalCents, depositCents, itemCents } = order;
   const partnerName = getPartner(order).displayName;
   const claimCents = getClaimCents(order);

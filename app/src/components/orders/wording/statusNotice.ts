@@ -1,8 +1,14 @@
 import { formatCalendarDate } from '@quadside/core/common';
 import { findRentalRange, getPickupOpenDate, type Order } from '@quadside/core/orders';
-import type { OrderFormat } from '../../../hooks/orders/useOrderFormat';
+import type { CampusFormat } from '../../../hooks/useCampusFormat';
 import type { IconName } from '../../ui';
-import { findOpenDispute, formatLastDay, getPartner, joinSentences } from './orderFacts';
+import {
+  findOpenDispute,
+  formatLastDay,
+  getPartner,
+  getPayoutCents,
+  joinSentences,
+} from './orderFields';
 
 /** Where an order stands: what happens next, who acts and by when. */
 export interface StatusNotice {
@@ -14,19 +20,29 @@ export interface StatusNotice {
   countdownSuffix?: string;
 }
 
-interface Wording extends OrderFormat {
+interface NoticeContext extends CampusFormat {
   isBuyer: boolean;
   partnerName: string;
   deadline: string;
 }
 
-function describeAwaitingPickup(order: Order, wording: Wording): StatusNotice {
-  const { isBuyer, partnerName, deadline, formatMoney, getToday } = wording;
+function describeAwaitingPickup(order: Order, context: NoticeContext): StatusNotice {
+  const { isBuyer, partnerName, deadline, formatMoney, getToday } = context;
   const range = findRentalRange(order);
   const heldSentence =
     order.totalCents > 0 &&
     `Your ${formatMoney(order.totalCents)} is held until ${range ? 'the rental ends' : 'pickup'}.`;
 
+  if (order.isItemOverdueElsewhere) {
+    const message =
+      'The item may not be back in time. Cancelling before pickup refunds everything.';
+    return {
+      tone: 'warning',
+      icon: 'alarm-outline',
+      title: 'The previous renter is late',
+      message,
+    };
+  }
   if (!isBuyer) {
     const message = `${partnerName} has until ${deadline} to pick it up.`;
     return { tone: 'brand', icon: 'time-outline', title: 'Awaiting pickup', message };
@@ -56,7 +72,7 @@ function describeAwaitingPickup(order: Order, wording: Wording): StatusNotice {
 
 function describeRentalInUse(
   order: Order,
-  { isBuyer, partnerName, deadline }: Wording,
+  { isBuyer, partnerName, deadline }: NoticeContext,
 ): StatusNotice {
   const lastDay = formatLastDay(order);
   if (order.returnClaimedAt) {
@@ -91,8 +107,8 @@ function describeRentalInUse(
   };
 }
 
-function describeReturned(order: Order, wording: Wording): StatusNotice {
-  const { isBuyer, partnerName, deadline, formatPrice } = wording;
+function describeReturned(order: Order, context: NoticeContext): StatusNotice {
+  const { isBuyer, partnerName, deadline, formatPrice } = context;
   const notice = { tone: 'brand', icon: 'refresh', title: 'Returned' } as const;
   if (order.depositCents === 0) {
     const message = `The rental completes on ${deadline}, unless one of you opens a dispute.`;
@@ -110,7 +126,7 @@ function describeReturned(order: Order, wording: Wording): StatusNotice {
 
 function describeDisputed(
   order: Order,
-  { isBuyer, partnerName, formatMoney }: Wording,
+  { isBuyer, partnerName, formatMoney }: NoticeContext,
 ): StatusNotice {
   const dispute = findOpenDispute(order);
   const canAnswer = order.actions.includes('answer_dispute');
@@ -136,13 +152,16 @@ function describeDisputed(
 }
 
 /** Says where the reader's money went, for an order that has ended. */
-function describeSettlement({ funds, transfers }: Order, wording: Wording): string {
-  const { isBuyer, partnerName, formatMoney } = wording;
+function describeSettlement(order: Order, context: NoticeContext): string {
+  const { funds, transfers } = order;
+  const { isBuyer, partnerName, formatMoney } = context;
   const refund = formatMoney(funds.refundedCents);
   if (!isBuyer) {
+    const overpaidCents = getPayoutCents(order) - funds.sellerCents;
     return joinSentences(
       funds.sellerCents > 0 && `You earned ${formatMoney(funds.sellerCents)}.`,
       funds.refundedCents > 0 && `${partnerName} gets ${refund} back.`,
+      overpaidCents > 0 && `${formatMoney(overpaidCents)} comes out of your later payouts.`,
     );
   }
   if (funds.refundedCents === 0) return '';
@@ -151,8 +170,8 @@ function describeSettlement({ funds, transfers }: Order, wording: Wording): stri
     : `${refund} was refunded to your card.`;
 }
 
-function describeCompleted(order: Order, wording: Wording): StatusNotice {
-  const { isBuyer, partnerName, deadline } = wording;
+function describeCompleted(order: Order, context: NoticeContext): StatusNotice {
+  const { isBuyer, partnerName, deadline } = context;
   const isHandedOverSale = order.timeline.at(-1)?.action === 'complete_sale';
   const handover = isBuyer
     ? "It's yours."
@@ -163,7 +182,7 @@ function describeCompleted(order: Order, wording: Wording): StatusNotice {
     title: isHandedOverSale ? 'Picked up' : 'All settled',
     message: joinSentences(
       isHandedOverSale ? handover : `This ${order.kind} is complete.`,
-      describeSettlement(order, wording),
+      describeSettlement(order, context),
       isBuyer &&
         order.actions.includes('open_dispute') &&
         `If something is wrong, open a dispute by ${deadline}.`,
@@ -171,7 +190,7 @@ function describeCompleted(order: Order, wording: Wording): StatusNotice {
   };
 }
 
-function describeCanceller({ timeline, role }: Order, partnerName: string): string {
+function describeCancellation({ timeline, role }: Order, partnerName: string): string {
   const actor = timeline.find(({ action }) => action === 'cancel')?.actor;
   if (!actor) return 'Checkout ended before the payment went through.';
   if (actor === 'timer') return "It wasn't picked up in time.";
@@ -179,8 +198,8 @@ function describeCanceller({ timeline, role }: Order, partnerName: string): stri
   return `${actor === role ? 'You' : partnerName} cancelled it.`;
 }
 
-export function describeStatus(order: Order, format: OrderFormat): StatusNotice {
-  const wording: Wording = {
+export function describeStatus(order: Order, format: CampusFormat): StatusNotice {
+  const context: NoticeContext = {
     ...format,
     isBuyer: order.role === 'buyer',
     partnerName: getPartner(order).displayName,
@@ -188,7 +207,7 @@ export function describeStatus(order: Order, format: OrderFormat): StatusNotice 
   };
 
   function describeReversal(title: string, cause: string): StatusNotice {
-    const message = joinSentences(cause, describeSettlement(order, wording));
+    const message = joinSentences(cause, describeSettlement(order, context));
     return { tone: 'muted', icon: 'arrow-undo-outline', title, message };
   }
 
@@ -198,17 +217,17 @@ export function describeStatus(order: Order, format: OrderFormat): StatusNotice 
       return { tone: 'warning', icon: 'time-outline', title: 'In checkout', message };
     }
     case 'paid':
-      return describeAwaitingPickup(order, wording);
+      return describeAwaitingPickup(order, context);
     case 'picked_up':
-      return describeRentalInUse(order, wording);
+      return describeRentalInUse(order, context);
     case 'returned':
-      return describeReturned(order, wording);
+      return describeReturned(order, context);
     case 'disputed':
-      return describeDisputed(order, wording);
+      return describeDisputed(order, context);
     case 'completed':
-      return describeCompleted(order, wording);
+      return describeCompleted(order, context);
     case 'cancelled':
-      return describeReversal('Order cancelled', describeCanceller(order, wording.partnerName));
+      return describeReversal('Order cancelled', describeCancellation(order, context.partnerName));
     case 'refunded':
       return describeReversal('Order refunded', 'A moderator decided on a full refund.');
   }

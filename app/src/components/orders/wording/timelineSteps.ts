@@ -5,8 +5,8 @@ import {
   RESPONSE_WINDOW_HOURS,
   type TimelineEvent,
 } from '@quadside/core/orders';
-import type { OrderFormat } from '../../../hooks/orders/useOrderFormat';
-import { formatLastDay } from './orderFacts';
+import type { CampusFormat } from '../../../hooks/useCampusFormat';
+import { formatLastDay } from './orderFields';
 
 export interface TimelineStep {
   title: string;
@@ -37,7 +37,7 @@ function describeActor(order: TimelineOrder, { action, actor }: TimelineEvent): 
 function describeEvent(
   order: TimelineOrder,
   event: TimelineEvent,
-  format: OrderFormat,
+  format: CampusFormat,
 ): TimelineStep {
   const isFreeReservation = event.action === 'pay' && order.totalCents === 0;
   const details = [format.formatTimestamp(event.createdAt), describeActor(order, event)];
@@ -49,16 +49,18 @@ function describeEvent(
 }
 
 function describeCompletion(order: TimelineOrder, deadline: string): string {
-  if (order.kind === 'sale')
-    return order.totalCents > 0
-      ? `Paid out to ${getPartyName(order, 'seller')}`
-      : 'Right after pickup';
+  if (order.kind === 'sale') {
+    if (order.totalCents === 0) return 'Right after pickup';
+    return order.role === 'seller'
+      ? "You're paid at pickup"
+      : `${order.seller.displayName} is paid at pickup`;
+  }
   const time =
     order.status === 'returned' ? deadline : `${RESPONSE_WINDOW_HOURS} hours after return`;
   return order.depositCents > 0 ? `Deposit goes back ${time}` : time;
 }
 
-function listRemainingSteps(order: TimelineOrder, format: OrderFormat): StepText[] {
+function listRemainingSteps(order: TimelineOrder, format: CampusFormat): StepText[] {
   const deadline = format.formatDeadline(order.deadlineAt);
   const timeoutResult = order.totalCents > 0 ? 'Refunded' : 'Cancelled';
   const pickupStep = {
@@ -87,7 +89,7 @@ function listRemainingSteps(order: TimelineOrder, format: OrderFormat): StepText
 }
 
 /** Lists what has happened to `order`, then the steps that remain. */
-export function listTimelineSteps(order: TimelineOrder, format: OrderFormat): TimelineStep[] {
+export function listTimelineSteps(order: TimelineOrder, format: CampusFormat): TimelineStep[] {
   return [
     ...order.timeline.map((event) => describeEvent(order, event, format)),
     ...listRemainingSteps(order, format).map((step, index): TimelineStep => ({

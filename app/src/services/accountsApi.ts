@@ -1,4 +1,0 @@
-import { accountEndpoints } from '@quadside/core/accounts';
-import { createApi } from './apiClient';
-
-export const accountsApi = createApi(accountEndpoints);

@@ -1,0 +1,4 @@
+import { accountEndpoints } from '@quadside/core/accounts';
+import { createApi } from '../apiClient';
+
+export const accountsApi = createApi(accountEndpoints);

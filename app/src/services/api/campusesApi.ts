@@ -1,0 +1,4 @@
+import { campusEndpoints } from '@quadside/core/campuses';
+import { createApi } from '../apiClient';
+
+export const campusesApi = createApi(campusEndpoints);

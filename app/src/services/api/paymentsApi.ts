@@ -1,0 +1,4 @@
+import { paymentEndpoints } from '@quadside/core/payments';
+import { createApi } from '../apiClient';
+
+export const paymentsApi = createApi(paymentEndpoints);

@@ -1,0 +1,4 @@
+import { reviewEndpoints } from '@quadside/core/reviews';
+import { createApi } from '../apiClient';
+
+export const reviewsApi = createApi(reviewEndpoints);

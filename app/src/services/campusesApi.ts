@@ -1,4 +1,0 @@
-import { campusEndpoints } from '@quadside/core/campuses';
-import { createApi } from './apiClient';
-
-export const campusesApi = createApi(campusEndpoints);

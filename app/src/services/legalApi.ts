@@ -1,4 +1,0 @@
-import { legalEndpoints } from '@quadside/core/legal';
-import { createApi } from './apiClient';
-
-export const legalApi = createApi(legalEndpoints);

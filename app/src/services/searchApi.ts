@@ -1,4 +1,0 @@
-import { searchEndpoints } from '@quadside/core/search';
-import { createApi } from './apiClient';
-
-export const searchApi = createApi(searchEndpoints);
