@@ -1,8 +1,8 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import { createLogger } from '@quadside/server/platform/logger';
 import { parseSettings } from '@quadside/server/platform/settings';
 import { startServer } from '@quadside/server/startServer';
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import prettyPrint from 'pino-pretty';
 import { startControlPage } from './controlPage';
 import { linkIdentityProvider } from './identityProvider/linkIdentityProvider';
@@ -13,7 +13,7 @@ import { startLocalProcessor } from './processor/startLocalProcessor';
 import { seedOnce } from './seed/seedOnce';
 import type { ServiceAddress } from './serviceAddress';
 
-export interface DevStackOptions {
+interface DevStackOptions {
   databaseUrl: string;
   smtpUrl: string;
   previewUrl: string;

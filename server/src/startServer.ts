@@ -21,7 +21,7 @@ import { createClientEventRouter, createSocketServer } from './transport/socketS
 // One connection listens and one publishes. With more, the adapter can reorder events.
 const ADAPTER_POOL_SIZE = 2;
 
-export interface ServerOptions {
+interface ServerOptions {
   settings: Settings;
   payments?: Payments;
   clock?: Clock;

@@ -2,7 +2,6 @@ import { chatEndpoints } from '@quadside/core/chat';
 import { housingEndpoints } from '@quadside/core/housing';
 import { listingEndpoints } from '@quadside/core/listings';
 import { safetyEndpoints } from '@quadside/core/moderation';
-import { notificationEndpoints } from '@quadside/core/notifications';
 import { requestEndpoints } from '@quadside/core/requests';
 import { reviewEndpoints } from '@quadside/core/reviews';
 import { searchEndpoints } from '@quadside/core/search';
@@ -142,7 +141,7 @@ describe.each([
     ).rejects.toMatchObject(NOT_FOUND);
   });
 
-  it('raises no alert for a saved search, a request or a price drop', async () => {
+  it('sends no alert for a saved search, a request or a price drop', async () => {
     const { owner, viewer, listing } = await createPair();
     const unblockedMember = await server.createMember({ campusId: owner.campusId });
     for (const member of [viewer, unblockedMember]) {
@@ -159,9 +158,8 @@ describe.each([
     await publishListing(owner, { title: 'Kettle' });
     await server.runSweeps();
 
-    const listAlerts = (member) => listItems(member, notificationEndpoints.listNotifications);
-    expect(await listAlerts(unblockedMember)).toHaveLength(3);
-    expect(await listAlerts(viewer)).toEqual([]);
+    expect(await listNotifications(unblockedMember)).toHaveLength(3);
+    expect(await listNotifications(viewer)).toEqual([]);
   });
 
   it('refuses a message on a socket that was already open', async () => {

@@ -22,10 +22,10 @@ export async function createCallers(
   };
 }
 
-export type CallerKind = keyof Awaited<ReturnType<typeof createCallers>>;
+type CallerKind = keyof Awaited<ReturnType<typeof createCallers>>;
 
 /** `allowed` stands for any status below 400. */
-export type Outcome = 'allowed' | number;
+type Outcome = 'allowed' | number;
 
 export type Policy = Record<CallerKind, Outcome>;
 

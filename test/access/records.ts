@@ -1,5 +1,6 @@
 import { DAY_MS } from '@quadside/core/common';
 import { searchEndpoints } from '@quadside/core/search';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { makeOffer, openThread, proposeMeetup, sendMessage } from '../support/chat';
 import { insertStreetTable, publishHousing } from '../support/housing';
 import { publishListing } from '../support/listings';
@@ -35,7 +36,7 @@ export async function createRecords(server: TestServer, payments: TestPayments) 
   const message = await sendMessage(partner, thread.id, PRIVATE_TEXT);
   const offer = await makeOffer(partner, thread.id, 3000);
   const meetupProposal = {
-    startsAt: new Date(server.clock.now().getTime() + DAY_MS).toISOString(),
+    startsAt: addMilliseconds(server.clock.now(), DAY_MS).toISOString(),
     spot: 'Main library',
   };
   const meetup = await proposeMeetup(partner, thread.id, meetupProposal);

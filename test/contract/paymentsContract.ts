@@ -1,9 +1,9 @@
-import type { Payments, SavedCard } from '@quadside/server/payments/payments';
 import { randomUUID } from 'node:crypto';
+import type { Payments, SavedCard } from '@quadside/server/payments/payments';
 import { describe, expect, it } from 'vitest';
 
 /** A `Payments` implementation, with the steps that a member would take on the processor's pages. */
-export interface PaymentsFixture {
+interface PaymentsFixture {
   payments: Payments;
   addCard(userId: string, behavior: 'succeeds' | 'declines'): Promise<SavedCard>;
   enablePayouts(sellerId: string): Promise<unknown>;

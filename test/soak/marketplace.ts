@@ -1,7 +1,7 @@
+import { randomInt } from 'node:crypto';
 import { addCalendarDays, getCalendarDate } from '@quadside/core/common';
 import { orderEndpoints } from '@quadside/core/orders';
 import type { Database } from '@quadside/server/platform/database';
-import { randomInt } from 'node:crypto';
 import { insertCampus, insertMember } from '../support/accounts';
 import { publishListing } from '../support/listings';
 import { buildDecision, DECISION_TYPES, ignoreRefusal, sendAction } from '../support/orderActions';
@@ -12,7 +12,7 @@ import { pickItem, pickWeighted } from './random';
 
 const MEMBER_COUNT = 200;
 const MAX_STEPS_PER_ORDER = 8;
-/** After each step, the chance that both parties go silent and leave the order to its timers. */
+/** After each step, the probability that both parties stop and leave the order to its timers. */
 const ABANDON_PROBABILITY = 0.08;
 const LISTING_REUSE_PROBABILITY = 0.3;
 const CARD_WEIGHTS = { succeeds: 7, declines: 2, slow: 1 };
@@ -39,12 +39,12 @@ export async function createMarketplace(db: Database, cluster: Cluster, payments
   const moderator = await createMember({ role: 'moderator' });
   const members = [];
   while (members.length < MEMBER_COUNT) members.push(await createMember());
-  const offerings = [];
+  const sellerListings = [];
   const orderIds = new Set<string>();
 
-  async function pickOffering() {
-    if (offerings.length > 0 && Math.random() < LISTING_REUSE_PROBABILITY)
-      return pickItem(offerings.slice(-MEMBER_COUNT));
+  async function pickListing() {
+    if (sellerListings.length > 0 && Math.random() < LISTING_REUSE_PROBABILITY)
+      return pickItem(sellerListings.slice(-MEMBER_COUNT));
     const seller = pickItem(members);
     const listing = await publishListing(seller, {
       type: pickItem(['sale', 'rental']),
@@ -52,7 +52,7 @@ export async function createMarketplace(db: Database, cluster: Cluster, payments
       depositCents: randomInt(5) === 0 ? 0 : randomInt(20_000),
       photoIds: [seller.listingPhotoId],
     });
-    offerings.push({ seller, listing });
+    sellerListings.push({ seller, listing });
     return { seller, listing };
   }
 
@@ -71,7 +71,7 @@ export async function createMarketplace(db: Database, cluster: Cluster, payments
     return { order, buyer, seller, listing };
   }
 
-  async function performMove(trade, order, { role, action }) {
+  async function performAction(trade, order, { role, action }) {
     const fraction = Math.random();
     if (role === 'moderator') {
       const decision = buildDecision(order, pickItem(DECISION_TYPES), fraction);
@@ -84,16 +84,20 @@ export async function createMarketplace(db: Database, cluster: Cluster, payments
   }
 
   /** Performs one offered action, or two at the same time. Returns false if none is offered. */
-  async function takeRandomStep(trade) {
+  async function runRandomStep(trade) {
     const views = await Promise.all([readOrder(trade, 'seller'), readOrder(trade, 'buyer')]);
     const [order] = views;
-    const moves = views.flatMap(({ role, actions }) =>
+    const allowedActions = views.flatMap(({ role, actions }) =>
       actions.flatMap((action) => Array(ACTION_WEIGHTS[action] ?? 1).fill({ role, action })),
     );
-    if (order.status === 'disputed') moves.push({ role: 'moderator' });
-    if (moves.length === 0) return false;
-    const chosenMoves = Array.from({ length: pickItem([1, 1, 2]) }, () => pickItem(moves));
-    await Promise.all(chosenMoves.map((move) => ignoreRefusal(performMove(trade, order, move))));
+    if (order.status === 'disputed') allowedActions.push({ role: 'moderator' });
+    if (allowedActions.length === 0) return false;
+    const chosenActions = Array.from({ length: pickItem([1, 1, 2]) }, () =>
+      pickItem(allowedActions),
+    );
+    await Promise.all(
+      chosenActions.map((action) => ignoreRefusal(performAction(trade, order, action))),
+    );
     return true;
   }
 
@@ -101,11 +105,13 @@ export async function createMarketplace(db: Database, cluster: Cluster, payments
   async function runTrade() {
     let trade;
     while (!trade) {
-      const offering = await pickOffering();
-      trade = (await Promise.all([startCheckout(offering), startCheckout(offering)])).find(Boolean);
+      const sellerListing = await pickListing();
+      trade = (
+        await Promise.all([startCheckout(sellerListing), startCheckout(sellerListing)])
+      ).find(Boolean);
     }
     for (let stepCount = 0; stepCount < MAX_STEPS_PER_ORDER; stepCount++) {
-      if (!(await takeRandomStep(trade)) || Math.random() < ABANDON_PROBABILITY) return;
+      if (!(await runRandomStep(trade)) || Math.random() < ABANDON_PROBABILITY) return;
     }
   }
 

@@ -1,8 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { accountEndpoints } from '@quadside/core/accounts';
 import { DAY_MS } from '@quadside/core/common';
 import { notificationEndpoints } from '@quadside/core/notifications';
 import { searchEndpoints } from '@quadside/core/search';
-import { randomBytes } from 'node:crypto';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { openThread, proposeMeetup, sendMessage } from './chat';
 import { insertStreetTable, publishHousing } from './housing';
 import { publishListing } from './listings';
@@ -47,7 +48,7 @@ export async function createActiveMember(
   const otherListing = await publishListing(trade.seller);
   const thread = await openThread(member, { listingId: otherListing.id });
   await sendMessage(member, thread.id, { kind: 'photo', photoId: chatPhoto.id });
-  const startsAt = new Date(server.clock.now().getTime() + DAY_MS).toISOString();
+  const startsAt = addMilliseconds(server.clock.now(), DAY_MS).toISOString();
   await proposeMeetup(member, thread.id, { startsAt, spot: marker });
   await sendMessage(member, thread.id, marker);
 

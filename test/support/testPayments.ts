@@ -3,10 +3,10 @@ import type { TransferKind } from '@quadside/core/payments';
 import type { Payments } from '@quadside/server/payments/payments';
 import { createProcessor } from '../../dev/server/processor/processor';
 
-export type PaymentsMethod = keyof Payments;
+type PaymentsMethod = keyof Payments;
 
 /** `fail` rejects before the processor acts. `lose_reply` rejects after it has acted. */
-export type Fault = 'fail' | 'lose_reply';
+type Fault = 'fail' | 'lose_reply';
 
 type Interceptor = (performCall: () => Promise<unknown>) => Promise<unknown>;
 
@@ -37,7 +37,7 @@ export function createTestPayments({ slowCardDelayMs = DAY_MS } = {}) {
   let scriptedCalls: { method: PaymentsMethod; intercept: Interceptor }[] = [];
   let chooseFault: ((method: PaymentsMethod) => Fault | undefined) | undefined;
 
-  function takeInterceptor(method: PaymentsMethod): Interceptor | undefined {
+  function dequeueInterceptor(method: PaymentsMethod): Interceptor | undefined {
     const index = scriptedCalls.findIndex((call) => call.method === method);
     if (index >= 0) return scriptedCalls.splice(index, 1)[0]?.intercept;
     const fault = chooseFault?.(method);
@@ -48,7 +48,7 @@ export function createTestPayments({ slowCardDelayMs = DAY_MS } = {}) {
   for (const method of Object.keys(payments) as PaymentsMethod[]) {
     Reflect.set(payments, method, (...args: unknown[]) => {
       const performCall = () => Reflect.apply(processor.payments[method], undefined, args);
-      const intercept = takeInterceptor(method);
+      const intercept = dequeueInterceptor(method);
       return intercept ? intercept(performCall) : performCall();
     });
   }

@@ -11,7 +11,7 @@ export const TRUST_TIER_LABELS: Record<TrustTier, string> = {
 
 export const UPHELD_REPORTS_PER_DEMOTION = 3;
 
-export interface TierRequirement {
+interface TierRequirement {
   needsCompleteProfile: boolean;
   minTrades: number;
   minRating: number;
@@ -40,12 +40,15 @@ function meetsRequirement(record: TrustRecord, requirement: TierRequirement): bo
   );
 }
 
+export function countDemotions({ upheldReportCount }: TrustRecord): number {
+  return Math.floor(upheldReportCount / UPHELD_REPORTS_PER_DEMOTION);
+}
+
 /** Returns the highest earned tier, lowered by one for every three upheld reports. */
 export function computeTrustTier(record: TrustRecord): TrustTier {
   const earnedTiers = TRUST_TIERS.filter((tier) =>
     meetsRequirement(record, TIER_REQUIREMENTS[tier]),
   );
   const earnedIndex = TRUST_TIERS.indexOf(earnedTiers.at(-1) ?? 'new');
-  const demotionCount = Math.floor(record.upheldReportCount / UPHELD_REPORTS_PER_DEMOTION);
-  return TRUST_TIERS[earnedIndex - demotionCount] ?? 'new';
+  return TRUST_TIERS[earnedIndex - countDemotions(record)] ?? 'new';
 }

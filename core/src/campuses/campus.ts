@@ -4,7 +4,7 @@ import { coordinatesSchema, defineEndpoint, idSchema } from '../common';
 /** A labelled point where two members meet. */
 export const meetSpotSchema = coordinatesSchema.extend({ label: z.string() });
 
-export const campusSummarySchema = z.object({
+const campusSummarySchema = z.object({
   id: idSchema,
   name: z.string(),
   city: z.string(),

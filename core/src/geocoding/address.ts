@@ -15,7 +15,7 @@ export const addressTextSchema = createTextSchema({
   requiredMessage: 'Enter the street address.',
 });
 
-export const geocodedAddressSchema = coordinatesSchema.extend({
+const geocodedAddressSchema = coordinatesSchema.extend({
   placeId: z.string(),
   /** The address in standard form: "655 Princess St, Unit 4". */
   address: z.string(),

@@ -77,7 +77,7 @@ const ALLOWED_PHRASE_PATTERNS = [
   /\bweed (whacker|wacker|trimmer|eater|puller)s?\b/g,
 ];
 
-export interface ProhibitedMatch {
+interface ProhibitedMatch {
   label: string;
   term: string;
 }

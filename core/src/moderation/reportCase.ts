@@ -15,7 +15,7 @@ export const reportCaseSummarySchema = z.object({
   firstReportedAt: timestampSchema,
 });
 
-export const memberHistorySchema = z.object({
+const memberHistorySchema = z.object({
   member: memberSummarySchema,
   joinedAt: timestampSchema,
   isSuspended: z.boolean(),

@@ -9,7 +9,7 @@ import {
 export const MAX_BOOKING_LEAD_DAYS = 90;
 export const DATES_TAKEN_MESSAGE = 'Some of those days are taken. Choose other dates.';
 
-export interface BookingRules {
+interface BookingRules {
   /** The current date in the campus time zone. */
   today: CalendarDate;
   minDays: number;

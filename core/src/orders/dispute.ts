@@ -23,7 +23,7 @@ export const DISPUTE_REASONS = [
   'overdue',
   'suspension',
 ] as const;
-export type DisputeReason = (typeof DISPUTE_REASONS)[number];
+type DisputeReason = (typeof DISPUTE_REASONS)[number];
 
 export const DISPUTE_REASON_LABELS: Record<DisputeReason, string> = {
   not_as_described: 'Not as described',

@@ -15,7 +15,7 @@ interface PricingInput {
 }
 
 /** Returns the buyer's service fee, rounded half up. */
-export function computeFeeCents(itemCents: number): number {
+function computeFeeCents(itemCents: number): number {
   return Math.round((itemCents * SERVICE_FEE_PERCENT) / 100);
 }
 

@@ -4,8 +4,8 @@ import { ORDER_ACTIONS, ORDER_TRANSITIONS, type OrderAction } from './transition
 
 export type { OrderState };
 
-/** A passed deadline ends the parties' turn and starts the timer's, whenever the sweep runs. */
-function isActorInTime({ deadline }: OrderState, actor: OrderActor): boolean {
+/** After the deadline, the timer may act and the parties may not, whenever the sweep runs. */
+function isAllowedByDeadline({ deadline }: OrderState, actor: OrderActor): boolean {
   if (actor === 'timer') return deadline === 'passed';
   if (actor === 'buyer' || actor === 'seller') return deadline !== 'passed';
   return true;
@@ -20,7 +20,7 @@ export function isActionAllowed(
   return (
     from.includes(state.status) &&
     actors.includes(actor) &&
-    isActorInTime(state, actor) &&
+    isAllowedByDeadline(state, actor) &&
     guards.every((guard) => guard(state, actor, action))
   );
 }

@@ -1,7 +1,7 @@
 import * as guards from './guards';
 import type { OrderActor, OrderStatus } from './status';
 
-export interface OrderTransition {
+interface OrderTransition {
   from: readonly OrderStatus[];
   /** `previous` is the status before the open dispute. When omitted, the status is unchanged. */
   to?: OrderStatus | 'previous';

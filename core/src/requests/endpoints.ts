@@ -13,7 +13,7 @@ import { itemRequestSchema, REQUEST_TITLE_MAX_LENGTH, requestInputSchema } from 
 export const REQUEST_SCOPES = ['open', 'mine'] as const;
 export type RequestScope = (typeof REQUEST_SCOPES)[number];
 
-export const requestQuerySchema = pageQuerySchema.extend({
+const requestQuerySchema = pageQuerySchema.extend({
   scope: z.enum(REQUEST_SCOPES).default('open'),
   text: createTextSchema({ maxLength: REQUEST_TITLE_MAX_LENGTH }).default(''),
 });

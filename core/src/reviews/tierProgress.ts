@@ -1,10 +1,10 @@
 import {
   computeTrustTier,
+  countDemotions,
   TIER_REQUIREMENTS,
   TRUST_TIERS,
   type TrustRecord,
   type TrustTier,
-  UPHELD_REPORTS_PER_DEMOTION,
 } from '../accounts';
 
 export interface TierGoal {
@@ -13,7 +13,7 @@ export interface TierGoal {
   required: number;
 }
 
-export interface NextTier {
+interface NextTier {
   tier: TrustTier;
   goals: TierGoal[];
 }
@@ -24,9 +24,8 @@ export interface NextTier {
  */
 export function getNextTier(record: TrustRecord): NextTier | null {
   const nextIndex = TRUST_TIERS.indexOf(computeTrustTier(record)) + 1;
-  const demotionCount = Math.floor(record.upheldReportCount / UPHELD_REPORTS_PER_DEMOTION);
   const tier = TRUST_TIERS[nextIndex];
-  const tierToEarn = TRUST_TIERS[nextIndex + demotionCount];
+  const tierToEarn = TRUST_TIERS[nextIndex + countDemotions(record)];
   if (!tier || !tierToEarn) return null;
 
   const { needsCompleteProfile, minTrades, minRating } = TIER_REQUIREMENTS[tierToEarn];

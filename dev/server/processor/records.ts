@@ -47,7 +47,7 @@ export function createMemoryCollection<Value>(entries: [string, Value][] = []): 
 
 export type ProcessorRecords = ReturnType<typeof createRecords>;
 
-/** Returns the processor's own books. By default they are kept in memory only. */
+/** Returns the processor's own records. By default they are kept in memory only. */
 export function createRecords(openCollection: CollectionFactory = () => createMemoryCollection()) {
   return {
     cardsByUserId: openCollection<CardRecord[]>('cards'),

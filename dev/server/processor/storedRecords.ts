@@ -2,7 +2,7 @@ import { createPool } from '@quadside/server/platform/database';
 import { createLogger } from '@quadside/server/platform/logger';
 import { createMemoryCollection, createRecords } from './records';
 
-// A separate schema keeps the processor's books apart from the server's tables, and dropping the
+// A separate schema keeps the processor's records apart from the server's tables, and dropping the
 // development database resets both.
 const CREATE_TABLE = `
   create schema if not exists local_processor;

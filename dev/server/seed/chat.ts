@@ -1,16 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import type { MessageContent, ThreadTarget } from '@quadside/core/chat';
 import { addCalendarDays, getCalendarDate, getZonedInstant } from '@quadside/core/common';
-import { proposeMeetup } from '@quadside/server/chat/meetups';
-import { makeOffer } from '@quadside/server/chat/offers';
-import { openThread } from '@quadside/server/chat/openThread';
-import { markThreadRead } from '@quadside/server/chat/readMarks';
-import { sendMessage } from '@quadside/server/chat/sendMessage';
+import { proposeMeetup } from '@quadside/server/chat/meetups/meetups';
+import { markThreadRead } from '@quadside/server/chat/messages/readMarks';
+import { sendMessage } from '@quadside/server/chat/messages/sendMessage';
+import { makeOffer } from '@quadside/server/chat/offers/offers';
 import { threadMembers } from '@quadside/server/chat/tables';
+import { openThread } from '@quadside/server/chat/threads/openThread';
 import { housingListings } from '@quadside/server/housing/tables';
 import { getFirstRow } from '@quadside/server/platform/database';
 import { requests } from '@quadside/server/requests/tables';
 import { and, eq } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import { getSeedListing } from './listings';
 import type { MemberKey } from './members';
 import { backdateContext, getSessionUser, type Seed } from './seed';
@@ -20,7 +20,7 @@ const HOURS_BETWEEN_MESSAGES = 0.06;
 type Action = string | MessageContent | { kind: 'offer'; cents: number } | { kind: 'meetup' };
 type Turn = [sender: MemberKey, ...actions: Action[]];
 
-/** Plays `turns`. Each sender first reads the thread, so only the last turn stays unread. */
+/** Sends `turns`. Each sender first reads the thread, so only the last turn stays unread. */
 async function seedThread(seed: Seed, target: ThreadTarget, hoursAgo: number, turns: Turn[]) {
   const { timeZone } = seed.campus;
   const [opener] = getFirstRow(turns);

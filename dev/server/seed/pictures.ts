@@ -1,8 +1,3 @@
-import type { Photo, PhotoVisibility } from '@quadside/core/media';
-import type { UserRow } from '@quadside/server/accounts/tables';
-import type { Context } from '@quadside/server/context';
-import { type EncodedPhoto, encodePhoto } from '@quadside/server/media/imageEncoding';
-import { savePhoto } from '@quadside/server/media/uploads';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
@@ -10,6 +5,11 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { deserialize, serialize } from 'node:v8';
+import type { Photo, PhotoVisibility } from '@quadside/core/media';
+import type { UserRow } from '@quadside/server/accounts/tables';
+import type { Context } from '@quadside/server/context';
+import { type EncodedPhoto, encodePhoto } from '@quadside/server/media/imageEncoding';
+import { savePhoto } from '@quadside/server/media/uploads';
 import sharp from 'sharp';
 
 const require = createRequire(import.meta.url);
@@ -19,7 +19,7 @@ const CACHE_DIRECTORY = fileURLToPath(
 );
 const BACKGROUNDS = ['#FDE7D6', '#DCF0E4', '#E7E2FB', '#DAEAFA', '#FCE1EA', '#FBF1CC'];
 
-export interface Picture {
+interface Picture {
   /** One to three names from @iconify-json/fluent-emoji, drawn side by side. */
   icons: string[];
   /** Any integer. It selects one of the background colours. */

@@ -1,10 +1,10 @@
-import { listingInputSchema } from '@quadside/core/listings';
-import { openThread } from '@quadside/server/chat/openThread';
-import { sendMessage } from '@quadside/server/chat/sendMessage';
-import { saveListing } from '@quadside/server/listings/saveListing';
-import { decideReportCase } from '@quadside/server/moderation/caseDecision';
-import { createReport } from '@quadside/server/moderation/reports';
 import { randomUUID } from 'node:crypto';
+import { listingInputSchema } from '@quadside/core/listings';
+import { sendMessage } from '@quadside/server/chat/messages/sendMessage';
+import { openThread } from '@quadside/server/chat/threads/openThread';
+import { saveListing } from '@quadside/server/listings/saveListing';
+import { decideReportCase } from '@quadside/server/moderation/decisions/caseDecision';
+import { createReport } from '@quadside/server/moderation/reports/reports';
 import { getSeedListing } from './listings';
 import type { MemberKey } from './members';
 import { uploadPicture } from './pictures';

@@ -31,6 +31,6 @@ export async function seedSearches(seed: Seed): Promise<void> {
   for (const [index, search] of SAVED_SEARCHES.entries())
     await saveSearch(backdateContext(context, SEARCH_AGE_HOURS + index), buyer, search);
 
-  // The seeded listings are history, so they raise no alerts.
+  // The seeded listings are backdated, so they send no alerts.
   await context.db.delete(listingEvents);
 }

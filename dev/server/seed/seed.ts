@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@quadside/core/common';
 import type { SessionUser } from '@quadside/server/accounts/sessions';
 import type { CampusRow } from '@quadside/server/campuses/tables';
 import type { Context } from '@quadside/server/context';
-import { randomUUID } from 'node:crypto';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { LocalProcessor } from '../processor/startLocalProcessor';
 import type { MemberKey, SeedMembers } from './members';
 
@@ -18,7 +19,7 @@ export interface Seed {
 export function backdateContext(context: Context, hoursAgo: number): Context {
   return {
     ...context,
-    clock: { now: () => new Date(context.clock.now().getTime() - hoursAgo * HOUR_MS) },
+    clock: { now: () => subMilliseconds(context.clock.now(), hoursAgo * HOUR_MS) },
   };
 }
 

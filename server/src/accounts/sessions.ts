@@ -1,5 +1,6 @@
 import { SESSION_LIFETIME_DAYS, type UserRole } from '@quadside/core/accounts';
 import { DAY_MS } from '@quadside/core/common';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { and, eq, gt, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 import { campuses } from '../campuses/tables';
 import type { Context } from '../context';
@@ -60,7 +61,7 @@ export async function findSessionUser(
 /** Creates a session for `userId` and returns its token. Only the token's hash is stored. */
 export async function createSession({ db, clock }: Context, userId: string): Promise<string> {
   const token = generateToken();
-  const expiresAt = new Date(clock.now().getTime() + SESSION_LIFETIME_MS);
+  const expiresAt = addMilliseconds(clock.now(), SESSION_LIFETIME_MS);
   await db.insert(sessions).values({ userId, tokenHash: hashToken(token), expiresAt });
   return token;
 }

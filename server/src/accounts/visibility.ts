@@ -10,7 +10,7 @@ export interface Viewer {
 }
 
 /** SQL condition: neither of the two users has blocked the other. */
-export function isNotBlocked(viewerId: IdValue, otherUserId: IdValue): SQL {
+function isNotBlocked(viewerId: IdValue, otherUserId: IdValue): SQL {
   return sql`${otherUserId} not in (
     select blocked_id from ${blocks} where blocker_id = ${viewerId}
     union all

@@ -1,17 +1,17 @@
 import { chatEndpoints, chatEvents } from '@quadside/core/chat';
 import type { Context } from '../context';
 import type { Registry } from '../registry';
-import { countUnreadThreads, listThreads } from './inbox';
-import { findOrderMeetupPlan } from './meetupPlan';
-import { sendMeetupReminders } from './meetupReminders';
-import { answerMeetup, proposeMeetup, proposeOrderMeetup } from './meetups';
-import { listMessages } from './messageHistory';
-import { answerOffer, makeOffer } from './offers';
-import { openThread } from './openThread';
-import { markThreadRead } from './readMarks';
-import { sendMessage } from './sendMessage';
-import { getThread } from './threadDetail';
-import { sendUnreadEmails } from './unreadEmails';
+import { findOrderMeetupPlan } from './meetups/meetupPlan';
+import { sendMeetupReminders } from './meetups/meetupReminders';
+import { answerMeetup, proposeMeetup, proposeOrderMeetup } from './meetups/meetups';
+import { listMessages } from './messages/messageHistory';
+import { markThreadRead } from './messages/readMarks';
+import { sendMessage } from './messages/sendMessage';
+import { sendUnreadEmails } from './messages/unreadEmails';
+import { answerOffer, makeOffer } from './offers/offers';
+import { countUnreadThreads, listThreads } from './threads/inbox';
+import { openThread } from './threads/openThread';
+import { getThread } from './threads/threadDetail';
 
 export function registerChat(registry: Registry, context: Context): void {
   registry.addRoute(chatEndpoints.openThread, ({ user, body }) => openThread(context, user, body));

@@ -1,8 +1,8 @@
-import { type Info, parse as createCsvParser } from 'csv-parse';
 import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import { TextDecoderStream } from 'node:stream/web';
+import { type Info, parse as createCsvParser } from 'csv-parse';
 import { z } from 'zod';
 import { SetupError } from '../platform/settings';
 
@@ -14,7 +14,7 @@ export interface AddressFields {
   street: string;
 }
 
-export interface AddressRow {
+interface AddressRow {
   lineNumber: number;
   /** Undefined for a line of a GeoJSON file that is not a Point feature. */
   fields: AddressFields | undefined;

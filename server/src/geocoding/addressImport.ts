@@ -5,7 +5,7 @@ import {
   getDistanceKm,
 } from '@quadside/core/common';
 import { and, eq, sql } from 'drizzle-orm';
-import { type CampusRow, campuses } from '../campuses/tables';
+import { campuses, type CampusRow } from '../campuses/tables';
 import type { Database } from '../platform/database';
 import { SetupError } from '../platform/settings';
 import { runDatabaseTransaction } from '../platform/transactions';
@@ -26,7 +26,7 @@ interface ImportedAddress extends HouseNumber, Coordinates {
   streetName: string;
 }
 
-export interface ImportReport {
+interface ImportReport {
   rowCount: number;
   /** The units of a building share one point. */
   pointCount: number;

@@ -1,4 +1,4 @@
-import { splitWords } from './streetNames';
+import { splitAddressWords } from './streetNames';
 
 export interface HouseNumber {
   number: number;
@@ -47,8 +47,8 @@ export function parseAddress(text: string, city: string): ParsedAddress | undefi
   const houseNumber = parseHouseNumber(remainder.replace(/^[\s,#–—-]+/, ''));
   if (!houseNumber) return undefined;
 
-  const regionWords = new Set([...splitWords(city), ...REGION_WORDS]);
-  const words = splitWords(houseNumber.remainder);
+  const regionWords = new Set([...splitAddressWords(city), ...REGION_WORDS]);
+  const words = splitAddressWords(houseNumber.remainder);
   // The first word is always kept, because a street can be named after the city or the province.
   const lastIndex = words.findLastIndex((word, index) => index === 0 || !regionWords.has(word));
   const streetText = words.slice(0, lastIndex + 1).join(' ');

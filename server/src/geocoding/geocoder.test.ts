@@ -22,10 +22,10 @@ const ADDRESS_FILE = `LAT,LON,NUMBER,STREET
 let server: TestServer;
 let member;
 
-const geocode = (text, caller = member) =>
+const geocodeText = (text, caller = member) =>
   caller.call(geocodingEndpoints.geocodeAddress, { query: { text } });
 const listSuggestions = async (text, caller = member) =>
-  (await geocode(text, caller)).suggestions.map(({ address }) => address);
+  (await geocodeText(text, caller)).suggestions.map(({ address }) => address);
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -55,11 +55,11 @@ describe('with imported addresses', () => {
     ['8 O’Neil Av', "8 O'Neil Ave", 44.241],
     ['20 Ontario, Kingston', '20 Ontario St', 44.242],
   ])('matches "%s" exactly', async (text, address, lat) => {
-    expect((await geocode(text)).match).toMatchObject({ address, lat, isApproximate: false });
+    expect((await geocodeText(text)).match).toMatchObject({ address, lat, isApproximate: false });
   });
 
   it('offers a misspelt street as a suggestion, at its exact point', async () => {
-    expect(await geocode('350 Jonson St')).toMatchObject({
+    expect(await geocodeText('350 Jonson St')).toMatchObject({
       isMatch: false,
       suggestions: [{ address: '350 Johnson St', lat: 44.231, lng: -76.491 }],
     });
@@ -80,14 +80,17 @@ describe('with imported addresses', () => {
   });
 
   it('places an unknown number at the nearest point on its side of the street', async () => {
-    expect((await geocode('352 Johnson St')).match).toMatchObject({
+    expect((await geocodeText('352 Johnson St')).match).toMatchObject({
       lat: 44.231,
       isApproximate: true,
     });
   });
 
   it('interpolates when the nearest imported number is far away', async () => {
-    expect((await geocode('610 Johnson St')).match).toMatchObject({ lat: 44.2315, lng: -76.503 });
+    expect((await geocodeText('610 Johnson St')).match).toMatchObject({
+      lat: 44.2315,
+      lng: -76.503,
+    });
   });
 
   it.each([
@@ -97,7 +100,7 @@ describe('with imported addresses', () => {
     ['99999999999 Johnson St', 'Enter the house number, then the street.'],
     ['12 %', 'Enter the house number, then the street.'],
   ])('refuses "%s" with the reason', async (text, reason) => {
-    expect(await geocode(text)).toEqual({ isMatch: false, reason, suggestions: [] });
+    expect(await geocodeText(text)).toEqual({ isMatch: false, reason, suggestions: [] });
   });
 });
 
@@ -111,12 +114,12 @@ describe('with only the street table', () => {
   });
 
   it('interpolates between the points of the street', async () => {
-    const { match } = await geocode('24 Aberdeen St', otherMember);
+    const { match } = await geocodeText('24 Aberdeen St', otherMember);
     expect(match).toMatchObject({ lat: 44.2306, lng: -76.4944, isApproximate: true });
   });
 
   it('places a number beyond the range at the end of the street', async () => {
-    expect((await geocode('900 Aberdeen St', otherMember)).match.lat).toBe(44.2314);
+    expect((await geocodeText('900 Aberdeen St', otherMember)).match.lat).toBe(44.2314);
   });
 
   it('gives a choice between East and West', async () => {
@@ -127,6 +130,6 @@ describe('with only the street table', () => {
   });
 
   it("does not use another campus's imported addresses", async () => {
-    expect((await geocode('10 Unity Rd', otherMember)).isMatch).toBe(false);
+    expect((await geocodeText('10 Unity Rd', otherMember)).isMatch).toBe(false);
   });
 });

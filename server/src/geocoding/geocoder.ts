@@ -9,7 +9,7 @@ import { findNamedStreets, findSimilarStreets } from './streetMatching';
 const HOUSING_RADIUS_FACTOR = 2;
 const MAX_CANDIDATE_COUNT = 20;
 const MAX_SUGGESTION_COUNT = 4;
-const MAX_PLAUSIBLE_NUMBER_ERROR = 50;
+const MAX_NUMBER_ERROR = 50;
 
 function toGeocodedAddress(parsed: ParsedAddress, position: StreetPosition): GeocodedAddress {
   const { street, lat, lng, isExact } = position;
@@ -22,20 +22,24 @@ function toGeocodedAddress(parsed: ParsedAddress, position: StreetPosition): Geo
   };
 }
 
+function isNearTypedNumber({ numberError }: StreetPosition): boolean {
+  return numberError <= MAX_NUMBER_ERROR;
+}
+
 /** Keeps the streets that have the exact number, or else numbers near it, or else all of them. */
-function selectLikeliest(positions: StreetPosition[]): StreetPosition[] {
-  const tiers = [
-    positions.filter((position) => position.isExact),
-    positions.filter((position) => position.numberError <= MAX_PLAUSIBLE_NUMBER_ERROR),
-  ];
-  return tiers.find((tier) => tier.length > 0) ?? positions;
+function selectBestPositions(positions: StreetPosition[]): StreetPosition[] {
+  const exactPositions = positions.filter((position) => position.isExact);
+  if (exactPositions.length > 0) return exactPositions;
+  const nearPositions = positions.filter(isNearTypedNumber);
+  return nearPositions.length > 0 ? nearPositions : positions;
 }
 
 /** Moves the streets whose numbers are far from the typed one to the end. */
-function sortByPlausibility(positions: StreetPosition[]): StreetPosition[] {
-  const getRank = ({ numberError }: StreetPosition) =>
-    numberError <= MAX_PLAUSIBLE_NUMBER_ERROR ? 0 : 1;
-  return positions.toSorted((first, second) => getRank(first) - getRank(second));
+function sortNearNumbersFirst(positions: StreetPosition[]): StreetPosition[] {
+  return [
+    ...positions.filter(isNearTypedNumber),
+    ...positions.filter((position) => !isNearTypedNumber(position)),
+  ];
 }
 
 /** Resolves `text` from the campus's own data. Partial, misspelt or ambiguous text never matches. */
@@ -66,13 +70,15 @@ export async function geocodeAddress(
   if (namedStreets.length === 0) {
     const similar = findSimilarStreets(streets, parsed.streetText).slice(0, MAX_CANDIDATE_COUNT);
     const positions = await locateOnStreets(context, campus, similar, parsed);
-    const suggestions = sortByPlausibility(positions.filter(isInsideRadius));
+    const suggestions = sortNearNumbersFirst(positions.filter(isInsideRadius));
     const advice =
       suggestions.length > 0 ? 'Choose one of the suggestions.' : 'Check the spelling.';
     return buildRefusal(`We can't find that street near campus. ${advice}`, suggestions);
   }
 
-  const positions = selectLikeliest(await locateOnStreets(context, campus, namedStreets, parsed));
+  const positions = selectBestPositions(
+    await locateOnStreets(context, campus, namedStreets, parsed),
+  );
   const [position, ...alternatives] = positions.filter(isInsideRadius);
   if (!position) {
     const distanceKm = Math.min(...positions.map(getCampusDistanceKm)).toFixed(1);

@@ -14,7 +14,11 @@ export function interpolateNumber(
   const upper = points.find((point) => point.number > number);
   if (!lower || !upper) return lower ?? upper;
   const fraction = (number - lower.number) / (upper.number - lower.number);
-  const interpolate = (from: number, to: number) =>
+  const interpolateDegrees = (from: number, to: number) =>
     Number((from + (to - from) * fraction).toFixed(6));
-  return { number, lat: interpolate(lower.lat, upper.lat), lng: interpolate(lower.lng, upper.lng) };
+  return {
+    number,
+    lat: interpolateDegrees(lower.lat, upper.lat),
+    lng: interpolateDegrees(lower.lng, upper.lng),
+  };
 }

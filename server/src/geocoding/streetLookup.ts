@@ -29,7 +29,10 @@ export async function listStreets({ db }: Context, campusId: string): Promise<St
     .from(streets)
     .where(eq(streets.campusId, campusId))
     .orderBy(streets.key, streets.source);
-  return streets.source.enumValues.flatMap((source) => rows.filter((row) => row.source === source));
+  return [
+    ...rows.filter((row) => row.source === 'street_table'),
+    ...rows.filter((row) => row.source === 'address_file'),
+  ];
 }
 
 /** Selects the imported point with the nearest number on each street, preferring the same side. */

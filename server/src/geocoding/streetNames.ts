@@ -40,7 +40,7 @@ const WORD_BY_SPELLING = new Map<string, string>(
 );
 
 /** Splits `text` into lower-case words without accents or punctuation. */
-export function splitWords(text: string): string[] {
+export function splitAddressWords(text: string): string[] {
   const plainText = text
     .normalize('NFKD')
     .replace(/[\p{M}'’]/gu, '')
@@ -50,7 +50,7 @@ export function splitWords(text: string): string[] {
 
 /** Returns the form in which street names are compared: "King St. W" gives "king street west". */
 export function getStreetKey(name: string): string {
-  return splitWords(name)
+  return splitAddressWords(name)
     .map((word) => WORD_BY_SPELLING.get(word) ?? word)
     .join(' ');
 }
@@ -62,7 +62,7 @@ export function listKeyAliases(key: string): string[] {
     words.length > 1 && allowedWords.has(words.at(-1) ?? '') ? words.splice(-1) : [];
   const direction = removeLastWord(DIRECTION_WORDS);
   const type = removeLastWord(TYPE_WORDS);
-  return [key, ...[direction, type, []].map((ending) => [...words, ...ending].join(' '))];
+  return [key, [...words, ...direction].join(' '), [...words, ...type].join(' '), words.join(' ')];
 }
 
 /** Converts a name in one letter case to title case: "O'KILL ST" gives "O'Kill St". */

@@ -27,7 +27,7 @@ function toHousingCard(row: HousingRow, today: CalendarDate): HousingCard {
   return { ...row, status: getStatus(row, today), coverPhoto: row.photos[0] ?? null };
 }
 
-function lastsUntil(date: CalendarDate): SQL | undefined {
+function isAvailableUntil(date: CalendarDate): SQL | undefined {
   return or(isNull(housingListings.endDate), gte(housingListings.endDate, date));
 }
 
@@ -37,12 +37,12 @@ function isOnMap({ clock }: Context, user: SessionUser, filters: HousingFilters)
   return and(
     isPostVisibleTo(user, housingListings),
     eq(housingListings.status, 'active'),
-    lastsUntil(getCalendarDate(clock.now(), user.timeZone)),
+    isAvailableUntil(getCalendarDate(clock.now(), user.timeZone)),
     kind === undefined ? undefined : eq(housingListings.kind, kind),
     minRentCents === undefined ? undefined : gte(housingListings.rentCents, minRentCents),
     maxRentCents === undefined ? undefined : lte(housingListings.rentCents, maxRentCents),
     bedrooms === undefined ? undefined : compareBedrooms(housingListings.bedrooms, bedrooms),
-    startDate === undefined ? undefined : lastsUntil(startDate),
+    startDate === undefined ? undefined : isAvailableUntil(startDate),
     endDate === undefined ? undefined : lte(housingListings.startDate, endDate),
   );
 }
@@ -64,7 +64,7 @@ export function listHousingPins(
   );
 }
 
-async function listCards(
+async function listHousingCards(
   { db, clock }: Context,
   user: SessionUser,
   condition: SQL | undefined,
@@ -96,7 +96,7 @@ export function listHousingInBounds(
     between(housingListings.lat, query.south, query.north),
     between(housingListings.lng, query.west, query.east),
   );
-  return listCards(context, user, condition, query.cursor);
+  return listHousingCards(context, user, condition, query.cursor);
 }
 
 export function listOwnHousing(
@@ -104,7 +104,7 @@ export function listOwnHousing(
   user: SessionUser,
   cursor: string | undefined,
 ): Promise<Page<HousingCard>> {
-  return listCards(context, user, isOwnedBy(user), cursor);
+  return listHousingCards(context, user, isOwnedBy(user), cursor);
 }
 
 /** SQL condition: the post belongs to `user` and is not deleted. */

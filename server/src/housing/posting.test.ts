@@ -1,5 +1,4 @@
 import { housingEndpoints } from '@quadside/core/housing';
-import { notificationEndpoints } from '@quadside/core/notifications';
 import { orderEndpoints } from '@quadside/core/orders';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
@@ -8,6 +7,7 @@ import {
   insertStreetTable,
   publishHousing,
 } from '../../../test/support/housing';
+import { listNotifications } from '../../../test/support/notifications';
 import { startTestServer, type TestServer } from '../../../test/support/testServer';
 import { reports } from '../moderation/tables';
 import { housingListings } from './tables';
@@ -171,7 +171,7 @@ describe('a post that ends on 5 March', () => {
 
     it('notifies its owner once', async () => {
       await Promise.all([server.runSweeps(), server.runSweeps()]);
-      const { items } = await owner.call(notificationEndpoints.listNotifications);
+      const items = await listNotifications(owner);
       expect(items).toMatchObject([{ target: { type: 'housing', id } }]);
     });
   });

@@ -4,9 +4,10 @@ import { and, eq } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { type Context, runTransaction } from '../context';
 import { detachPhotos, replacePublicPhotos } from '../media/attachments';
-import { flagProhibitedPost } from '../moderation/reports';
+import { flagProhibitedPost } from '../moderation/reports/reports';
 import { createConflictError, createFieldError, createNotFoundError } from '../platform/errors';
 import { getHousing, isOwnedBy } from './browsing';
+import { emitHousingUpdate } from './events';
 import { resolveLocation } from './location';
 import { housingListings, type HousingRow } from './tables';
 
@@ -32,13 +33,9 @@ function assertNotHidden(post: HousingRow): void {
     );
 }
 
-async function updatePost(
-  { db, realtime }: Context,
-  post: HousingRow,
-  changes: Partial<HousingRow>,
-) {
-  await db.update(housingListings).set(changes).where(eq(housingListings.id, post.id));
-  realtime.emit(`campus:${post.campusId}`, 'housing.update', {});
+async function updatePost(transaction: Context, post: HousingRow, changes: Partial<HousingRow>) {
+  await transaction.db.update(housingListings).set(changes).where(eq(housingListings.id, post.id));
+  emitHousingUpdate(transaction, post.campusId);
 }
 
 /** Publishes or edits a post. The client generates `housingId`, so a retry creates no duplicate. */

@@ -1,17 +1,17 @@
 import type { ListingDetail } from '@quadside/core/listings';
 import { OPEN_ORDER_STATUSES, type OrderStatus } from '@quadside/core/orders';
-import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { getMemberSummaryColumns } from '../accounts/users';
-import { isPostVisibleTo, type Viewer } from '../accounts/visibility';
-import { selectAgreedPriceCents } from '../chat/agreedPrice';
+import { selectAgreedPriceCents } from '../chat/offers/agreedPrice';
 import type { Context } from '../context';
 import { isExpiredHold, isOverdue } from '../orders/availability';
 import { orders } from '../orders/tables';
 import { definePreparedQuery } from '../platform/database';
 import { createConflictError, createNotFoundError } from '../platform/errors';
 import { selectAsJson } from '../platform/jsonRow';
+import { isListingVisibleTo } from './conditions';
 import { findMeetSpot } from './ownListings';
 import { listings } from './tables';
 
@@ -20,17 +20,6 @@ interface OpenOrder {
   status: OrderStatus;
   buyerId: string;
   isOverdue: boolean;
-}
-
-/** SQL condition: `viewer` may open the listing. The query must join its owner as `users`. */
-export function isListingVisibleTo(viewer: Viewer): SQL | undefined {
-  return and(
-    isPostVisibleTo(viewer, listings),
-    or(
-      sql`${listings.status} in ('active', 'reserved', 'sold')`,
-      sql`(${listings.ownerId} = ${viewer.id} and ${listings.status} <> 'deleted')`,
-    ),
-  );
 }
 
 const getDetailQuery = definePreparedQuery((db) => {

@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { type Booking, getListingAvailability } from '../orders/availability';
 import { createNotFoundError } from '../platform/errors';
 import { listBlockedDates } from './blockedDates';
-import { isListingVisibleTo } from './listingDetail';
+import { isListingVisibleTo } from './conditions';
 import { listings } from './tables';
 
 async function attachRenters(

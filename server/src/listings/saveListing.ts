@@ -11,7 +11,7 @@ import { getUser } from '../accounts/users';
 import { getCampus } from '../campuses/campuses';
 import { type Context, runTransaction } from '../context';
 import { replacePublicPhotos } from '../media/attachments';
-import { flagProhibitedPost } from '../moderation/reports';
+import { flagProhibitedPost } from '../moderation/reports/reports';
 import { getFirstRow } from '../platform/database';
 import { createConflictError, createFieldError } from '../platform/errors';
 import { replaceBlockedDates } from './blockedDates';

@@ -14,7 +14,7 @@ export const photoColumns = {
 };
 
 /** Who may download a private photo, besides its uploader. */
-export interface PhotoAudience {
+interface PhotoAudience {
   viewerIds?: string[];
   isVisibleToModerators?: boolean;
 }

@@ -27,7 +27,7 @@ function throwUnreadableError(): never {
   );
 }
 
-function assertAcceptable({ format, compression, width, height }: Metadata): void {
+function assertSupportedImage({ format, compression, width, height }: Metadata): void {
   if (!ACCEPTED_FORMATS.includes(format)) {
     const heifName = compression === 'av1' ? 'AVIF' : 'HEIC';
     const formatName = format === 'heif' ? heifName : format.toUpperCase();
@@ -46,7 +46,7 @@ function assertAcceptable({ format, compression, width, height }: Metadata): voi
 /** Rotates `input` upright, downscales it and re-encodes it, which drops all metadata. */
 export async function encodePhoto(input: Buffer): Promise<EncodedPhoto> {
   // Reading metadata parses only the header, so an oversized image is refused before decoding.
-  assertAcceptable(
+  assertSupportedImage(
     await sharp(input, { limitInputPixels: false }).metadata().catch(throwUnreadableError),
   );
 
@@ -57,16 +57,16 @@ export async function encodePhoto(input: Buffer): Promise<EncodedPhoto> {
     .toBuffer({ resolveWithObject: true })
     .catch(throwUnreadableError);
   const { width, height, channels } = info;
-  const resizeTo = (edge: number) =>
+  const resizePixels = (edge: number) =>
     sharp(pixels, { raw: { width, height, channels } }).resize(edge, edge, {
       fit: 'inside',
       withoutEnlargement: true,
     });
 
   const [full, thumbnail, preview] = await Promise.all([
-    resizeTo(PHOTO_MAX_EDGE_PX).jpeg({ quality: 82 }).toBuffer(),
-    resizeTo(THUMBNAIL_EDGE_PX).webp({ quality: 65, effort: 2 }).toBuffer(),
-    resizeTo(THUMBHASH_EDGE_PX).ensureAlpha().raw().toBuffer({ resolveWithObject: true }),
+    resizePixels(PHOTO_MAX_EDGE_PX).jpeg({ quality: 82 }).toBuffer(),
+    resizePixels(THUMBNAIL_EDGE_PX).webp({ quality: 65, effort: 2 }).toBuffer(),
+    resizePixels(THUMBHASH_EDGE_PX).ensureAlpha().raw().toBuffer({ resolveWithObject: true }),
   ]);
   const hash = rgbaToThumbHash(preview.info.width, preview.info.height, preview.data);
   return { width, height, thumbhash: Buffer.from(hash).toString('base64'), full, thumbnail };

@@ -5,6 +5,7 @@ import {
   type PhotoVisibility,
   UNUSED_PHOTO_RETENTION_DAYS,
 } from '@quadside/core/media';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { getFirstRow } from '../platform/database';
@@ -44,7 +45,7 @@ export async function savePhoto(
 ): Promise<Photo> {
   const { width, height, thumbhash } = encoded;
   const createdAt = clock.now();
-  const cleanupDueAt = new Date(createdAt.getTime() + UNUSED_PHOTO_RETENTION_DAYS * DAY_MS);
+  const cleanupDueAt = addMilliseconds(createdAt, UNUSED_PHOTO_RETENTION_DAYS * DAY_MS);
   // The row is inserted first, so the cleanup sweep also finds the files of an interrupted upload.
   const photo = getFirstRow(
     await db

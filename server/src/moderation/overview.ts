@@ -1,9 +1,9 @@
 import type { ModerationOverview } from '@quadside/core/moderation';
 import type { SessionUser } from '../accounts/sessions';
 import type { Context } from '../context';
-import { listFailingTransfers } from '../payments/transfers';
-import { countDisputes } from './disputes';
-import { countReportCases } from './reportQueue';
+import { listFailingTransfers } from '../payments/failingTransfers';
+import { countDisputes } from './disputes/disputes';
+import { countReportCases } from './reports/reportQueue';
 
 export async function getOverview(
   context: Context,

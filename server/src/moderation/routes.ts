@@ -1,18 +1,18 @@
 import { moderationEndpoints, safetyEndpoints } from '@quadside/core/moderation';
 import type { Context } from '../context';
-import { listFailingTransfers } from '../payments/transfers';
+import { listFailingTransfers } from '../payments/failingTransfers';
 import type { Registry } from '../registry';
-import { listActions } from './actionLog';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks';
-import { decideReportCase, undoAction } from './caseDecision';
-import { decideDispute } from './disputeDecision';
-import { getDisputedOrder, listDisputeMessages, listDisputes } from './disputes';
+import { listActions } from './decisions/actionLog';
+import { decideReportCase, undoAction } from './decisions/caseDecision';
+import { findSuspension } from './decisions/suspension';
+import { decideDispute } from './disputes/disputeDecision';
+import { getDisputedOrder, listDisputeMessages, listDisputes } from './disputes/disputes';
 import { getOverview } from './overview';
-import { getReportCase } from './reportCase';
-import { listReportCases } from './reportQueue';
-import { createReport } from './reports';
-import { deleteExpiredReports } from './retention';
-import { findSuspension } from './suspension';
+import { getReportCase } from './reports/reportCase';
+import { listReportCases } from './reports/reportQueue';
+import { createReport } from './reports/reports';
+import { deleteExpiredReports } from './reports/retention';
 
 function registerMemberRoutes(registry: Registry, context: Context): void {
   registry.addRoute(safetyEndpoints.createReport, ({ user, body }) =>

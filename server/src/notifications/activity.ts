@@ -1,5 +1,6 @@
 import { DAY_MS, type Page, PAGE_SIZE } from '@quadside/core/common';
 import { type Notification, NOTIFICATION_RETENTION_DAYS } from '@quadside/core/notifications';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { and, desc, eq, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
@@ -88,5 +89,5 @@ export async function markCollapsedNotificationRead(
 export async function deleteOldNotifications({ db, clock }: Context): Promise<void> {
   await db
     .delete(notifications)
-    .where(lt(notifications.createdAt, new Date(clock.now().getTime() - RETENTION_MS)));
+    .where(lt(notifications.createdAt, subMilliseconds(clock.now(), RETENTION_MS)));
 }

@@ -1,5 +1,6 @@
 import { notificationEndpoints } from '@quadside/core/notifications';
 import { afterAll, expect, it } from 'vitest';
+import { listNotifications } from '../../../test/support/notifications';
 import { startTestServer } from '../../../test/support/testServer';
 import { runTransaction } from '../context';
 import { notifyUser } from './delivery';
@@ -19,8 +20,7 @@ function notifyMember(member, overrides = {}, context = server.context) {
 }
 
 async function listTitles(member) {
-  const page = await member.call(notificationEndpoints.listNotifications);
-  return page.items.map((notification) => notification.title);
+  return (await listNotifications(member)).map((notification) => notification.title);
 }
 
 async function getUnsubscribeUrl(member) {

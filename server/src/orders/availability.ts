@@ -74,7 +74,7 @@ export interface Booking extends DateRange {
   isHold: boolean;
 }
 
-export interface ListingAvailability {
+interface ListingAvailability {
   /** The rental orders that hold dates, earliest first. */
   bookings: Booking[];
   /** The member who holds a sale listing in checkout. */

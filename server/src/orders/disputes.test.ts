@@ -137,13 +137,17 @@ describe('condition photos', () => {
 });
 
 describe("a moderator's decision", () => {
-  it('to refund returns the fee too, and makes a sale listing a draft', async () => {
+  it('to refund returns the fee too', async () => {
     const trade = await driver.decideDispute(await driver.createDisputedSale(), { type: 'refund' });
     expect((await readProcessorRecord(trade)).refundedCents).toBe(4200);
+  });
+
+  it('to refund makes a sale listing a draft', async () => {
+    const trade = await driver.decideDispute(await driver.createDisputedSale(), { type: 'refund' });
     expect(await readListingStatus(trade)).toBe('draft');
   });
 
-  it('to refund a completed sale takes back the trade that it counted', async () => {
+  it('to refund a completed sale decrements completedTrades', async () => {
     const { order } = await driver.decideDispute(await driver.createDisputedSale(), {
       type: 'refund',
     });

@@ -6,8 +6,8 @@ import { listings } from '../listings/tables';
 import type { TransitionRequest } from './lifecycle/effects';
 import { applyTransition } from './lifecycle/transition';
 import { lockUserAndListings } from './memberLock';
-import { isParty } from './reads/listOrders';
 import { type LoadedOrder, lockOrder } from './reads/loadOrder';
+import { isParty } from './reads/ownOrder';
 import { orders } from './tables';
 
 type RequestByStatus = Partial<Record<OrderStatus, TransitionRequest>>;

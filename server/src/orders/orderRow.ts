@@ -20,8 +20,9 @@ export function getOrderRole(order: OrderRow, userId: string): OrderRole {
   throw createNotFoundError('order');
 }
 
+/** Throws a not-found error unless `userId` is a party to `order`. */
 export function getOtherPartyId(order: OrderRow, userId: string): string {
-  return order.buyerId === userId ? order.sellerId : order.buyerId;
+  return getOrderRole(order, userId) === 'buyer' ? order.sellerId : order.buyerId;
 }
 
 export function emitOrderUpdate({ realtime }: Context, order: OrderRow): void {

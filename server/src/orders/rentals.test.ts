@@ -136,17 +136,19 @@ describe('return', () => {
     );
   });
 
-  it('lets the owner release the deposit early, and pays them the rent', async () => {
-    const trade = await callAsParty(
-      await driver.createReturnedRental(),
-      'seller',
-      orderEndpoints.releaseDeposit,
-    );
-    const [email] = await listEmails(trade.buyer, 'Final receipt');
+  it('settles deposit and rent when the owner releases early', async () => {
+    const trade = await driver.createReturnedRental();
+    await callAsParty(trade, 'seller', orderEndpoints.releaseDeposit);
     expect(await readProcessorRecord(trade)).toMatchObject({
       refundedCents: 5000,
       paidOutCents: 3000,
     });
+  });
+
+  it('shows the refunded deposit on the final receipt', async () => {
+    const trade = await driver.createReturnedRental();
+    await callAsParty(trade, 'seller', orderEndpoints.releaseDeposit);
+    const [email] = await listEmails(trade.buyer, 'Final receipt');
     expect(email.text).toContain('Deposit refunded: $50.00');
   });
 
@@ -200,10 +202,15 @@ describe('return', () => {
 });
 
 describe('an overdue rental', () => {
-  it('is marked as such, and its renter is emailed', async () => {
+  it('has isOverdue set', async () => {
     const trade = await driver.createPickedUpRental();
     await advanceAndSweep(3 * DAY_MS);
     expect((await readOrder(trade)).isOverdue).toBe(true);
+  });
+
+  it('emails its renter', async () => {
+    const trade = await driver.createPickedUpRental();
+    await advanceAndSweep(3 * DAY_MS);
     expect(await listEmails(trade.buyer, 'Overdue')).toHaveLength(1);
   });
 

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { type OrderRow, orders } from '../orders/tables';
 import { getFirstRow } from '../platform/database';
 import { definePreparedInsert } from '../platform/preparedInsert';
+import { acquireAdvisoryLock } from '../platform/transactions';
 import { ledgerEntries } from './tables';
 import { createTransfer } from './transfers';
 
@@ -32,9 +33,7 @@ export async function getSellerDebtCents({ db }: Context, sellerId: string): Pro
 async function computeDebtRepayment(transaction: Context, sellerId: string, creditCents: number) {
   if (creditCents <= 0) return 0;
   // Without the lock, two concurrent credits would each repay the same debt.
-  await transaction.db.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${`seller_debt:${sellerId}`}, 0))`,
-  );
+  await acquireAdvisoryLock(transaction.db, `seller_debt:${sellerId}`);
   return Math.min(creditCents, await getSellerDebtCents(transaction, sellerId));
 }
 

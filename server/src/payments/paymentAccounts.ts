@@ -13,6 +13,11 @@ export function removeCard(context: Context, userId: string, cardId: string): Pr
   return callProcessor(context, (payments) => payments.removeCard(userId, cardId));
 }
 
+export async function removeSavedCards(context: Context, userId: string): Promise<void> {
+  if (!context.payments) return;
+  for (const card of await listCards(context, userId)) await removeCard(context, userId, card.id);
+}
+
 export async function createSetupLink(
   context: Context,
   method: 'createCardSetupLink' | 'createPayoutSetupLink',
@@ -23,7 +28,7 @@ export async function createSetupLink(
   return { url: await callProcessor(context, (payments) => payments[method](userId, returnUrl)) };
 }
 
-/** The processor is the source of truth: returning from its onboarding page proves nothing. */
+/** The processor is the source of truth: a redirect from its onboarding page does not imply success. */
 export async function syncPayoutAccount(
   context: Context,
   userId: string,

@@ -7,10 +7,10 @@ import { publishListing } from '../../../test/support/listings';
 import { callAsParty, confirmPickup, readOrder } from '../../../test/support/orders';
 import { setUpOrderTests } from '../../../test/support/orderTestServer';
 import { findSessionUser } from '../accounts/sessions';
-import { hasUnsettledOrders } from '../orders/accountClosure';
 import { createOrder } from '../orders/checkout/createOrder';
+import { hasUnsettledOrders } from '../orders/reads/unsettledOrders';
+import { listFailingTransfers } from './failingTransfers';
 import { ledgerEntries } from './tables';
-import { listFailingTransfers } from './transfers';
 
 const { server, payments, driver, advanceAndSweep } = await setUpOrderTests();
 
@@ -160,3 +160,4 @@ describe('without a Payments implementation', () => {
     expect((await startCheckout(0)).actions).toContain('pay');
   });
 });
+

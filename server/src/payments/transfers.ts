@@ -1,13 +1,12 @@
-import { HOUR_MS, idSchema, MINUTE_MS } from '@quadside/core/common';
-import type { FailingTransfer, TransferKind } from '@quadside/core/payments';
-import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { and, eq, gte, inArray, isNull, lte } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS, idSchema, MINUTE_MS } from '@quadside/core/common';
+import type { TransferKind } from '@quadside/core/payments';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
 import { z } from 'zod';
-import { users } from '../accounts/tables';
 import { campuses } from '../campuses/tables';
 import type { Context } from '../context';
-import { emitOrderUpdate, formatOrderNumber } from '../orders/orderRow';
+import { emitOrderUpdate } from '../orders/orderRow';
 import { type OrderRow, orders } from '../orders/tables';
 import { defineJob, enqueueJob } from '../platform/jobs';
 import type { Payments, Transfer } from './payments';
@@ -16,8 +15,6 @@ import { transfers } from './tables';
 
 const FIRST_RETRY_DELAY_MS = MINUTE_MS;
 const MAX_RETRY_DELAY_MS = 6 * HOUR_MS;
-const FAILING_TRANSFER_THRESHOLD = 3;
-const MAX_LISTED_TRANSFERS = 200;
 
 const isPending = isNull(transfers.completedAt);
 
@@ -112,37 +109,4 @@ export async function enqueueDueTransfers({ db, clock }: Context): Promise<void>
     .where(inArray(transfers.id, dueIds))
     .returning({ transferId: transfers.id });
   for (const payload of payloads) await enqueueJob(db, sendTransferJob, payload);
-}
-
-/** Returns the campus's transfers that keep failing, oldest first. */
-export async function listFailingTransfers(
-  { db }: Context,
-  campusId: string,
-): Promise<FailingTransfer[]> {
-  const rows = await db
-    .select({
-      transfer: transfers,
-      order: { serialNumber: orders.serialNumber, title: orders.title },
-      recipientName: users.displayName,
-    })
-    .from(transfers)
-    .innerJoin(orders, eq(orders.id, transfers.orderId))
-    .innerJoin(users, eq(users.id, transfers.recipientId))
-    .where(
-      and(
-        isPending,
-        gte(transfers.failureCount, FAILING_TRANSFER_THRESHOLD),
-        eq(orders.campusId, campusId),
-      ),
-    )
-    .orderBy(transfers.createdAt)
-    .limit(MAX_LISTED_TRANSFERS);
-  return rows.map(({ transfer, order, recipientName }) => ({
-    ...transfer,
-    orderNumber: formatOrderNumber(order),
-    orderTitle: order.title,
-    recipientName,
-    createdAt: transfer.createdAt.toISOString(),
-    nextAttemptAt: transfer.nextAttemptAt.toISOString(),
-  }));
 }

@@ -3,10 +3,9 @@ import { and, eq } from 'drizzle-orm';
 import { blocks, type UserRow, users } from '../accounts/tables';
 import { type Context, runTransaction } from '../context';
 import { reports } from '../moderation/tables';
-import { hasUnsettledOrders } from '../orders/accountClosure';
 import { lockUserAndListings } from '../orders/memberLock';
+import { hasUnsettledOrders } from '../orders/reads/unsettledOrders';
 import { getSellerDebtCents } from '../payments/ledger';
-import { callProcessor } from '../payments/processorCalls';
 import { createConflictError } from '../platform/errors';
 import { enqueueJob } from '../platform/jobs';
 import { enqueueEmail } from '../platform/mail';
@@ -22,7 +21,7 @@ const CONFIRMATION_EMAIL = {
 };
 
 /** Whether a new account would let `user` evade a suspension, a debt, a report or a block. */
-async function hasBindingRecord(transaction: Context, user: UserRow): Promise<boolean> {
+async function hasEnforcementRecord(transaction: Context, user: UserRow): Promise<boolean> {
   const { db } = transaction;
   const isOpenReport = and(eq(reports.subjectId, user.id), eq(reports.status, 'open'));
   return (
@@ -46,17 +45,10 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
       );
 
     // While the row has its `identityHash`, the next sign-in reopens it instead of creating another.
-    if (!(await hasBindingRecord(transaction, user)))
+    if (!(await hasEnforcementRecord(transaction, user)))
       await db.update(users).set({ identityHash: null }).where(eq(users.id, userId));
     for (const source of PERSONAL_DATA_SOURCES) await source.eraseRecords?.(transaction, userId);
     await enqueueJob(db, removeSavedCardsJob, { userId });
     if (user.email) await enqueueEmail(db, user.email, CONFIRMATION_EMAIL);
   });
-}
-
-export async function removeSavedCards(context: Context, userId: string): Promise<void> {
-  if (!context.payments) return;
-  const cards = await callProcessor(context, (payments) => payments.listCards(userId));
-  for (const card of cards)
-    await callProcessor(context, (payments) => payments.removeCard(userId, card.id));
 }

@@ -1,8 +1,9 @@
 import { accountEndpoints } from '@quadside/core/accounts';
 import type { Context } from '../context';
+import { removeSavedCards } from '../payments/paymentAccounts';
 import type { Registry } from '../registry';
 import { exportPersonalData } from './dataExport';
-import { deleteAccount, removeSavedCards } from './deletion';
+import { deleteAccount } from './deletion';
 import { deleteAccountJob, removeSavedCardsJob } from './jobs';
 
 export function registerPersonalData(registry: Registry, context: Context): void {

@@ -1,4 +1,4 @@
-import { type Page, PAGE_SIZE, idSchema, timestampSchema } from '@quadside/core/common';
+import { idSchema, type Page, PAGE_SIZE, timestampSchema } from '@quadside/core/common';
 import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { createFieldError } from './errors';
@@ -27,6 +27,17 @@ export function buildBeforeCursorCondition(
   if (cursor === undefined) return undefined;
   const [timestamp, id] = decodeCursor(cursor, timestampCursorSchema);
   return sql`(${timestampColumn}, ${idColumn}) < (${timestamp}, ${id})`;
+}
+
+/** Keyset condition for a list ordered by `(timestampColumn, idColumn)` ascending. */
+export function buildAfterCursorCondition(
+  cursor: string | undefined,
+  timestampColumn: AnyColumn,
+  idColumn: AnyColumn,
+): SQL | undefined {
+  if (cursor === undefined) return undefined;
+  const [timestamp, id] = decodeCursor(cursor, timestampCursorSchema);
+  return sql`(${timestampColumn}, ${idColumn}) > (${timestamp}, ${id})`;
 }
 
 /** Builds a page from `rows`, which were queried with `LIMIT PAGE_SIZE + 1`. */

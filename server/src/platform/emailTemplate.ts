@@ -1,3 +1,4 @@
+import { INDEPENDENCE_DISCLAIMER } from '@quadside/core/legal';
 import { z } from 'zod';
 import { html } from './html';
 
@@ -18,10 +19,10 @@ export const emailContentSchema = z.object({
 });
 
 export type EmailContent = z.infer<typeof emailContentSchema>;
-export type EmailRow = z.infer<typeof rowSchema>;
+type EmailRow = z.infer<typeof rowSchema>;
 
 function buildFooter(contactEmail: string): string {
-  return `Quadside is independent and not affiliated with any university. Questions? Write to ${contactEmail}.`;
+  return `${INDEPENDENCE_DISCLAIMER} Questions? Write to ${contactEmail}.`;
 }
 
 export function renderEmailText(content: EmailContent, contactEmail: string): string {

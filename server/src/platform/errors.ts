@@ -47,6 +47,6 @@ export function createSuspendedError(): ApiError {
   );
 }
 
-export function createUnavailableError(): ApiError {
+export function createServiceUnavailableError(): ApiError {
   return new ApiError(503, 'unavailable', 'Quadside is busy right now. Try again in a moment.');
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import { createDatabase, type Database, isDeadlockError } from './database';
 
@@ -11,7 +12,7 @@ const SAVEPOINT = {
   rollback: 'rollback to savepoint nested; release savepoint nested',
 };
 
-// drizzle's own transaction() creates a new object each time, which defeats definePreparedQuery.
+// drizzle's own transaction() creates a new object each time, so definePreparedQuery would miss.
 const databaseByClient = new WeakMap<pg.PoolClient, Database>();
 
 async function runAtomically<Result>(
@@ -61,4 +62,9 @@ export async function runDatabaseTransaction<Result>(
   } finally {
     client.release();
   }
+}
+
+/** Waits for the advisory lock named `key`, and holds it until `transaction` ends. */
+export async function acquireAdvisoryLock(transaction: Database, key: string): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
 }

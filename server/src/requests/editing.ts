@@ -3,7 +3,7 @@ import type { ItemRequest, RequestInput } from '@quadside/core/requests';
 import { and, eq } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { type Context, runTransaction } from '../context';
-import { flagProhibitedPost } from '../moderation/reports';
+import { flagProhibitedPost } from '../moderation/reports/reports';
 import { createConflictError, createFieldError } from '../platform/errors';
 import { buildTextQuery, toTsquery } from '../search/textQuery';
 import { extractItemPhrase } from './itemPhrase';

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@quadside/core/common';
 import type { ListingCard } from '@quadside/core/listings';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import {
   and,
   desc,
@@ -20,6 +20,7 @@ import { users } from '../accounts/tables';
 import { isPostVisibleTo } from '../accounts/visibility';
 import { campuses } from '../campuses/tables';
 import type { Context } from '../context';
+import { isListingActive } from '../listings/conditions';
 import { listingCardColumns } from '../listings/listingCard';
 import { listings } from '../listings/tables';
 import { notifyUser } from '../notifications/delivery';
@@ -35,7 +36,7 @@ const NEW_LISTING_WINDOW_MS = 2 * DAY_MS;
 
 /** SQL condition on `requests`, `listings` and the listing's owner in `users`. */
 const isMatch = and(
-  eq(listings.status, 'active'),
+  isListingActive,
   sql`${listingTitleVector} @@ ${requests.matchQuery}`,
   or(isNull(requests.maxBudgetCents), gte(requests.maxBudgetCents, listings.unitPriceCents)),
   ne(listings.ownerId, requests.ownerId),

@@ -1,9 +1,10 @@
 import { DAY_MS, getCalendarDate } from '@quadside/core/common';
-import { notificationEndpoints } from '@quadside/core/notifications';
 import { requestEndpoints } from '@quadside/core/requests';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { insertBlock } from '../../../test/support/accounts';
 import { publishListing } from '../../../test/support/listings';
+import { listNotifications } from '../../../test/support/notifications';
 import { saveRequest } from '../../../test/support/requests';
 import { moderateTarget } from '../../../test/support/safety';
 import { createTestPayments } from '../../../test/support/testPayments';
@@ -76,7 +77,7 @@ describe('browsing', () => {
 
   it('omits a request after its wantedBy date', async () => {
     await saveRequest(owner, {
-      wantedBy: getCalendarDate(new Date(server.clock.now().getTime() + DAY_MS), 'America/Toronto'),
+      wantedBy: getCalendarDate(addMilliseconds(server.clock.now(), DAY_MS), 'America/Toronto'),
     });
     server.clock.advanceBy(3 * DAY_MS);
     expect(await listTitles(responder)).toEqual([]);
@@ -92,8 +93,7 @@ describe('browsing', () => {
 describe('matching', () => {
   async function sweepAndListAlertTargets() {
     await server.runSweeps();
-    const page = await owner.call(notificationEndpoints.listNotifications);
-    return page.items.map((notification) => notification.target.id);
+    return (await listNotifications(owner)).map((notification) => notification.target.id);
   }
 
   it.each([

@@ -1,33 +1,24 @@
 import { DAY_MS } from '@quadside/core/common';
 import { type OrderReviews, REVIEW_WINDOW_DAYS, type ReviewInput } from '@quadside/core/reviews';
-import { and, eq, or } from 'drizzle-orm';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { eq } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { getUser } from '../accounts/users';
 import { type Context, runTransaction } from '../context';
 import { notifyUser } from '../notifications/delivery';
-import { type OrderRow, orders } from '../orders/tables';
-import { createConflictError, createNotFoundError } from '../platform/errors';
+import { getOtherPartyId } from '../orders/orderRow';
+import { lockOrder } from '../orders/reads/loadOrder';
+import { getOwnOrder } from '../orders/reads/ownOrder';
+import type { OrderRow } from '../orders/tables';
+import { createConflictError } from '../platform/errors';
 import { publishOrderReviews } from './publication';
 import { toReview } from './reviewMapping';
 import { reviews } from './tables';
 
-function selectOwnOrder({ db }: Context, user: SessionUser, orderId: string) {
-  return db
-    .select()
-    .from(orders)
-    .where(
-      and(eq(orders.id, orderId), or(eq(orders.buyerId, user.id), eq(orders.sellerId, user.id))),
-    );
-}
-
-function getPartnerId(order: OrderRow, user: SessionUser): string {
-  return order.buyerId === user.id ? order.sellerId : order.buyerId;
-}
-
 /** Returns the end of the review window, or null if `order` is not completed. */
 function getReviewDeadline({ status, completedAt }: OrderRow): Date | null {
   if (status !== 'completed' || completedAt === null) return null;
-  return new Date(completedAt.getTime() + REVIEW_WINDOW_DAYS * DAY_MS);
+  return addMilliseconds(completedAt, REVIEW_WINDOW_DAYS * DAY_MS);
 }
 
 export async function getOrderReviews(
@@ -35,11 +26,10 @@ export async function getOrderReviews(
   user: SessionUser,
   orderId: string,
 ): Promise<OrderReviews> {
-  const [order] = await selectOwnOrder(context, user, orderId);
-  if (!order) throw createNotFoundError('order');
+  const order = await getOwnOrder(context, user, orderId);
 
   const viewer = await getUser(context, user.id);
-  const partner = await getUser(context, getPartnerId(order, user));
+  const partner = await getUser(context, getOtherPartyId(order, user.id));
   const rows = await context.db.select().from(reviews).where(eq(reviews.orderId, orderId));
   const ownRow = rows.find((row) => row.subjectId === partner.id);
   const partnerRow = rows.find((row) => row.subjectId === user.id);
@@ -64,7 +54,7 @@ async function notifySealedReview(
 ): Promise<void> {
   const author = await getUser(transaction, user.id);
   await notifyUser(transaction, {
-    userId: getPartnerId(order, user),
+    userId: getOtherPartyId(order, user.id),
     kind: 'reminder',
     title: `${author.displayName} left you a review`,
     body: `Write your own review of “${order.title}” to read it now.`,
@@ -82,8 +72,8 @@ export function createReview(
   return runTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
     // The lock serializes the two parties, so the second one always sees the first review.
-    const [order] = await selectOwnOrder(transaction, user, orderId).for('no key update');
-    if (!order) throw createNotFoundError('order');
+    const order = await lockOrder(transaction, orderId);
+    const subjectId = getOtherPartyId(order, user.id);
 
     const deadline = getReviewDeadline(order);
     if (!deadline)
@@ -104,7 +94,7 @@ export function createReview(
         ...input,
         orderId,
         authorId: user.id,
-        subjectId: getPartnerId(order, user),
+        subjectId,
         createdAt: clock.now(),
         publishDueAt: deadline,
       })

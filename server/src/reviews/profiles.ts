@@ -1,11 +1,12 @@
 import { type Page, PAGE_SIZE } from '@quadside/core/common';
 import { type MemberProfile, type Review, STAR_VALUES } from '@quadside/core/reviews';
-import { and, count, countDistinct, desc, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
+import { and, count, countDistinct, desc, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { getMemberSummaryColumns } from '../accounts/users';
 import { isUserVisibleTo } from '../accounts/visibility';
 import type { Context } from '../context';
+import { isParty } from '../orders/reads/ownOrder';
 import { orders } from '../orders/tables';
 import { buildBeforeCursorCondition, buildPage } from '../platform/cursor';
 import { getFirstRow } from '../platform/database';
@@ -35,13 +36,7 @@ async function countTradingPartners({ db }: Context, memberId: string): Promise<
   const rows = await db
     .select({ partnerCount: countDistinct(partnerId) })
     .from(orders)
-    .where(
-      and(
-        isNotNull(orders.completedAt),
-        ne(orders.status, 'refunded'),
-        or(eq(orders.buyerId, memberId), eq(orders.sellerId, memberId)),
-      ),
-    );
+    .where(and(isNotNull(orders.completedAt), ne(orders.status, 'refunded'), isParty(memberId)));
   return getFirstRow(rows).partnerCount;
 }
 

@@ -99,7 +99,7 @@ describe('a sealed review', () => {
     expect(JSON.stringify(readableData)).not.toContain('an hour late');
   });
 
-  it('does not move the rating when another review is published', async () => {
+  it('does not change the rating when another review is published', async () => {
     const { seller } = await createSealedReview();
     await createReviewedSale(5, { seller });
     expect(await getProfile(seller)).toMatchObject({ ratingAvg: 5, ratingCount: 1 });

@@ -1,10 +1,11 @@
 import { type Page, PAGE_SIZE } from '@quadside/core/common';
 import type { ListingCard } from '@quadside/core/listings';
-import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { isPostVisibleTo } from '../accounts/visibility';
 import type { Context } from '../context';
+import { isListingPublished } from '../listings/conditions';
 import { listingCardColumns } from '../listings/listingCard';
 import { listings } from '../listings/tables';
 import { buildBeforeCursorCondition, buildPage } from '../platform/cursor';
@@ -15,10 +16,7 @@ const MAX_FAVOURITE_COUNT = 500;
 
 /** A favourite stays listed while it is reserved or sold, so the member sees what became of it. */
 function canBeFavouriteOf(user: SessionUser): SQL | undefined {
-  return and(
-    inArray(listings.status, ['active', 'reserved', 'sold']),
-    isPostVisibleTo(user, listings),
-  );
+  return and(isListingPublished, isPostVisibleTo(user, listings));
 }
 
 export async function listFavourites(

@@ -2,6 +2,7 @@ import { countDays, getCalendarDate } from '@quadside/core/common';
 import { MAX_PRICE_CENTS } from '@quadside/core/listings';
 import type { SearchCriteria } from '@quadside/core/search';
 import { type SQL, sql } from 'drizzle-orm';
+import { isListingActive } from '../listings/conditions';
 import { listings } from '../listings/tables';
 import { isFreeOnDates } from '../orders/availability';
 import type { Clock } from '../platform/clock';
@@ -13,9 +14,6 @@ export interface Filter {
   /** The values of the placeholders in `condition`. */
   values: Record<string, unknown>;
 }
-
-/** A literal, because the partial indexes do not apply to a status that is a parameter. */
-export const isListingActive = sql`${listings.status} = 'active'`;
 
 const { placeholder } = sql;
 

@@ -5,11 +5,11 @@ import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { isPostVisibleTo, isUserVisibleTo } from '../accounts/visibility';
 import type { Context } from '../context';
+import { isListingActive } from '../listings/conditions';
 import { listingCardColumns } from '../listings/listingCard';
 import { listings } from '../listings/tables';
 import { buildBeforeCursorCondition, buildPage } from '../platform/cursor';
 import { createNotFoundError } from '../platform/errors';
-import { isListingActive } from './filters';
 
 export async function listMemberListings(
   { db }: Context,

@@ -1,10 +1,10 @@
 import { searchEndpoints } from '@quadside/core/search';
 import type { Context } from '../context';
 import type { Registry } from '../registry';
-import { sendDueAlertEmails } from './alertEmails';
-import { raiseAlerts } from './alerts';
+import { sendDueAlertEmails } from './alerts/alertEmails';
+import { processListingEvents } from './alerts/alerts';
 import { addFavourite, listFavouriteIds, listFavourites, removeFavourite } from './favourites';
-import { searchListings } from './feed';
+import { searchListings } from './feed/feed';
 import { listMemberListings } from './memberListings';
 import {
   deleteSavedSearch,
@@ -50,6 +50,6 @@ export function registerSearch(registry: Registry, context: Context): void {
     deleteSavedSearch(context, user, params.id),
   );
 
-  registry.addSweep('raise_alerts', () => raiseAlerts(context));
+  registry.addSweep('process_listing_events', () => processListingEvents(context));
   registry.addSweep('send_alert_emails', () => sendDueAlertEmails(context));
 }

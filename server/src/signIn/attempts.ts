@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@quadside/core/common';
 import type { SignInRefusal } from '@quadside/core/signIn';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { and, eq, gt } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import { campuses } from '../campuses/tables';
 import type { Context } from '../context';
 import { assertReturnUrlAllowed } from '../platform/returnUrl';
@@ -58,7 +59,7 @@ export async function startSignIn(
     ...request,
     id: randomUUID(),
     requestToken: generateToken(),
-    expiresAt: new Date(context.clock.now().getTime() + ATTEMPT_LIFETIME_MS),
+    expiresAt: addMilliseconds(context.clock.now(), ATTEMPT_LIFETIME_MS),
   };
   const authorizationUrl = await callProvider(context, provider, (client) =>
     client.buildAuthorizationUrl(attempt),
@@ -90,7 +91,7 @@ async function issueReturnCode(
     campusId,
     codeChallenge,
     returnCodeHash: hashToken(code),
-    expiresAt: new Date(context.clock.now().getTime() + RETURN_CODE_LIFETIME_MS),
+    expiresAt: addMilliseconds(context.clock.now(), RETURN_CODE_LIFETIME_MS),
   });
   return { code };
 }

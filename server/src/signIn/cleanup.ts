@@ -1,3 +1,4 @@
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { lte } from 'drizzle-orm';
 import type { Context } from '../context';
 import { SEND_LIMIT_WINDOW_MS } from './emailCodes';
@@ -9,5 +10,5 @@ export async function deleteExpiredSignIns({ db, clock }: Context): Promise<void
     await db.delete(table).where(lte(table.expiresAt, now));
   await db
     .delete(emailCodes)
-    .where(lte(emailCodes.createdAt, new Date(now.getTime() - SEND_LIMIT_WINDOW_MS)));
+    .where(lte(emailCodes.createdAt, subMilliseconds(now, SEND_LIMIT_WINDOW_MS)));
 }

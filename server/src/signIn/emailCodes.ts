@@ -1,13 +1,15 @@
 import { formatCount, HOUR_MS, MINUTE_MS } from '@quadside/core/common';
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '@quadside/core/signIn';
-import { and, desc, eq, gt, ne, or, sql } from 'drizzle-orm';
-import { randomInt } from 'node:crypto';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
+import { and, desc, eq, gt, ne, or } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { type Context, runTransaction } from '../context';
 import type { Clock } from '../platform/clock';
 import { ApiError, createFieldError } from '../platform/errors';
 import { enqueueEmail } from '../platform/mail';
-import { hashToken } from '../platform/tokens';
+import { generateDigitCode, hashToken } from '../platform/tokens';
+import { acquireAdvisoryLock } from '../platform/transactions';
 import { findEmailRefusal } from './eligibility';
 import { createIdentitySession } from './identitySession';
 import { createRefusalError } from './refusals';
@@ -21,7 +23,7 @@ const TICKET_LIFETIME_MS = 30 * MINUTE_MS;
 const LOCKED_CODE_MESSAGE = 'Too many wrong tries. Ask for a new code.';
 
 export function getTicketExpiry(clock: Clock): Date {
-  return new Date(clock.now().getTime() + TICKET_LIFETIME_MS);
+  return addMilliseconds(clock.now(), TICKET_LIFETIME_MS);
 }
 
 // The ticket is not stored, so a copy of the database is not enough to search the code space.
@@ -50,13 +52,13 @@ async function lockPendingIdentity(
 /** Limits the codes that one identity requests or one address receives, across sign-ins. */
 async function assertBelowSendLimit({ db, clock }: Context, identityHash: string, email: string) {
   // The locks serialize concurrent requests, so each one counts the codes of the others.
-  for (const lockKey of [identityHash, email])
-    await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`);
+  await acquireAdvisoryLock(db, identityHash);
+  await acquireAdvisoryLock(db, email);
   const sendCount = await db.$count(
     emailCodes,
     and(
       or(eq(emailCodes.identityHash, identityHash), eq(emailCodes.email, email)),
-      gt(emailCodes.createdAt, new Date(clock.now().getTime() - SEND_LIMIT_WINDOW_MS)),
+      gt(emailCodes.createdAt, subMilliseconds(clock.now(), SEND_LIMIT_WINDOW_MS)),
     ),
   );
   if (sendCount >= MAX_SEND_COUNT)
@@ -75,7 +77,7 @@ export function sendEmailCode(context: Context, ticket: string, email: string): 
     if (refusal) throw createFieldError({ email: createRefusalError(refusal).message });
     await assertBelowSendLimit(transaction, identityHash, email);
 
-    const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+    const code = generateDigitCode(EMAIL_CODE_LENGTH);
     await db.insert(emailCodes).values({
       pendingIdentityId: id,
       identityHash,
@@ -106,7 +108,7 @@ async function getUsableCode({ db, clock }: Context, pending: PendingIdentity) {
     .where(eq(emailCodes.pendingIdentityId, pending.id))
     .orderBy(desc(emailCodes.id))
     .limit(1);
-  if (!emailCode || emailCode.createdAt.getTime() + CODE_LIFETIME_MS <= clock.now().getTime())
+  if (!emailCode || addMilliseconds(emailCode.createdAt, CODE_LIFETIME_MS) <= clock.now())
     throw createFieldError({ code: 'This code has expired. Ask for a new one.' });
   if (emailCode.failureCount >= MAX_FAILURE_COUNT)
     throw createFieldError({ code: LOCKED_CODE_MESSAGE });

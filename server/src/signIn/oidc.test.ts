@@ -21,7 +21,7 @@ async function signInMember(claims, oidcCampus = campus, campusId = oidcCampus.i
   return loadSignedInMember(server, await oidcCampus.signIn(claims, campusId));
 }
 
-async function obtainReturnLink(claims = campus.buildClaims()) {
+async function createReturnLink(claims = campus.buildClaims()) {
   const { device, callbackUrl } = await campus.authorize(claims);
   return { device, returnLink: await fetchReturnLink(callbackUrl) };
 }
@@ -119,13 +119,13 @@ describe('eligibility', () => {
 
 describe('the return link', () => {
   it('is refused at its second use', async () => {
-    const { device, returnLink } = await obtainReturnLink();
+    const { device, returnLink } = await createReturnLink();
     await device.openReturnLink(returnLink);
     await expect(device.openReturnLink(returnLink)).rejects.toMatchObject(EXPIRED);
   });
 
   it('starts one session when it is used concurrently', async () => {
-    const { device, returnLink } = await obtainReturnLink();
+    const { device, returnLink } = await createReturnLink();
     const results = await Promise.allSettled(
       [1, 2, 3].map(() => device.openReturnLink(returnLink)),
     );
@@ -133,19 +133,19 @@ describe('the return link', () => {
   });
 
   it('works only on the device that started the sign-in', async () => {
-    const { device, returnLink } = await obtainReturnLink();
+    const { device, returnLink } = await createReturnLink();
     await expect(createDevice(server).openReturnLink(returnLink)).rejects.toMatchObject(EXPIRED);
     expect((await device.openReturnLink(returnLink)).status).toBe('signed_in');
   });
 
   it('expires after five minutes', async () => {
-    const { device, returnLink } = await obtainReturnLink();
+    const { device, returnLink } = await createReturnLink();
     server.clock.advanceBy(5 * MINUTE_MS);
     await expect(device.openReturnLink(returnLink)).rejects.toMatchObject(EXPIRED);
   });
 
   it('yields a session token that is neither in the link nor in the database', async () => {
-    const { device, returnLink } = await obtainReturnLink();
+    const { device, returnLink } = await createReturnLink();
     const { token } = await device.openReturnLink(returnLink);
     const storedSessions = await server.context.db.select().from(sessions);
     expect(JSON.stringify([returnLink, storedSessions])).not.toContain(token);
@@ -201,7 +201,7 @@ describe('the provider', () => {
 
 it('deletes abandoned sign-ins in the sweep', async () => {
   await campus.authorize();
-  await obtainReturnLink();
+  await createReturnLink();
   server.clock.advanceBy(HOUR_MS);
   await server.runSweeps();
   for (const table of [signInAttempts, pendingIdentities])

@@ -1,7 +1,7 @@
 import { defineEndpoint } from '@quadside/core/common';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { createUnavailableError } from '../platform/errors';
+import { createServiceUnavailableError } from '../platform/errors';
 import type { Router } from './router';
 
 export const healthEndpoints = {
@@ -22,7 +22,7 @@ export const healthEndpoints = {
 export function registerHealthRoutes(router: Router, { db }: Context): void {
   router.addRawRoute(healthEndpoints.checkHealth, (_input, reply) => reply.send('ok'));
   router.addRawRoute(healthEndpoints.checkReadiness, async (_input, reply) => {
-    await db.execute(sql`select 1`).catch(() => Promise.reject(createUnavailableError()));
+    await db.execute(sql`select 1`).catch(() => Promise.reject(createServiceUnavailableError()));
     return reply.send('ok');
   });
 }

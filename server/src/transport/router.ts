@@ -21,7 +21,7 @@ const WRITES_PER_MINUTE = 240;
 // Visitors are limited by IP address, and a whole residence can share one.
 const PUBLIC_REQUESTS_PER_MINUTE = 6000;
 
-export type RouteInput<E extends Endpoint> = EndpointRequest<E> & {
+type RouteInput<E extends Endpoint> = EndpointRequest<E> & {
   user: E extends { access: 'public' } ? undefined : SessionUser;
   request: FastifyRequest;
 };
@@ -91,8 +91,10 @@ export function createRouter(
       async onRequest(request) {
         if (accessLevel === 'public') return;
         const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-        const authorize = () => authorizeToken(context, token, accessLevel);
-        request.user = await (usesCache ? memberCache.getOrLoad(token, authorize) : authorize());
+        const authorizeRequest = () => authorizeToken(context, token, accessLevel);
+        request.user = await (usesCache
+          ? memberCache.getOrLoad(token, authorizeRequest)
+          : authorizeRequest());
       },
       handler(request, reply) {
         const { params, query, body, user } = request;

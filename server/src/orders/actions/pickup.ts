@@ -31,7 +31,7 @@ function createCodeError(order: LoadedOrder): ApiError {
 }
 
 /** Pickup on the day before a rental starts needs that day to be free. */
-async function assertItemIsFree({ transaction, order }: ActionScope): Promise<void> {
+async function assertItemAvailable({ transaction, order }: ActionScope): Promise<void> {
   const now = transaction.clock.now();
   const today = getCalendarDate(now, order.timeZone);
   if (order.startDate === null || order.startDate <= today) return;
@@ -82,7 +82,7 @@ export async function confirmPickup(
   const order = await runTransaction(context, async (transaction) => {
     const scope = await lockOrderForAction(transaction, user, orderId, 'confirm_pickup');
     if (isCodeLocked(scope.order)) throw createCodeError(scope.order);
-    await assertItemIsFree(scope);
+    await assertItemAvailable(scope);
     return code === scope.order.pickupCode ? recordPickup(scope) : recordFailedAttempt(scope);
   });
   // The error is thrown after the commit, because a rollback would undo the failed attempt.

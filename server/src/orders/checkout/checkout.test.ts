@@ -95,12 +95,17 @@ describe('paying', () => {
     expect(await readListingStatus(await driver.createPaidSale())).toBe('reserved');
   });
 
-  it("shows the processor's message for a decline, and accepts a retry on the same order", async () => {
+  it("returns the processor's message for a decline", async () => {
     const trade = await driver.createHeldSale();
     await expect(driver.payOrder(trade, 'declines')).rejects.toMatchObject({
       status: 402,
       message: DECLINE_MESSAGE,
     });
+  });
+
+  it('accepts a retry on the same order after a decline', async () => {
+    const trade = await driver.createHeldSale();
+    await expect(driver.payOrder(trade, 'declines')).rejects.toMatchObject({ status: 402 });
     expect((await driver.payOrder(trade)).order.status).toBe('paid');
   });
 

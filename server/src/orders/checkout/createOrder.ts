@@ -10,6 +10,7 @@ import type { SessionUser } from '../../accounts/sessions';
 import { users } from '../../accounts/tables';
 import { isActiveUser, isPostVisibleTo } from '../../accounts/visibility';
 import { type Context, runTransaction } from '../../context';
+import { isListingPublished } from '../../listings/conditions';
 import { listings } from '../../listings/tables';
 import { attachPhotos } from '../../media/attachments';
 import { assertPaymentsAvailable } from '../../payments/processorCalls';
@@ -19,7 +20,12 @@ import { buyers } from '../reads/loadOrder';
 import { getOrder } from '../reads/partyOrder';
 import { orders } from '../tables';
 import { cancelHold, endExpiredHolds } from './holds';
-import { buildQuote, createDatesTakenError, createUnavailableError, type Quote } from './quote';
+import {
+  buildQuote,
+  createDatesTakenError,
+  createListingUnavailableError,
+  type Quote,
+} from './quote';
 
 // The lock on the buyer serializes their checkouts, which makes the count of their holds exact.
 const getListingLockQuery = definePreparedQuery((db) =>
@@ -48,7 +54,7 @@ const getListingLockQuery = definePreparedQuery((db) =>
     .where(
       and(
         eq(listings.id, sql.placeholder('listingId')),
-        sql`${listings.status} in ('active', 'reserved', 'sold')`,
+        isListingPublished,
         isActiveUser(buyers),
         isPostVisibleTo(buyers, listings),
       ),
@@ -109,7 +115,7 @@ async function lockListing({ db }: Context, user: SessionUser, listingId: string
   if (!listing) throw createNotFoundError('listing');
   if (listing.ownerId === user.id)
     throw createConflictError('own_listing', 'This is your own listing.');
-  if (listing.status !== 'active') throw createUnavailableError();
+  if (listing.status !== 'active') throw createListingUnavailableError();
   return listing;
 }
 
@@ -142,7 +148,7 @@ async function resolveExistingHolds(
   return undefined;
 }
 
-async function placeHold(transaction: Context, user: SessionUser, input: CheckoutInput) {
+async function createHold(transaction: Context, user: SessionUser, input: CheckoutInput) {
   const listing = await lockListing(transaction, user, input.listingId);
   const quote = await buildQuote(transaction, user, listing, input);
   if (quote.totalCents > 0) {
@@ -181,7 +187,7 @@ export async function createOrder(
 ): Promise<Order> {
   await endExpiredHolds(context, input.listingId);
   const orderId = await runTransaction(context, (transaction) =>
-    placeHold(transaction, user, input),
+    createHold(transaction, user, input),
   );
   return getOrder(context, user, orderId);
 }

@@ -1,7 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { Order } from '@quadside/core/orders';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { and, eq, sql } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import type { SessionUser } from '../../accounts/sessions';
 import { type Context, runTransaction } from '../../context';
 import {
@@ -18,7 +18,7 @@ import { type LoadedOrder, loadOrder, lockOrder } from '../reads/loadOrder';
 import { toPartyOrder } from '../reads/partyOrder';
 import { orders } from '../tables';
 import { loadBuyerOrder } from './holds';
-import { createUnavailableError } from './quote';
+import { createListingUnavailableError } from './quote';
 import { applyIntent, reconcilePayment } from './reconcilePayment';
 
 // The intent and its next check are committed before the charge, so a crash cannot lose a charge.
@@ -42,7 +42,7 @@ function assertPayable(order: LoadedOrder, now: Date): void {
       'hold_ended',
       'This checkout has ended. Start again from the listing.',
     );
-  if (!order.isPurchasable) throw createUnavailableError();
+  if (!order.isPurchasable) throw createListingUnavailableError();
 }
 
 function confirmFreeOrder(context: Context, orderId: string): Promise<LoadedOrder> {

@@ -9,7 +9,7 @@ import {
   type OrderAmounts,
 } from '@quadside/core/orders';
 import type { SessionUser } from '../../accounts/sessions';
-import { findAgreedPriceCents } from '../../chat/agreedPrice';
+import { findAgreedPriceCents } from '../../chat/offers/agreedPrice';
 import type { Context } from '../../context';
 import { listBlockedDates } from '../../listings/blockedDates';
 import type { ListingRow } from '../../listings/tables';
@@ -24,7 +24,7 @@ type QuotedListing = Pick<ListingRow, 'id' | 'type' | 'depositCents' | 'minDays'
   unitPriceCents: number;
 };
 
-export function createUnavailableError(): ApiError {
+export function createListingUnavailableError(): ApiError {
   return createConflictError('listing_unavailable', 'This item is no longer available.');
 }
 

@@ -15,7 +15,7 @@ import {
   type OrderActor,
   PICKUP_CODE_LENGTH,
 } from '@quadside/core/orders';
-import { randomInt } from 'node:crypto';
+import { generateDigitCode } from '../../platform/tokens';
 import type { LoadedOrder } from '../reads/loadOrder';
 import type { disputes, OrderEventRow, OrderRow, orders } from '../tables';
 import { getOpenDispute } from './orderState';
@@ -51,10 +51,6 @@ export interface Effects {
   disputeOutcome?: DisputeOutcome;
 }
 
-function generatePickupCode(): string {
-  return String(randomInt(10 ** PICKUP_CODE_LENGTH)).padStart(PICKUP_CODE_LENGTH, '0');
-}
-
 function getRentalRange(order: OrderRow): DateRange {
   const range = findRentalRange(order);
   if (!range) throw new Error(`Order ${order.id} is not a rental`);
@@ -86,7 +82,7 @@ export function computeEffects(order: LoadedOrder, request: TransitionRequest, n
       return {
         changes: {
           paidAt: now,
-          pickupCode: generatePickupCode(),
+          pickupCode: generateDigitCode(PICKUP_CODE_LENGTH),
           deadlineAt: computePickupDeadline(now, findRentalRange(order), order.timeZone),
         },
         receipt: { kind: 'paid', funds: computeHeldFunds(order) },

@@ -57,10 +57,10 @@ export function assertActionAllowed(
   action: OrderAction,
 ): void {
   if (isActionAllowed(state, actor, action)) return;
-  const isTooLate =
+  const isDeadlineMissed =
     state.deadline === 'passed' &&
     isActionAllowed({ ...state, deadline: 'running' }, actor, action);
-  throw isTooLate
+  throw isDeadlineMissed
     ? createConflictError('deadline_passed', 'The time for this has run out.')
     : createConflictError('action_not_allowed', "You can't do that at this stage of the order.");
 }

@@ -2,30 +2,23 @@ import { type Page, PAGE_SIZE } from '@quadside/core/common';
 import {
   OPEN_ORDER_STATUSES,
   type OrderListQuery,
-  type OrderRole,
+  type OrderRecord,
   type OrderSummary,
 } from '@quadside/core/orders';
-import { and, desc, eq, inArray, isNotNull, notInArray, or, type SQL } from 'drizzle-orm';
+import { and, desc, inArray, isNotNull, notInArray } from 'drizzle-orm';
 import type { SessionUser } from '../../accounts/sessions';
 import type { Context } from '../../context';
 import { buildBeforeCursorCondition, buildPage } from '../../platform/cursor';
 import { getOrderRole } from '../orderRow';
 import { orders } from '../tables';
-import { selectJoinedOrders } from './loadOrder';
-import { toOrderBase } from './orderRecord';
+import { loadHistory, selectJoinedOrders } from './loadOrder';
+import { toOrderBase, toOrderRecord } from './orderRecord';
+import { isParty } from './ownOrder';
 
 const CONDITION_BY_STATE = {
   open: inArray(orders.status, OPEN_ORDER_STATUSES),
   closed: notInArray(orders.status, [...OPEN_ORDER_STATUSES]),
 };
-
-/** SQL condition on `orders`: `userId` has `role`, or either role when it is omitted. */
-export function isParty(userId: string, role?: OrderRole): SQL | undefined {
-  return or(
-    role === 'seller' ? undefined : eq(orders.buyerId, userId),
-    role === 'buyer' ? undefined : eq(orders.sellerId, userId),
-  );
-}
 
 export async function listOrders(
   { db, clock }: Context,
@@ -48,4 +41,17 @@ export async function listOrders(
     (row) => ({ ...toOrderBase(row), role: getOrderRole(row, user.id) }),
     (row) => [row.createdAt, row.id],
   );
+}
+
+/** Returns every paid order of `user`, oldest first. */
+export async function listOrderRecords(
+  context: Context,
+  user: SessionUser,
+): Promise<OrderRecord[]> {
+  const rows = await selectJoinedOrders(context.db, context.clock.now())
+    .where(and(isParty(user.id), isNotNull(orders.paidAt)))
+    .orderBy(orders.createdAt);
+  const records: OrderRecord[] = [];
+  for (const row of rows) records.push(toOrderRecord(await loadHistory(context, row)));
+  return records;
 }

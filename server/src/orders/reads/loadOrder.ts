@@ -67,7 +67,7 @@ function selectOrderById(db: Database) {
 
 const getOrderQuery = definePreparedQuery((db) => selectOrderById(db).prepare('load_order'));
 
-// Every transaction locks listing, then order, then users, which rules out deadlocks between them.
+// The lock order is listing, order, users. Transactions that follow it cannot deadlock.
 const getLockQuery = definePreparedQuery((db) =>
   selectOrderById(db)
     .for('no key update', { of: [listings, orders] })

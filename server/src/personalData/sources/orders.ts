@@ -1,5 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { listOrderRecords } from '../../orders/accountClosure';
+import { listOrderRecords } from '../../orders/reads/listOrders';
 import { orders } from '../../orders/tables';
 import { transfers } from '../../payments/tables';
 import type { PersonalDataSource } from '../personalDataSource';

@@ -1,4 +1,5 @@
 import { eq, inArray } from 'drizzle-orm';
+import { emitHousingUpdate } from '../../housing/events';
 import { housingListings } from '../../housing/tables';
 import { blockedDates, listings } from '../../listings/tables';
 import { detachPhotos } from '../../media/attachments';
@@ -34,7 +35,7 @@ export const postSource: PersonalDataSource = {
   },
 
   async eraseRecords(transaction, userId) {
-    const { db, realtime } = transaction;
+    const { db } = transaction;
     const listingIds = selectPostIds(db, listings, userId);
     await db
       .update(listings)
@@ -65,7 +66,7 @@ export const postSource: PersonalDataSource = {
       .where(eq(housingListings.ownerId, userId))
       .returning({ campusId: housingListings.campusId });
     await detachPhotos(transaction, selectPostIds(db, housingListings, userId));
-    if (housingPost) realtime.emit(`campus:${housingPost.campusId}`, 'housing.update', {});
+    if (housingPost) emitHousingUpdate(transaction, housingPost.campusId);
 
     await db
       .update(requests)

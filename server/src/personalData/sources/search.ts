@@ -1,5 +1,4 @@
 import { eq } from 'drizzle-orm';
-import { eraseSearchData } from '../../search/erasure';
 import { favourites, pendingAlertEmails, savedSearches } from '../../search/tables';
 import type { PersonalDataSource } from '../personalDataSource';
 
@@ -17,5 +16,8 @@ export const searchSource: PersonalDataSource = {
     };
   },
 
-  eraseRecords: eraseSearchData,
+  async eraseRecords({ db }, userId) {
+    for (const table of [favourites, savedSearches, pendingAlertEmails])
+      await db.delete(table).where(eq(table.userId, userId));
+  },
 };
