@@ -160,4 +160,3 @@ describe('without a Payments implementation', () => {
     expect((await startCheckout(0)).actions).toContain('pay');
   });
 });
-
