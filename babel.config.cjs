@@ -1,2 +1,2 @@
-// Used only by Jest. With lazy imports, it transforms and loads only the modules that a test runs.
-module.exports = { presets: [['babel-preset-expo', { lazyImports: () => true }]] };
+// Used by Jest. Metro applies the same preset by default.
+module.exports = { presets: ['babel-preset-expo'] };

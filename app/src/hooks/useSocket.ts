@@ -16,9 +16,9 @@ export function useServerEvent<Name extends ServerEventName>(
   const socket = useSocket();
   const handleEvent = useEffectEvent(handler);
   useEffect(() => {
-    const listener = (payload: ServerEvents[Name]) => handleEvent(payload);
-    socket.on<string>(name, listener);
-    return () => void socket.off<string>(name, listener);
+    const handlePayload = (payload: ServerEvents[Name]) => handleEvent(payload);
+    socket.on<string>(name, handlePayload);
+    return () => void socket.off<string>(name, handlePayload);
   }, [socket, name]);
 }
 

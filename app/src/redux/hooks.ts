@@ -1,5 +1,6 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { AppStore, StoreState } from './store';
 
 export const useStoreDispatch = useDispatch.withTypes<AppStore['dispatch']>();
 export const useStoreSelector = useSelector.withTypes<StoreState>();
+export const useAppStore = useStore.withTypes<AppStore>();

@@ -20,7 +20,7 @@ function describeTiming(order: OrderSummary, { formatDay, formatInlineDay }: Cam
   if (status === 'returned' && deadlineAt) return `Completes ${formatInlineDay(deadlineAt)}`;
   if (range) return formatDateRange(range);
   return status === 'paid' && deadlineAt
-    ? `Pick up by ${formatInlineDay(deadlineAt)}`
+    ? `By ${formatInlineDay(deadlineAt)}`
     : formatDay(order.createdAt);
 }
 

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 import { createStyles, spacing } from '../../theme';
-import { IconButton, Pill, Row } from '../ui';
+import { FocusedStatusBar, IconButton, Pill, Row } from '../ui';
 import { PhotoImage } from './PhotoImage';
 
 interface PhotoViewerProps {
@@ -29,6 +29,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
       animationType="fade"
       onRequestClose={onClose}
     >
+      <FocusedStatusBar barStyle="light" />
       {/* On Android a Modal is a separate window, so it needs its own gesture root. */}
       <GestureHandlerRootView>
         <View onLayout={(event) => setViewport(event.nativeEvent.layout)} style={styles.container}>

@@ -44,7 +44,8 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles(({ colors }) => ({
   track: { padding: 2, borderRadius: radius.control, backgroundColor: colors.mutedTint },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -35,11 +36,13 @@ interface SheetProps {
 export function Sheet({ isOpen, title, onClose, onDismiss, footer, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A notification can open another screen, which the modal would otherwise cover.
+  const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
       aria-label={title}
-      visible={isOpen}
+      visible={isOpen && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -46,6 +46,7 @@ export function TabScreen({
               variant="display"
               color="onFill"
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.2}
             >
               {title}

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
+import { BackHandler, Platform } from 'react-native';
 import { buildMember, buildPhoto } from '../../../../test/app/builders';
 import { pressButton, selectSheetAction } from '../../../../test/app/interactions';
 import { renderScreen } from '../../../../test/app/renderScreen';
@@ -111,6 +112,17 @@ describe('the map', () => {
     listPins.mockResolvedValue([]);
     await emitServerEvent('housing.update', {});
     await waitFor(() => expect(screen.queryByText('View details')).not.toBeOnTheScreen());
+  });
+
+  it('closes the preview on the hardware back button, which only Android has', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderScreen(HousingScreen);
+    addBackListener.mockClear();
+    await pressButton('Pin, $800 a month');
+    await findButton('View details');
+
+    await act(async () => addBackListener.mock.calls.forEach(([, listener]) => listener()));
+    expect(screen.queryAllByText('View details')).toHaveLength(Platform.OS === 'android' ? 0 : 1);
   });
 
   it('requests the pins for a typed rent limit', async () => {

@@ -5,6 +5,7 @@ import type { FormStep } from '../../hooks/listings/useFormSteps';
 import { useEditableListing } from '../../hooks/listings/useOwnListings';
 import { useFormStorage } from '../../hooks/listings/useUnfinishedForm';
 import type { ScreenProps } from '../../navigation/types';
+import { useAppStore } from '../../redux/hooks';
 
 export function ListingFormScreen({ route: { params } }: ScreenProps<'ListingForm'>) {
   return 'listingId' in params ? (
@@ -16,10 +17,15 @@ export function ListingFormScreen({ route: { params } }: ScreenProps<'ListingFor
 
 function SavedListingForm({ listingId, step }: { listingId: string; step?: FormStep }) {
   const query = useEditableListing(listingId);
+  const store = useAppStore();
   const formStorage = useFormStorage(listingId);
 
-  // Leaving the screen saves or discards the changes. They stay stored only if the app is closed.
-  useEffect(() => () => void formStorage.remove(), [formStorage]);
+  // Leaving the screen saves or discards the changes. They survive a restart or an expired session.
+  useEffect(() => {
+    return function discardChanges() {
+      if (store.getState().session.token !== null) void formStorage.remove();
+    };
+  }, [store, formStorage]);
 
   if (query.data)
     return <ListingFormFlow type={query.data.type} listing={query.data} initialStep={step} />;
