@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema, idSchema } from '../common';
 import { photoSchema } from '../media';
 
-export const POST_TYPES = ['listing', 'housing', 'request'] as const;
+const POST_TYPES = ['listing', 'housing', 'request'] as const;
 export type PostType = (typeof POST_TYPES)[number];
 
 export const REPORT_TARGET_TYPES = ['user', ...POST_TYPES, 'message'] as const;

@@ -5,19 +5,20 @@ import {
   and,
   desc,
   eq,
-  exists,
   gt,
   gte,
+  inArray,
   isNull,
   ne,
   notExists,
-  notInArray,
   or,
   sql,
+  type SQL,
 } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
-import { isPostVisibleTo } from '../accounts/visibility';
+import { isActiveUser, isPostVisibleTo } from '../accounts/visibility';
 import { campuses } from '../campuses/tables';
 import type { Context } from '../context';
 import { isListingActive } from '../listings/conditions';
@@ -33,6 +34,8 @@ import { requestMatches, requests } from './tables';
 const MAX_LISTED_MATCH_COUNT = 10;
 // Each sweep compares only the listings published within this window.
 const NEW_LISTING_WINDOW_MS = 2 * DAY_MS;
+
+const requesters = alias(users, 'requesters');
 
 /** SQL condition on `requests`, `listings` and the listing's owner in `users`. */
 const isMatch = and(
@@ -59,8 +62,8 @@ export async function listRequestMatches(
     .limit(MAX_LISTED_MATCH_COUNT);
 }
 
-/** Correlated subquery: the new listings that match a row of `requests`, and are not yet recorded. */
-function selectNewMatches({ db, clock }: Context) {
+/** Selects the matches that meet `condition` and that their request's owner has not been told of. */
+function selectNewMatches({ db, clock }: Context, condition?: SQL) {
   const publishedDate = sql`(${listings.publishedAt} at time zone ${campuses.timeZone})::date`;
   const recordedMatch = db
     .select()
@@ -69,13 +72,20 @@ function selectNewMatches({ db, clock }: Context) {
       and(eq(requestMatches.requestId, requests.id), eq(requestMatches.listingId, listings.id)),
     );
   return db
-    .select({ id: listings.id, title: listings.title, ownerId: listings.ownerId })
+    .select({
+      requestId: sql<string>`${requests.id}`.as('request_id'),
+      listing: { id: listings.id, title: listings.title, ownerId: listings.ownerId },
+    })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.ownerId))
     .innerJoin(campuses, eq(campuses.id, listings.campusId))
+    .innerJoin(requests, isMatch)
+    .innerJoin(requesters, eq(requesters.id, requests.ownerId))
     .where(
       and(
-        isMatch,
+        condition,
+        eq(requests.status, 'open'),
+        isActiveUser(requesters),
         or(isNull(requests.wantedBy), gte(requests.wantedBy, publishedDate)),
         gt(listings.publishedAt, requests.createdAt),
         gt(listings.publishedAt, subMilliseconds(clock.now(), NEW_LISTING_WINDOW_MS)),
@@ -91,14 +101,8 @@ async function notifyRequestOwner(transaction: Context, requestId: string): Prom
   const request = getFirstRow(
     await db.select().from(requests).where(isRequest).for('no key update'),
   );
-  const newMatches = selectNewMatches(transaction).as('new_matches');
-  const matchedListings = await db
-    .select({ id: newMatches.id, title: newMatches.title, ownerId: newMatches.ownerId })
-    .from(requests)
-    .crossJoinLateral(newMatches)
-    .where(isRequest);
 
-  for (const listing of matchedListings) {
+  for (const { listing } of await selectNewMatches(transaction, isRequest)) {
     await db.insert(requestMatches).values({ requestId, listingId: listing.id });
     await notifyUser(transaction, {
       userId: request.ownerId,
@@ -112,14 +116,10 @@ async function notifyRequestOwner(transaction: Context, requestId: string): Prom
 }
 
 export function notifyNewMatches(context: Context): Promise<void> {
-  const suspendedUserIds = context.db
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.suspended, true));
-  const isDue = and(
-    eq(requests.status, 'open'),
-    notInArray(requests.ownerId, suspendedUserIds),
-    exists(selectNewMatches(context)),
+  const newMatches = selectNewMatches(context).as('new_matches');
+  const isDue = inArray(
+    requests.id,
+    context.db.select({ id: newMatches.requestId }).from(newMatches),
   );
   return sweepRows(context, { idColumn: requests.id, isDue }, notifyRequestOwner);
 }
