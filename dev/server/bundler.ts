@@ -22,6 +22,7 @@ export function spawnExpo(
       BROWSER: 'none',
       ...environment,
     },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    // `export` lists every asset on stdout. Its errors go to stderr.
+    stdio: ['ignore', args[0] === 'export' ? 'ignore' : 'inherit', 'inherit'],
   });
 }

@@ -16,6 +16,11 @@ ALTER TABLE listings
     )
   ) STORED;
 
+ALTER TABLE requests
+  ADD COLUMN search_vector tsvector GENERATED ALWAYS AS (
+    to_search_vector(title || ' ' || description)
+  ) STORED;
+
 -- The included columns make a search for a common word an index-only scan in feed order.
 CREATE INDEX listings_newest_index ON listings (campus_id, type, published_at, id)
   INCLUDE (owner_id, title_vector) WHERE status = 'active';

@@ -11,6 +11,9 @@ import { createNotFoundError } from '../platform/errors';
 import { matchesText } from '../search/textQuery';
 import { requests } from './tables';
 
+/** A generated column with the words of the title and the description. */
+const searchVector = sql`${requests}.search_vector`;
+
 /** Selects the requests that `user` may see. A hidden request is visible only to its owner. */
 async function selectVisibleRequests(
   { db }: Context,
@@ -74,7 +77,6 @@ export async function listRequests(
     eq(requests.status, 'open'),
     or(isNull(requests.wantedBy), gte(requests.wantedBy, today)),
   );
-  const searchVector = sql`to_search_vector(${requests.title} || ' ' || ${requests.description})`;
   const rows = await selectVisibleRequests(
     context,
     user,
