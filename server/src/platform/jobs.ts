@@ -5,10 +5,16 @@ import type { Database } from './database';
 export interface JobType<Payload> {
   name: string;
   payload: z.ZodType<Payload>;
+  /** A job with a lower number runs first. */
+  priority: number;
 }
 
-export function defineJob<Payload>(name: string, payload: z.ZodType<Payload>): JobType<Payload> {
-  return { name, payload };
+export function defineJob<Payload>(
+  name: string,
+  payload: z.ZodType<Payload>,
+  { priority = 0 } = {},
+): JobType<Payload> {
+  return { name, payload, priority };
 }
 
 /** Enqueues a job. When `db` is a transaction, the job runs only if that transaction commits. */
@@ -19,7 +25,7 @@ export async function enqueueJob<Payload>(
 ): Promise<void> {
   await db.$client.query({
     name: 'add_job',
-    text: 'select 1 from graphile_worker.add_job($1, $2)',
-    values: [jobType.name, JSON.stringify(payload)],
+    text: 'select 1 from graphile_worker.add_job($1, $2, priority => $3)',
+    values: [jobType.name, JSON.stringify(payload), jobType.priority],
   });
 }

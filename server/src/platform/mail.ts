@@ -11,9 +11,12 @@ import {
 import { defineJob, enqueueJob } from './jobs';
 import type { Settings } from './settings';
 
+const SMTP_TIMEOUT_MS = 30_000;
+
 const emailSchema = z.object({ id: z.uuid(), to: z.string(), content: emailContentSchema });
 
-export const sendEmailJob = defineJob('send_email', emailSchema);
+// Emails share the job workers with refunds and payouts, which a mail backlog must not delay.
+export const sendEmailJob = defineJob('send_email', emailSchema, { priority: 1 });
 
 /** Enqueues an email. The job retries with exponential back-off while the SMTP server is down. */
 export function enqueueEmail(db: Database, to: string, content: EmailContent): Promise<void> {
@@ -23,6 +26,8 @@ export function enqueueEmail(db: Database, to: string, content: EmailContent): P
 export function createMailer(settings: Settings) {
   const smtpUrl = new URL(settings.smtpUrl);
   smtpUrl.searchParams.set('pool', 'true');
+  smtpUrl.searchParams.set('connectionTimeout', String(SMTP_TIMEOUT_MS));
+  smtpUrl.searchParams.set('socketTimeout', String(SMTP_TIMEOUT_MS));
   const transport = nodemailer.createTransport(smtpUrl.href);
   const senderDomain = settings.mailFrom.split('@')[1];
 
