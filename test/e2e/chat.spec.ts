@@ -1,9 +1,9 @@
-import { addCalendarDays, getCalendarDate } from '@quadside/core/common';
+import { addCalendarDays } from '@quadside/core/common';
 import { notificationEndpoints } from '@quadside/core/notifications';
 import { sendMessage } from '../support/chat';
 import { publishListing } from '../support/listings';
 import {
-  chooseLibraryPhotos,
+  dismissBanner,
   fillField,
   findButton,
   findText,
@@ -11,7 +11,11 @@ import {
   pressButton,
 } from './support/actions';
 import { findMessage, openInboxThread, typeMessage } from './support/chat';
+import { START_DATE } from './support/dates';
 import { expect, test } from './support/fixtures';
+import { openListing } from './support/listingForm';
+import { waitForStoredText } from './support/network';
+import { chooseLibraryPhotos } from './support/photos';
 
 const TITLE = 'Brass reading lamp';
 
@@ -22,7 +26,7 @@ test('chat: from the first question to a meet-up on the order', async ({ stack, 
   const [buyer, seller] = await Promise.all([openApp(buyerAccount), openApp(sellerAccount)]);
 
   await test.step('a question raises the badge, and is marked as read when opened', async () => {
-    await buyer.getByRole('button', { name: new RegExp(`^${TITLE}`) }).click();
+    await openListing(buyer, TITLE);
     await pressButton(buyer, 'Message');
     await pressButton(buyer, 'Is this still available?');
     await expect(findMessage(buyer, /· Sent$/)).toBeVisible();
@@ -63,13 +67,14 @@ test('chat: from the first question to a meet-up on the order', async ({ stack, 
     await expect(findText(buyer, 'Waiting for connection')).toBeVisible();
     for (const text of ['ok', 'ok', '5pm']) await typeMessage(buyer, text);
     await expect(findMessage(buyer, 'Queued')).toHaveCount(3);
+    await waitForStoredText(buyer, '5pm');
     const [{ threadId, localId }] = await buyer.evaluate(
       (key) => JSON.parse(localStorage.getItem(key)).entries,
       `chatOutbox:${buyerAccount.id}`,
     );
     await buyer.goto('about:blank');
 
-    // The server stores the first entry without the app hearing of it.
+    // The server stores the first entry without acknowledging it to the app.
     await sendMessage(buyerAccount, threadId, 'ok', localId);
     for (const text of ['Great', 'When?']) await sendMessage(sellerAccount, threadId, text);
     await buyer.context().setOffline(false);
@@ -95,9 +100,8 @@ test('chat: from the first question to a meet-up on the order', async ({ stack, 
   });
 
   await test.step('a meet-up is agreed after a second suggestion', async () => {
-    const today = getCalendarDate(stack.clock.now(), 'America/Toronto');
     await pressButton(buyer, 'Meet up');
-    await pickDateTime(buyer, 'Day', addCalendarDays(today, 3));
+    await pickDateTime(buyer, 'Day', addCalendarDays(START_DATE, 3));
     await pressButton(buyer, 'Suggest meet-up');
     await pressButton(seller, 'Suggest another');
     await pickDateTime(seller, 'Time', '17:15');
@@ -111,8 +115,8 @@ test('chat: from the first question to a meet-up on the order', async ({ stack, 
     await pressButton(buyer, 'Buy for $36');
     await pressButton(buyer, 'Pay $37.80');
     await expect(findButton(seller, /Reserved/)).toBeVisible();
-    // The banner of the sale can cover this button, so it is pressed by keyboard.
-    await seller.getByRole('button', { name: 'View order' }).press('Enter');
+    await dismissBanner(seller);
+    await pressButton(seller, 'View order');
     for (const page of [buyer, seller]) {
       await expect(findText(page, 'Pickup at Music building lobby')).toBeVisible();
       await expect(findText(page, /, 5:15 pm$/)).toBeVisible();

@@ -1,20 +1,22 @@
 import {
-  addPhotos,
   chooseOption,
   fillField,
   findButton,
   findText,
+  goBack,
+  openFromMe,
   openTab,
   pressButton,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { addPhotos } from './support/photos';
 
 test('a posted place appears on another live map, gets a message, and is taken', async ({
   stack,
   openApp,
 }) => {
   const poster = await openApp(await stack.signInMember('buyer'));
-  const viewer = await openApp(await stack.signInMember('jun'));
+  const viewer = await openApp(await stack.signInMember('jun'), { reducedMotion: 'no-preference' });
   const pin = findButton(viewer, 'Pin, $845 a month');
 
   await test.step('the viewer filters the map', async () => {
@@ -55,19 +57,17 @@ test('a posted place appears on another live map, gets a message, and is taken',
   });
 
   await test.step('the viewer messages the poster', async () => {
-    await pressButton(poster, 'Back');
+    await goBack(poster);
     await openTab(poster, 'Inbox');
     await pressButton(viewer, 'Message');
     await fillField(viewer, 'Message', 'Could I see it on Friday?');
     await pressButton(viewer, 'Send');
     await expect(findText(poster, 'Could I see it on Friday?')).toBeVisible();
-    await pressButton(viewer, 'Back');
-    await pressButton(viewer, 'Back');
+    await goBack(viewer, 2);
   });
 
   await test.step('an edit changes the pin', async () => {
-    await openTab(poster, 'Me');
-    await pressButton(poster, 'My listings');
+    await openFromMe(poster, 'My listings');
     await chooseOption(poster, 'Housing');
     await pressButton(poster, 'Edit 160 Stuart St, Unit 2');
     await fillField(poster, 'Monthly rent', '815');

@@ -1,27 +1,36 @@
+import { MINUTE_MS } from '@quadside/core/common';
 import { MAX_PICKUP_ATTEMPTS } from '@quadside/core/orders';
 import { publishListing } from '../support/listings';
 import { readListingStatus } from '../support/orders';
-import { chooseOption, fillField, findText, pressButton } from './support/actions';
+import {
+  chooseOption,
+  fillField,
+  findHeading,
+  findText,
+  goBack,
+  pressButton,
+  pressRow,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
 import { openListing } from './support/listingForm';
+import { waitForPostResponse } from './support/network';
 import {
   chooseCard,
   completePickup,
-  findHeading,
   listReceipts,
   openControlPage,
   openOrder,
-  prepareTrading,
   pressOrderCard,
-  pressRow,
   readPickupCode,
   submitPickupCode,
 } from './support/orderScreens';
+import { expectTransientText } from './support/transientText';
 
 test('a slow payment, a locked code and a withdrawn dispute', async ({ stack, openApp }) => {
   const title = 'Brass reading lamp';
-  const { buyer, seller } = await prepareTrading(stack);
+  const buyer = await stack.signInMember('buyer');
+  const seller = await stack.signInMember('seller');
   await publishListing(seller, { title });
   const buyerPage = await openApp(buyer);
   const sellerPage = await openApp(seller);
@@ -30,8 +39,9 @@ test('a slow payment, a locked code and a withdrawn dispute', async ({ stack, op
     await openListing(buyerPage, title);
     await pressButton(buyerPage, /^Buy/);
     await chooseCard(buyerPage, '4444');
-    await pressButton(buyerPage, 'Pay $42.00');
-    await expect(findText(buyerPage, 'Your bank is confirming the payment')).toBeVisible();
+    await expectTransientText(buyerPage, 'Your bank is confirming the payment', () =>
+      pressButton(buyerPage, 'Pay $42.00'),
+    );
     await buyerPage.goto('about:blank');
 
     await expect.poll(() => listReceipts(stack, buyer, title)).toHaveLength(1);
@@ -79,7 +89,8 @@ test('a slow payment, a locked code and a withdrawn dispute', async ({ stack, op
 
 test('an abandoned checkout, a cancellation and the 7-day refund', async ({ stack, openApp }) => {
   const title = 'Folding drying rack';
-  const { buyer, seller, driver } = await prepareTrading(stack);
+  const buyer = await stack.signInMember('buyer');
+  const seller = await stack.signInMember('seller');
   const listing = await publishListing(seller, { title });
   const page = await openApp(buyer);
   const sellerPage = await openApp(seller);
@@ -88,9 +99,13 @@ test('an abandoned checkout, a cancellation and the 7-day refund', async ({ stac
     await openListing(page, title);
     await pressButton(page, /^Buy/);
     await expect(findText(page, 'This item is held for you')).toBeVisible();
-    await expect(driver.createHeldSale({ seller, listing })).rejects.toMatchObject({ status: 409 });
-    await pressButton(page, 'Back');
-    await expect(() => driver.createPaidSale({ seller, listing })).toPass({ timeout: 20_000 });
+    await expect(stack.orderDriver.createHeldSale({ seller, listing })).rejects.toMatchObject({
+      status: 409,
+    });
+    const releaseResponse = waitForPostResponse(page);
+    await goBack(page);
+    await releaseResponse;
+    await stack.orderDriver.createPaidSale({ seller, listing });
   });
 
   await test.step('the seller cancels that order', async () => {
@@ -101,8 +116,8 @@ test('an abandoned checkout, a cancellation and the 7-day refund', async ({ stac
   });
 
   await test.step('the buyer pays, cancels and gets everything back', async () => {
-    await driver.createPaidSale({ buyer, seller, listing });
-    await pressButton(page, 'Back');
+    await stack.orderDriver.createPaidSale({ buyer, seller, listing });
+    await goBack(page);
     await openOrder(page, title);
     await pressButton(page, 'Cancel order');
     await pressButton(page, 'Yes, cancel it');
@@ -112,12 +127,13 @@ test('an abandoned checkout, a cancellation and the 7-day refund', async ({ stac
   });
 
   await test.step('an order that is not picked up is refunded after 7 days', async () => {
-    const trade = await driver.createPaidSale({
+    const trade = await stack.orderDriver.createPaidSale({
       buyer,
       seller,
       listingOverrides: { title: 'Ironing board' },
     });
-    await pressButton(page, 'Back');
+    await stack.advanceClock(MINUTE_MS);
+    await goBack(page);
     await pressOrderCard(page, 'Ironing board');
     await expect(findText(page, '6 days 23 h left to pick it up')).toBeVisible();
 

@@ -1,16 +1,12 @@
 import { addCalendarDays, HOUR_MS } from '@quadside/core/common';
-import { addPhotos, fillField, findText, openTab, pressButton } from './support/actions';
+import { fillField, findHeading, findText, goBack, openTab, pressButton } from './support/actions';
 import { pressCalendarDate } from './support/calendar';
+import { START_DATE } from './support/dates';
 import { expect, test } from './support/fixtures';
-import { inspectScreen } from './support/inspectScreen';
+import { inspectState } from './support/inspectScreen';
 import { openListing, postListing } from './support/listingForm';
-import {
-  completePickup,
-  findHeading,
-  listReceipts,
-  openOrder,
-  prepareTrading,
-} from './support/orderScreens';
+import { completePickup, listReceipts, openOrder } from './support/orderScreens';
+import { addPhotos } from './support/photos';
 
 const CAMERA = 'Film camera with 50 mm lens';
 const TRIPOD = 'Carbon travel tripod';
@@ -19,7 +15,8 @@ test('a deposit comes back by itself, and a damage claim is settled', async ({
   stack,
   openApp,
 }) => {
-  const { buyer, seller, driver } = await prepareTrading(stack);
+  const buyer = await stack.signInMember('buyer');
+  const seller = await stack.signInMember('seller');
   const ownerPage = await openApp(seller, { viewport: { width: 360, height: 640 } });
   await postListing(ownerPage, { type: 'rental', title: CAMERA, price: '10', deposit: '50' });
   const renterPage = await openApp(buyer);
@@ -27,11 +24,10 @@ test('a deposit comes back by itself, and a damage claim is settled', async ({
   await test.step('the renter books three days for $81.50', async () => {
     await openTab(renterPage, 'Rentals');
     await openListing(renterPage, CAMERA);
-    await pressCalendarDate(renterPage, driver.getToday());
-    await pressCalendarDate(renterPage, addCalendarDays(driver.getToday(), 2));
+    await pressCalendarDate(renterPage, START_DATE);
+    await pressCalendarDate(renterPage, addCalendarDays(START_DATE, 2));
     await pressButton(renterPage, /^Request rental/);
-    await expect(findText(renterPage, 'Your $50 comes back by itself')).toBeVisible();
-    await inspectScreen(renterPage, 'checkout-rental');
+    await inspectState(renterPage, 'checkout-rental', 'Your $50 comes back by itself');
     await pressButton(renterPage, 'Pay $81.50');
     await expect(findHeading(renterPage, 'Ready for pickup')).toBeVisible();
   });
@@ -54,13 +50,18 @@ test('a deposit comes back by itself, and a damage claim is settled', async ({
   });
 
   await test.step('a second rental comes back damaged', async () => {
-    await driver.createPickedUpRental({ buyer, seller, listingOverrides: { title: TRIPOD } });
+    await stack.orderDriver.createPickedUpRental({
+      buyer,
+      seller,
+      listingOverrides: { title: TRIPOD },
+    });
     for (const page of [renterPage, ownerPage]) {
-      await page.reload();
+      await goBack(page, 2);
       await openOrder(page, TRIPOD);
     }
     await pressButton(renterPage, 'I returned it');
     await pressButton(renterPage, 'Yes, I returned it');
+    await expect(findHeading(renterPage, 'Waiting for the owner')).toBeVisible();
     await expect(findText(ownerPage, "Priya Nair says it's back.")).toBeVisible();
 
     await pressButton(ownerPage, 'Report damage');

@@ -1,11 +1,28 @@
+import type { Page } from '@playwright/test';
 import { orderEndpoints } from '@quadside/core/orders';
 import { publishListing } from '../support/listings';
 import { writeReview } from '../support/safety';
-import { chooseOption, fillField, findText, openTab, pressButton } from './support/actions';
+import {
+  chooseOption,
+  fillField,
+  findText,
+  goBack,
+  openFromMe,
+  openTab,
+  pressButton,
+  pressRow,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
-import { confirmDecision, openCard, openFromMe } from './support/safetyActions';
+import { pressOrderCard } from './support/orderScreens';
+import { expectTransientText } from './support/transientText';
 
 const REPORTED_TITLE = 'Noise-cancelling earbuds';
+
+/** Gives `reason` in a moderator's open decision sheet, and confirms it. */
+async function confirmDecision(page: Page, confirmLabel: string, reason: string) {
+  await fillField(page, 'Reason', reason);
+  await pressButton(page, confirmLabel);
+}
 
 test('safety: review, report, block, hide, suspend, split a damage dispute, delete an account', async ({
   stack,
@@ -20,18 +37,19 @@ test('safety: review, report, block, hide, suspend, split a damage dispute, dele
   const liamPage = await openApp(liam);
 
   await test.step('a member reports a listing', async () => {
-    await openCard(buyerPage, REPORTED_TITLE);
+    await pressRow(buyerPage, REPORTED_TITLE);
     await pressButton(buyerPage, 'More options');
-    await openCard(buyerPage, 'Report listing');
+    await pressRow(buyerPage, 'Report listing');
     await chooseOption(buyerPage, 'Scam');
     await fillField(buyerPage, 'What happened?', 'The photo is from a store website.');
-    await pressButton(buyerPage, 'Send report');
-    await expect(findText(buyerPage, 'Report sent')).toBeVisible();
+    await expectTransientText(buyerPage, 'Report sent', () =>
+      pressButton(buyerPage, 'Send report'),
+    );
   });
 
   await test.step('blocking its owner takes the listing out of the feed', async () => {
     await pressButton(buyerPage, 'More options');
-    await openCard(buyerPage, 'Block Liam Gallagher');
+    await pressRow(buyerPage, 'Block Liam Gallagher');
     await pressButton(buyerPage, 'Block');
     await expect(buyerPage.getByRole('searchbox')).toBeVisible();
     await expect(findText(buyerPage, REPORTED_TITLE)).toBeHidden();
@@ -39,7 +57,7 @@ test('safety: review, report, block, hide, suspend, split a damage dispute, dele
 
   await test.step('a review stays sealed until both are in', async () => {
     await openFromMe(buyerPage, 'Orders');
-    await openCard(buyerPage, 'Compact umbrella');
+    await pressRow(buyerPage, 'Compact umbrella');
     await chooseOption(buyerPage, '5 stars');
     await fillField(buyerPage, 'Your review (optional)', 'Kept me dry all week.');
     await pressButton(buyerPage, 'Send review');
@@ -49,34 +67,36 @@ test('safety: review, report, block, hide, suspend, split a damage dispute, dele
     const order = orders.find(({ title }) => title === 'Compact umbrella');
     await writeReview(seller, order.id, 5, 'A pleasure, as always.');
     await expect(findText(buyerPage, 'A pleasure, as always.')).toBeVisible();
-    await openCard(buyerPage, 'Marcus Osei');
+    await pressRow(buyerPage, 'Marcus Osei');
     await expect(findText(buyerPage, 'Traded with')).toBeVisible();
     await expect(findText(buyerPage, 'Kept me dry all week.')).toBeVisible();
   });
 
   await test.step('a moderator hides the listing, and both members are told', async () => {
     await openFromMe(moderatorPage, 'Moderator console');
-    await openCard(moderatorPage, REPORTED_TITLE);
+    await pressRow(moderatorPage, REPORTED_TITLE);
     await expect(findText(moderatorPage, 'The photo is from a store website.')).toBeVisible();
     await pressButton(moderatorPage, 'Hide');
-    await confirmDecision(moderatorPage, 'Hide listing', 'Use photos of the actual item.');
-    await expect(findText(buyerPage, 'We acted on your report')).toBeVisible();
-    await expect(findText(liamPage, 'Your listing was hidden')).toBeVisible();
+    await expectTransientText(buyerPage, 'We acted on your report', () =>
+      expectTransientText(liamPage, 'Your listing was hidden', () =>
+        confirmDecision(moderatorPage, 'Hide listing', 'Use photos of the actual item.'),
+      ),
+    );
   });
 
   await test.step('a suspension leaves an open app with only its orders', async () => {
-    await openCard(moderatorPage, 'I know where you live');
+    await pressRow(moderatorPage, 'I know where you live');
     await pressButton(moderatorPage, 'Suspend');
     await confirmDecision(moderatorPage, 'Suspend member', 'Threatening another member.');
     await expect(findText(liamPage, 'Account suspended')).toBeVisible();
     await expect(liamPage.getByRole('tab')).toHaveCount(0);
     await pressButton(liamPage, 'Orders');
-    await openCard(liamPage, 'Fishing rod and tackle box');
+    await pressOrderCard(liamPage, 'Fishing rod and tackle box');
   });
 
   await test.step('a moderator splits a damage dispute', async () => {
     await openTab(moderatorPage, 'Disputes');
-    await openCard(moderatorPage, 'Fishing rod and tackle box');
+    await pressRow(moderatorPage, 'Fishing rod and tackle box');
     await expect(findText(moderatorPage, "There's some tape near the tip")).toBeVisible();
     await pressButton(moderatorPage, 'Split');
     await fillField(moderatorPage, 'Refund to Liam Gallagher', '57,50');
@@ -99,8 +119,8 @@ test('safety: review, report, block, hide, suspend, split a damage dispute, dele
   });
 
   await test.step('a member unblocks under Me', async () => {
-    await buyerPage.reload();
-    await openFromMe(buyerPage, 'Blocked users');
+    await goBack(buyerPage, 3);
+    await pressButton(buyerPage, 'Blocked users');
     await pressButton(buyerPage, 'Unblock Liam Gallagher');
     await pressButton(buyerPage, 'Unblock');
     await expect(findText(buyerPage, "You haven't blocked anyone")).toBeVisible();
@@ -113,8 +133,8 @@ test('safety: review, report, block, hide, suspend, split a damage dispute, dele
     await pressButton(ameliePage, 'Delete for good');
     await expect(findText(ameliePage, /not affiliated/)).toBeVisible();
 
-    await buyerPage.reload();
-    await openFromMe(buyerPage, 'Public profile');
+    await goBack(buyerPage);
+    await pressButton(buyerPage, 'Public profile');
     await expect(findText(buyerPage, 'Took great care of it.')).toBeVisible();
     await expect(findText(buyerPage, 'Amélie Roy')).toBeHidden();
   });

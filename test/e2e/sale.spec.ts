@@ -1,15 +1,8 @@
 import { MAIN_CAMPUS_DOMAIN } from '../../dev/server/seed/testDomains';
-import { findButton, findText, pressButton } from './support/actions';
+import { findButton, findHeading, findText, openPopup, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { fillListingForm, openListing, publishListingForm } from './support/listingForm';
-import {
-  chooseCard,
-  completePickup,
-  findHeading,
-  listReceipts,
-  openOrder,
-  openProcessorPage,
-} from './support/orderScreens';
+import { chooseCard, completePickup, listReceipts, openOrder } from './support/orderScreens';
 import { finishProfileSetup, signInThroughProvider } from './support/signIn';
 
 const TITLE = 'Topology <b>2nd</b> "annotated" edition 📚';
@@ -24,7 +17,7 @@ test('one student sells a textbook to another', async ({ stack, openApp }) => {
     await fillListingForm(sellerPage, { title: TITLE, price: '40' });
     await pressButton(sellerPage, 'Set up payouts');
     await expect(findHeading(sellerPage, 'Payout setup')).toBeVisible();
-    await pressButton(await openProcessorPage(sellerPage, 'Set up payouts'), 'Use this account');
+    await pressButton(await openPopup(sellerPage, 'Set up payouts'), 'Use this account');
     await publishListingForm(sellerPage);
   });
 

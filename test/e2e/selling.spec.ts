@@ -1,17 +1,21 @@
 import type { Page } from '@playwright/test';
-import { insertMember } from '../support/accounts';
 import {
-  addPhotos,
   chooseOption,
   fillField,
   findButton,
   findText,
+  goBack,
+  openFromMe,
+  openPopup,
   openTab,
   pressButton,
 } from './support/actions';
 import { findCalendarDate } from './support/calendar';
 import { expect, test } from './support/fixtures';
 import { openListing, publishListingForm } from './support/listingForm';
+import { restartOffline, waitForPostResponse, waitForStoredText } from './support/network';
+import { addPhotos } from './support/photos';
+import { expectTransientText } from './support/transientText';
 
 // The markup, quotes and emoji must show as typed on every screen.
 const TITLE = 'Soprano ukulele, <b>"mint"</b> 🎸';
@@ -19,17 +23,12 @@ const TITLE = 'Soprano ukulele, <b>"mint"</b> 🎸';
 const findTile = (page: Page) =>
   page.getByTestId('listing-tile').getByRole('button', { name: TITLE });
 
-async function openMeRow(page: Page, name: string) {
-  await openTab(page, 'Me');
-  await pressButton(page, name);
-}
-
 test('selling: from an unfinished form to the feed of another member', async ({
   stack,
   openApp,
 }) => {
   const buyer = await stack.signInMember('buyer');
-  const seller = await insertMember(stack.context, buyer.campusId, { payoutsEnabled: false });
+  const seller = await stack.createMember({ payoutsEnabled: false });
   const buyerPage = await openApp(buyer);
   const sellerPage = await openApp(seller);
 
@@ -44,16 +43,18 @@ test('selling: from an unfinished form to the feed of another member', async ({
     await pressButton(sellerPage, 'Post');
     await addPhotos(sellerPage, ['guitar']);
     await fillField(sellerPage, 'Title', TITLE);
+    await waitForStoredText(sellerPage, 'Soprano ukulele');
     await sellerPage.reload();
     await pressButton(sellerPage, 'Post');
     await expect(sellerPage.getByRole('textbox', { name: 'Title' })).toHaveValue(TITLE);
     await expect(findButton(sellerPage, 'Edit photo 1')).toBeVisible();
-    await pressButton(sellerPage, 'Save draft');
-    await expect(findText(sellerPage, 'Draft saved')).toBeVisible();
+    await expectTransientText(sellerPage, 'Draft saved', () =>
+      pressButton(sellerPage, 'Save draft'),
+    );
   });
 
   await test.step('the draft is finished, and published after payout setup', async () => {
-    await openMeRow(sellerPage, 'My listings');
+    await openFromMe(sellerPage, 'My listings');
     await chooseOption(sellerPage, 'Drafts · 1');
     await findText(sellerPage, TITLE).click();
     await chooseOption(sellerPage, 'Music');
@@ -66,9 +67,7 @@ test('selling: from an unfinished form to the feed of another member', async ({
 
     await pressButton(sellerPage, 'Set up payouts');
     await expect(findText(sellerPage, 'Where will you meet?')).toBeHidden();
-    const processorPage = sellerPage.waitForEvent('popup');
-    await pressButton(sellerPage, 'Set up payouts');
-    await pressButton(await processorPage, 'Use this account');
+    await pressButton(await openPopup(sellerPage, 'Set up payouts'), 'Use this account');
     await publishListingForm(sellerPage);
   });
 
@@ -83,11 +82,10 @@ test('selling: from an unfinished form to the feed of another member', async ({
   });
 
   await test.step('the saved search finds the new listing', async () => {
-    await openMeRow(buyerPage, 'Saved searches');
+    await openFromMe(buyerPage, 'Saved searches');
     await pressButton(buyerPage, /soprano ukulele.*1 new/);
     await expect(findTile(buyerPage)).toBeVisible();
-    await pressButton(buyerPage, 'Back');
-    await pressButton(buyerPage, 'Back');
+    await goBack(buyerPage, 2);
   });
 
   await test.step('a search with a typo finds it, and filters narrow the results', async () => {
@@ -107,17 +105,11 @@ test('selling: from an unfinished form to the feed of another member', async ({
     await expect(findText(buyerPage, 'Road bike')).toBeVisible();
     await openTab(buyerPage, 'Marketplace');
     await openListing(buyerPage, TITLE);
-    // The cache is written to storage on a throttle. Only the detail holds the seller's name.
-    await buyerPage.waitForFunction(
-      (name) => JSON.stringify(localStorage).includes(name),
-      seller.displayName,
-    );
+    // Only the detail contains the seller's name.
+    await waitForStoredText(buyerPage, seller.displayName);
 
-    // The page itself must still load, so the API is cut off first and the network afterwards.
-    await buyerPage.route(`${stack.addresses.api.url}/**`, (route) => route.abort());
-    await buyerPage.reload();
+    await restartOffline(buyerPage, stack);
     await expect(findTile(buyerPage)).toBeVisible();
-    await buyerPage.context().setOffline(true);
     await expect(findText(buyerPage, /^Offline/)).toBeVisible();
     await openListing(buyerPage, TITLE);
     await expect(findButton(buyerPage, 'Buy')).toBeDisabled();
@@ -128,11 +120,8 @@ test('5 March tapped in Vancouver or Tokyo is 5 March on the screen and the orde
   stack,
   openApp,
 }) => {
-  const year = stack.clock.now().getUTCFullYear() + 1;
-  stack.clock.advanceBy(Date.UTC(year, 1, 20, 17) - stack.clock.now().getTime());
-  const { campusId } = await stack.signInMember('seller');
-  const renter = await insertMember(stack.context, campusId);
-  const date = `${year}-03-05`;
+  const renter = await stack.createMember();
+  const date = '2026-03-05';
 
   for (const timezoneId of ['America/Vancouver', 'Asia/Tokyo']) {
     const page = await openApp(renter, { timezoneId });
@@ -143,7 +132,7 @@ test('5 March tapped in Vancouver or Tokyo is 5 March on the screen and the orde
     await day.click();
     await expect(findText(page, /^\w+ 5 March$/)).toBeVisible();
 
-    const response = page.waitForResponse((response) => response.request().method() === 'POST');
+    const response = waitForPostResponse(page);
     await pressButton(page, 'Request rental');
     expect(await (await response).json()).toMatchObject({ startDate: date, endDate: date });
     await expect(page.getByRole('heading', { name: 'Checkout' })).toBeVisible();

@@ -1,5 +1,4 @@
-import { expect, type Page } from '@playwright/test';
-import { renderPicture } from '../../../dev/server/seed/pictures';
+import { type Page } from '@playwright/test';
 
 type Name = string | RegExp;
 
@@ -8,17 +7,55 @@ export function findText(page: Page, text: Name) {
   return page.getByText(text).filter({ visible: true }).first();
 }
 
+/** Excludes the notification banner, which comes and goes and can name the same item. */
+function findButtons(page: Page, options: { name: Name; exact?: boolean }) {
+  return page.getByRole('button', options).and(page.locator(':not([role="status"] *)'));
+}
+
 export function findButton(page: Page, name: Name) {
   // A dialog is appended last, so its button takes precedence over one on the screen behind it.
-  return page.getByRole('button', { name, exact: true }).last();
+  return findButtons(page, { name, exact: true }).last();
+}
+
+export function findHeading(page: Page, name: Name) {
+  return page.getByRole('heading', { name, exact: true });
 }
 
 export function pressButton(page: Page, name: Name) {
   return findButton(page, name).click();
 }
 
+/** Presses the first row or card whose accessible name contains `text`. */
+export function pressRow(page: Page, text: string) {
+  return findButtons(page, { name: text }).first().click();
+}
+
+/** Presses `buttonName`, and returns the browser session that it opens. */
+export async function openPopup(page: Page, buttonName: string) {
+  const [popup] = await Promise.all([page.waitForEvent('popup'), pressButton(page, buttonName)]);
+  return popup;
+}
+
+/** Closes the notification banner, unless its timeout has already closed it. */
+export function dismissBanner(page: Page) {
+  return page
+    .getByRole('status')
+    .getByRole('button', { name: 'Dismiss', exact: true })
+    .evaluateAll((buttons: HTMLElement[]) => buttons.forEach((button) => button.click()));
+}
+
+export async function goBack(page: Page, screenCount = 1) {
+  await dismissBanner(page);
+  for (let index = 0; index < screenCount; index++) await pressButton(page, 'Back');
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
+}
+
+export async function openFromMe(page: Page, rowName: string) {
+  await openTab(page, 'Me');
+  await pressButton(page, rowName);
 }
 
 export function fillField(page: Page, label: Name, value: string) {
@@ -34,29 +71,4 @@ export async function pickDateTime(page: Page, label: string, value: string) {
   await page.getByRole('button', { name: `${label}:` }).click();
   await page.getByLabel(/^Pick a (date|time)$/).fill(value);
   await pressButton(page, 'Done');
-}
-
-/** Picks one picture for each of `icons` in an open `PhotoSourceSheet`. */
-export async function chooseLibraryPhotos(page: Page, icons: string[]) {
-  const pictures = await Promise.all(
-    icons.map((icon, backgroundIndex) => renderPicture({ icons: [icon], backgroundIndex })),
-  );
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
-  await (
-    await fileChooser
-  ).setFiles(
-    pictures.map(({ full }, index) => ({
-      name: `${index}.jpg`,
-      mimeType: 'image/jpeg',
-      buffer: full,
-    })),
-  );
-}
-
-/** Adds pictures to an empty `PhotoField`, and waits for their uploads. */
-export async function addPhotos(page: Page, icons: string[]) {
-  await pressButton(page, 'Add photos');
-  await chooseLibraryPhotos(page, icons);
-  await expect(findButton(page, `Edit photo ${icons.length}`)).toBeVisible();
 }

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { fillField, openTab, pressButton } from './actions';
+import { fillField, openTab, pressButton, pressRow } from './actions';
 
 /** Locates text in the open thread only. The Inbox and a banner can show the same text. */
 export function findMessage(page: Page, text: string | RegExp) {
@@ -12,7 +12,7 @@ export function findMessage(page: Page, text: string | RegExp) {
 /** Opens the thread whose Inbox row contains `text`. */
 export async function openInboxThread(page: Page, text: string) {
   await openTab(page, 'Inbox');
-  await page.getByRole('button', { name: text }).click();
+  await pressRow(page, text);
 }
 
 export async function typeMessage(page: Page, text: string) {

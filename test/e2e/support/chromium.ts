@@ -4,6 +4,33 @@ import { delimiter, join } from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // These preload address bar pages in every window, at a second of CPU time each.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The switch replaces Playwright's own list, so its entries for Chromium are repeated.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
+
+export const CHROMIUM_ARGS = [
+  // Phones render text without hinting, which changes where lines wrap.
+  '--font-render-hinting=none',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+];
+
 export function findChromium() {
   const directories = (process.env.PATH ?? '').split(delimiter);
   const candidates = process.env.CHROMIUM_PATH

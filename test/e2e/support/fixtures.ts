@@ -5,14 +5,12 @@ import {
   type Page,
   test as base,
 } from '@playwright/test';
-import { findChromium } from './chromium';
+import { CHROMIUM_ARGS, findChromium } from './chromium';
 import { type JourneyStack, startJourneyStack } from './journeyStack';
+import { waitForSocketConnection } from './network';
 
 // Chromium itself logs every refused or offline request, and journeys cause both on purpose.
 const NETWORK_LOG_PATTERN = /Failed to load resource|WebSocket connection to/;
-
-// Phones render text without hinting, which changes where lines wrap.
-const CHROMIUM_ARGS = ['--font-render-hinting=none'];
 
 interface Fixtures {
   stack: JourneyStack;
@@ -46,6 +44,7 @@ export const test = base.extend<Fixtures>({
         viewport: { width: 390, height: 844 },
         timezoneId: 'America/Toronto',
         locale: 'en-CA',
+        reducedMotion: 'reduce',
         storageState: { cookies: [], origins: [{ origin, localStorage }] },
         ...options,
       });
@@ -60,7 +59,9 @@ export const test = base.extend<Fixtures>({
         stack.addresses.api.url,
       );
       const page = await context.newPage();
+      const socketConnection = waitForSocketConnection(page);
       await page.goto(origin);
+      if (member) await socketConnection;
       return page;
     });
 

@@ -1,57 +1,52 @@
 import { users } from '@quadside/server/accounts/tables';
+import { getCampus } from '@quadside/server/campuses/campuses';
 import { eq } from 'drizzle-orm';
-import { startDevStack } from '../../../dev/server/devStack';
-import type { MemberKey } from '../../../dev/server/seed/members';
-import { MAIN_CAMPUS_DOMAIN } from '../../../dev/server/seed/testDomains';
-import { signInUser } from '../../support/accounts';
+import { getMemberEmail, type MemberKey } from '../../../dev/server/seed/members';
+import { insertMember, signInUser } from '../../support/accounts';
 import { drainJobs } from '../../support/jobQueue';
-import { getFreePort } from '../../support/ports';
-import { createTestResources } from '../../support/testResources';
+import { createOrderDriver } from '../../support/orders';
 import { runSweepsAndJobs } from '../../support/testServer';
-
-async function reserveAddress() {
-  const port = await getFreePort();
-  return { host: '127.0.0.1', port, url: `http://localhost:${port}` };
-}
+import { START_TIME } from './dates';
+import { startServices } from './services';
+import { cloneTemplateStorage } from './templateStorage';
 
 export type JourneyStack = Awaited<ReturnType<typeof startJourneyStack>>;
+/** A user's row merged with an API client. */
+export type Member = Awaited<ReturnType<typeof signInUser>>;
 
-/** Starts what `npm run dev` starts, on free ports and a throwaway, seeded database. */
+/** Starts the services on a copy of the seeded template, and returns a test's controls for them. */
 export async function startJourneyStack() {
-  const { databaseUrl, mailbox, directory, release } = await createTestResources();
-  const addresses = {
-    api: await reserveAddress(),
-    identityProvider: await reserveAddress(),
-    processor: await reserveAddress(),
-    controlPage: await reserveAddress(),
-  };
-  const devStack = await startDevStack({
-    databaseUrl,
-    smtpUrl: mailbox.smtpUrl,
-    previewUrl: process.env.PREVIEW_URL,
-    dataDirectory: directory,
-    addresses,
-  });
-  const { context } = devStack.server;
+  const storage = await cloneTemplateStorage();
+  const services = await startServices({ ...storage, startTime: START_TIME });
+  const { server, clock, processor, mailbox, addresses } = services;
+  const { context } = server;
+
+  async function getSeededUser(memberKey: MemberKey) {
+    const email = getMemberEmail(memberKey);
+    const [user] = await context.db.select().from(users).where(eq(users.email, email));
+    return user;
+  }
+
+  const campus = await getCampus(context, (await getSeededUser('buyer')).campusId);
+  const createMember = (overrides = {}) => insertMember(context, campus.id, overrides);
 
   return {
-    ...devStack,
     addresses,
+    clock,
     context,
+    createMember,
+    orderDriver: createOrderDriver({ createMember, clock, campus }, processor),
 
-    /** Creates a session for a seeded member. Returns the user's row merged with an API client. */
     async signInMember(memberKey: MemberKey) {
-      const [user] = await context.db
-        .select()
-        .from(users)
-        .where(eq(users.email, `${memberKey}@${MAIN_CAMPUS_DOMAIN}`));
-      return signInUser(context, user);
+      return signInUser(context, await getSeededUser(memberKey));
     },
+
+    runSweeps: () => runSweepsAndJobs(server),
 
     /** Advances the clock, then runs the sweeps and the jobs that became due. */
     async advanceClock(durationMs: number) {
-      devStack.clock.advanceBy(durationMs);
-      await runSweepsAndJobs(devStack.server);
+      clock.advanceBy(durationMs);
+      await runSweepsAndJobs(server);
     },
 
     async listEmailsTo(address: string) {
@@ -60,8 +55,8 @@ export async function startJourneyStack() {
     },
 
     async stop() {
-      await devStack.stop();
-      await release();
+      await services.stop();
+      await storage.remove();
     },
   };
 }

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import type { CalendarDate } from '@quadside/core/common';
-import { addPhotos, chooseOption, fillField, findText, openTab, pressButton } from './actions';
+import { chooseOption, fillField, findText, openTab, pressButton } from './actions';
 import { pressCalendarDate } from './calendar';
+import { addPhotos } from './photos';
 
 /** The values as a member types them, and the options by their labels. */
 interface ListingFormEntry {

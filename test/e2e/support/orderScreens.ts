@@ -1,37 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { addCalendarDays, getZonedInstant } from '@quadside/core/common';
-import { campuses } from '@quadside/server/campuses/tables';
-import { eq } from 'drizzle-orm';
-import { insertMember } from '../../support/accounts';
-import { createOrderDriver } from '../../support/orders';
-import { findButton, openTab, pressButton } from './actions';
+import { findButton, findHeading, openFromMe, pressButton, pressRow } from './actions';
 import type { JourneyStack } from './journeyStack';
-
-/** Moves the clock to noon, so that the date cannot change during a test, and signs in both parties. */
-export async function prepareTrading(stack: JourneyStack) {
-  const { context, clock, processor } = stack;
-  const buyer = await stack.signInMember('buyer');
-  const seller = await stack.signInMember('seller');
-  const [campus] = await context.db.select().from(campuses).where(eq(campuses.id, buyer.campusId));
-  const createMember = (overrides = {}) => insertMember(context, campus.id, overrides);
-  const driver = createOrderDriver({ createMember, clock, campus }, processor);
-  clock.setTime(getZonedInstant(addCalendarDays(driver.getToday(), 1), campus.timeZone, 12));
-  return { buyer, seller, driver, createMember };
-}
-
-export function findHeading(page: Page, name: string | RegExp) {
-  return page.getByRole('heading', { name, exact: true });
-}
-
-/** Presses the first button whose name contains `text`, such as a row or a card. */
-export function pressRow(page: Page, text: string) {
-  return page.getByRole('button', { name: text }).first().click();
-}
-
-export async function openFromMe(page: Page, rowName: string) {
-  await openTab(page, 'Me');
-  await pressButton(page, rowName);
-}
 
 /** Opens the newest order of the listing `title`, from a tab screen. */
 export async function openOrder(page: Page, title: string) {
@@ -48,13 +17,6 @@ export function pressOrderCard(page: Page, title: string) {
 export async function chooseCard(page: Page, last4: string) {
   await pressRow(page, 'Saved card');
   await page.getByRole('radio', { name: `ending ${last4}` }).click();
-}
-
-/** Presses `buttonName` in the app, and returns the processor's page that it opens. */
-export async function openProcessorPage(page: Page, buttonName: string) {
-  const popup = page.waitForEvent('popup');
-  await pressButton(page, buttonName);
-  return popup;
 }
 
 /** Opens the "Clock and faults" page in a new tab beside `page`. */

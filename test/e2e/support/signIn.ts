@@ -1,14 +1,8 @@
 import type { Page } from '@playwright/test';
 import { TEST_LOGINS } from '../../../dev/server/identityProvider/testLogins';
-import { pressButton } from './actions';
+import { openPopup, pressButton } from './actions';
 
 type LoginKey = keyof typeof TEST_LOGINS;
-
-/** Presses `buttonName` on the Sign-in screen and returns the provider's pop-up. */
-export async function openProviderPopup(page: Page, buttonName = 'Sign in with your school') {
-  const [popup] = await Promise.all([page.waitForEvent('popup'), pressButton(page, buttonName)]);
-  return popup;
-}
 
 /** Chooses a test login in the provider's pop-up, and waits until the app has closed it. */
 export async function chooseLogin(popup: Page, loginKey: LoginKey) {
@@ -24,7 +18,7 @@ export async function signInThroughProvider(page: Page, loginKey: LoginKey) {
     page,
     loginKey === 'secondCampus' ? /Northfield College/ : /^Queen's University/,
   );
-  await chooseLogin(await openProviderPopup(page), loginKey);
+  await chooseLogin(await openPopup(page, 'Sign in with your school'), loginKey);
 }
 
 /** Accepts the community rules and keeps the suggested name. */

@@ -3,21 +3,18 @@ import { buildEndpointPath } from '@quadside/core/common';
 import { legalEndpoints } from '@quadside/core/legal';
 import { readFile } from 'node:fs/promises';
 import {
-  chooseLibraryPhotos,
   fillField,
   findButton,
   findText,
+  goBack,
+  openPopup,
   openTab,
   pressButton,
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { inspectScreen } from '../support/inspectScreen';
-import {
-  chooseLogin,
-  finishProfileSetup,
-  openProviderPopup,
-  signInThroughProvider,
-} from '../support/signIn';
+import { inspectScreen, inspectState } from '../support/inspectScreen';
+import { chooseLibraryPhotos } from '../support/photos';
+import { chooseLogin, finishProfileSetup, signInThroughProvider } from '../support/signIn';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegel-Featherstone Q';
 
@@ -36,19 +33,16 @@ test('account tour: a visitor is refused, confirms an address and sets up a prof
 
   await pressButton(page, /^Queen's University/);
   await inspectScreen(page, 'sign-in');
-  const popup = await openProviderPopup(page);
-  await expect(findText(popup, 'Who is signing in?')).toBeVisible();
-  await inspectScreen(popup, 'sign-in-provider');
+  const popup = await openPopup(page, 'Sign in with your school');
+  await inspectState(popup, 'sign-in-provider', 'Who is signing in?');
   await chooseLogin(popup, 'unsupported');
-  await expect(findText(page, "Your school isn't supported yet")).toBeVisible();
-  await inspectScreen(page, 'sign-in-unsupported');
+  await inspectState(page, 'sign-in-unsupported', "Your school isn't supported yet");
 
-  await chooseLogin(await openProviderPopup(page, 'Try again'), 'withoutEmail');
+  await chooseLogin(await openPopup(page, 'Try again'), 'withoutEmail');
   await fillField(page, 'Student email', 'omar@campus.test');
   await inspectScreen(page, 'sign-in-email-address');
   await pressButton(page, 'Email me a code');
-  await expect(findText(page, 'Check your inbox')).toBeVisible();
-  await inspectScreen(page, 'sign-in-email-code');
+  await inspectState(page, 'sign-in-email-code', 'Check your inbox');
   const [email] = await stack.listEmailsTo('omar@campus.test');
   await fillField(page, 'Code', email.text.match(/\d{6}/)[0]);
   await pressButton(page, 'Confirm');
@@ -61,12 +55,10 @@ test('account tour: a visitor is refused, confirms an address and sets up a prof
 
   await page.reload();
   await openTab(page, 'Me');
-  await expect(findText(page, LONG_NAME)).toBeVisible();
-  await inspectScreen(page, 'me-newcomer');
+  await inspectState(page, 'me-newcomer', LONG_NAME);
 
   await pressButton(page, 'Delete account');
-  await expect(findText(page, 'What goes')).toBeVisible();
-  await inspectScreen(page, 'delete-account');
+  await inspectState(page, 'delete-account', 'What goes');
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     pressButton(page, 'Export my data'),
@@ -107,16 +99,15 @@ test('account tour: a member edits their profile, reads the rules and signs out'
     ['Contact us', 'help@quadside.test', 'contact'],
   ]) {
     await pressButton(page, row);
-    await expect(findText(page, expectedText)).toBeVisible();
-    await inspectScreen(page, name);
-    await pressButton(page, 'Back');
+    await inspectState(page, name, expectedText);
+    await goBack(page);
   }
 
   await pressButton(page, 'Delete account');
   await requestDeletion(page);
   await expect(findButton(page, 'View my orders')).toBeVisible();
   await inspectScreen(page, 'delete-account-refused');
-  await pressButton(page, 'Back');
+  await goBack(page);
   await inspectScreen(page, 'me-scrolled');
 
   const token = await page.evaluate(() => localStorage.getItem('sessionToken'));

@@ -4,11 +4,14 @@ import {
   fillField,
   findButton,
   findText,
+  goBack,
+  openFromMe,
   openTab,
   pressButton,
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { inspectScreen } from '../support/inspectScreen';
+import { inspectScreen, inspectState } from '../support/inspectScreen';
+import { uploadIconPhoto } from '../support/photos';
 
 test('housing tour', async ({ stack, openApp }) => {
   const member = await stack.signInMember('seller');
@@ -17,7 +20,8 @@ test('housing tour', async ({ stack, openApp }) => {
     address: 'Unit 1204B, 244 1/2 Sir John A. Macdonald Blvd',
     rentCents: 1_000_000,
     bedrooms: 12,
-    endDate: '2098-09-30',
+    endDate: '2027-09-30',
+    photoIds: await uploadIconPhoto(member, 'houses'),
   });
   const page = await openApp(member);
 
@@ -37,24 +41,21 @@ test('housing tour', async ({ stack, openApp }) => {
   await pressButton(page, 'View details');
   await expect(findButton(page, 'Message')).toBeVisible();
   await inspectScreen(page, 'housing-detail');
-  await findText(page, 'The pin is approximate.').scrollIntoViewIfNeeded();
-  await inspectScreen(page, 'housing-detail-map');
-  await pressButton(page, 'Back');
+  await inspectState(page, 'housing-detail-map', 'The pin is approximate.');
+  await goBack(page);
 
   await pressButton(page, 'Filters');
   await fillField(page, 'Highest rent', '100');
   await inspectScreen(page, 'housing-filters');
   await pressButton(page, 'Show places');
-  await expect(findText(page, 'Nothing matches')).toBeVisible();
-  await inspectScreen(page, 'housing-empty');
+  await inspectState(page, 'housing-empty', 'Nothing matches');
   await pressButton(page, 'Clear filters');
 
   await expect(findButton(page, 'Pin, $990 a month')).toBeVisible();
   await expect(findText(page, '165 King St W')).toBeVisible();
   await page.context().setOffline(true);
   await expect(findText(page, 'Reconnect to list every place here')).toBeVisible();
-  await expect(findText(page, '165 King St W')).toBeVisible();
-  await inspectScreen(page, 'housing-offline');
+  await inspectState(page, 'housing-offline', '165 King St W');
   await page.context().setOffline(false);
 
   await pressButton(page, 'Post');
@@ -64,14 +65,11 @@ test('housing tour', async ({ stack, openApp }) => {
   await pressButton(page, '165 King St E');
   await inspectScreen(page, 'housing-form-pin');
   await pressButton(page, 'Publish');
-  await findText(page, 'Add at least 1 photo.').scrollIntoViewIfNeeded();
-  await inspectScreen(page, 'housing-form-errors');
-  await pressButton(page, 'Back');
+  await inspectState(page, 'housing-form-errors', 'Add at least 1 photo.');
+  await goBack(page);
   await pressButton(page, 'Discard');
 
-  await openTab(page, 'Me');
-  await pressButton(page, 'My listings');
+  await openFromMe(page, 'My listings');
   await chooseOption(page, 'Housing');
-  await expect(findText(page, '$10,000')).toBeVisible();
-  await inspectScreen(page, 'housing-own');
+  await inspectState(page, 'housing-own', '$10,000');
 });

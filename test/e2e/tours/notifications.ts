@@ -1,20 +1,22 @@
 import { publishListing } from '../../support/listings';
-import { findText, openTab, pressButton } from '../support/actions';
-import { expect, test } from '../support/fixtures';
-import { inspectScreen } from '../support/inspectScreen';
+import { dismissBanner, openTab, pressButton } from '../support/actions';
+import { test } from '../support/fixtures';
+import { inspectScreen, inspectState } from '../support/inspectScreen';
+import { expectTransientText } from '../support/transientText';
 
 test('notifications tour', async ({ stack, openApp }) => {
-  const page = await openApp(await stack.signInMember('buyer'));
+  const page = await openApp(await stack.signInMember('noor'));
   await openTab(page, 'Inbox');
 
-  await publishListing(await stack.signInMember('jun'), { title: 'Mini fridge with freezer' });
-  await stack.advanceClock(0);
-  await expect(findText(page, 'A listing matches your request')).toBeVisible();
+  await expectTransientText(page, 'A listing matches your request', async () => {
+    await publishListing(await stack.signInMember('jun'), { title: 'Dual-head stethoscope' });
+    await stack.runSweeps();
+  });
   await inspectScreen(page, 'notification-banner');
 
+  await dismissBanner(page);
   await pressButton(page, /^Activity/);
-  await expect(findText(page, 'Mini fridge with freezer')).toBeVisible();
-  await inspectScreen(page, 'activity');
+  await inspectState(page, 'activity', 'Dual-head stethoscope');
 
   await pressButton(page, 'Notification settings');
   await page.getByRole('switch', { name: 'Email: Messages' }).uncheck();

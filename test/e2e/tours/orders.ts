@@ -1,43 +1,31 @@
-import type { Page } from '@playwright/test';
 import { DAY_MS, MINUTE_MS } from '@quadside/core/common';
 import { orderEndpoints } from '@quadside/core/orders';
-import { renderPicture } from '../../../dev/server/seed/pictures';
 import { publishListing } from '../../support/listings';
 import { callAsParty, confirmPickup, markReturned, reportDamage } from '../../support/orders';
-import { addPhotos, findButton, findText, pressButton } from '../support/actions';
-import { expect, test } from '../support/fixtures';
-import { inspectScreen } from '../support/inspectScreen';
-import { openListing } from '../support/listingForm';
 import {
-  findHeading,
-  openControlPage,
+  findButton,
+  findText,
+  goBack,
   openFromMe,
-  openOrder,
-  openProcessorPage,
-  prepareTrading,
+  openPopup,
+  pressButton,
   pressRow,
-} from '../support/orderScreens';
+} from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { inspectScreen, inspectState } from '../support/inspectScreen';
+import { openListing } from '../support/listingForm';
+import { openControlPage, openOrder } from '../support/orderScreens';
+import { addPhotos, uploadIconPhoto } from '../support/photos';
 
 const LONG_TITLE =
   'Concert grand digital piano with weighted keys, stand, bench and three pedals XL';
 
-async function uploadPicture(member, icon: string) {
-  const { full } = await renderPicture({ icons: [icon], backgroundIndex: 0 });
-  return [(await member.uploadPhoto('public', full)).id];
-}
-
-/** Waits until the screen shows `text`, then inspects it. */
-async function inspectState(page: Page, name: string, text: string | RegExp) {
-  await expect(findText(page, text)).toBeVisible();
-  await inspectScreen(page, name);
-}
-
 test('orders tour: a first purchase of $10,000', async ({ stack, openApp }) => {
-  const { seller, createMember } = await prepareTrading(stack);
-  const photoIds = await uploadPicture(seller, 'musical-keyboard');
+  const seller = await stack.signInMember('seller');
+  const photoIds = await uploadIconPhoto(seller, 'musical-keyboard');
   await publishListing(seller, { title: LONG_TITLE, unitPriceCents: 1_000_000, photoIds });
   const page = await openApp(
-    await createMember({ displayName: 'Sam Reid', payoutsEnabled: false }),
+    await stack.createMember({ displayName: 'Sam Reid', payoutsEnabled: false }),
   );
 
   await openListing(page, LONG_TITLE);
@@ -46,11 +34,11 @@ test('orders tour: a first purchase of $10,000', async ({ stack, openApp }) => {
   await stack.advanceClock(16 * MINUTE_MS);
   await inspectState(page, 'checkout-ended', 'Your hold has ended');
   await pressButton(page, 'Start again');
-  await pressRow(await openProcessorPage(page, 'Add a card to pay'), 'ending 0002');
+  await pressRow(await openPopup(page, 'Add a card to pay'), 'ending 0002');
   await pressButton(page, 'Pay $10,500.00');
   await inspectState(page, 'checkout-declined', 'Your card was declined');
   await pressRow(page, 'Saved card');
-  const processorPage = await openProcessorPage(page, 'Add a card');
+  const processorPage = await openPopup(page, 'Add a card');
   await inspectState(processorPage, 'processor-card', 'Choose a test card');
   await pressRow(processorPage, 'ending 4242');
   await inspectState(page, 'checkout-cards', 'Visa ending 4242');
@@ -65,7 +53,7 @@ test('orders tour: a first purchase of $10,000', async ({ stack, openApp }) => {
   await pressButton(page, 'Open dispute');
   await pressButton(page, 'Send to a moderator');
   await inspectState(page, 'order-open-dispute', 'Choose a reason.');
-  await pressButton(page, 'Back');
+  await goBack(page);
 
   const controlPage = await openControlPage(page, stack);
   await pressRow(controlPage, 'Make refunds fail');
@@ -76,25 +64,26 @@ test('orders tour: a first purchase of $10,000', async ({ stack, openApp }) => {
   await inspectState(page, 'order-cancelled', 'refund is on its way');
   await pressRow(page, 'Cancellation receipt');
   await inspectState(page, 'receipt-cancelled', 'Order number');
-  await page.reload();
+  await goBack(page, 3);
   await openFromMe(page, 'Money');
   await inspectState(page, 'money-pending', /^Refund pending/);
-  await pressButton(page, 'Back');
+  await goBack(page);
   await pressButton(page, 'Cards');
   await inspectState(page, 'cards', '•••• 0002');
   await pressButton(page, 'Remove Visa ending 0002');
   await pressButton(page, 'Remove card');
   await expect(findButton(page, 'Remove Visa ending 0002')).toBeHidden();
-  await pressButton(page, 'Back');
+  await goBack(page);
   await pressButton(page, 'Payout setup');
   await inspectState(page, 'payout-setup', 'Tell us where your money goes');
 });
 
 test('orders tour: a rental that comes back late and damaged', async ({ stack, openApp }) => {
-  const { buyer, seller, driver } = await prepareTrading(stack);
+  const buyer = await stack.signInMember('buyer');
+  const seller = await stack.signInMember('seller');
   const title = 'Film camera with 50 mm lens';
-  const listingOverrides = { title, photoIds: await uploadPicture(seller, 'camera') };
-  const trade = await driver.createPaidRental({ buyer, seller, listingOverrides });
+  const listingOverrides = { title, photoIds: await uploadIconPhoto(seller, 'camera') };
+  const trade = await stack.orderDriver.createPaidRental({ buyer, seller, listingOverrides });
 
   const ownerPage = await openApp(seller);
   await openOrder(ownerPage, title);
@@ -119,17 +108,15 @@ test('orders tour: a rental that comes back late and damaged', async ({ stack, o
   await inspectState(page, 'order-damage-claim', 'is asking for $20.00');
   await pressButton(page, 'Give your side');
   await inspectState(page, 'order-answer', 'You can answer once');
-  await pressButton(page, 'Back');
+  await goBack(page);
   await callAsParty(trade, 'buyer', orderEndpoints.acceptClaim, { claimCents: 2000 });
   await inspectState(page, 'order-completed', 'How was your trade');
-  await findHeading(page, 'Condition photos').scrollIntoViewIfNeeded();
   await inspectState(page, 'order-payment', '$30.00 refunded');
   await pressRow(page, 'Final receipt');
   await inspectState(page, 'receipt', 'Your final cost');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Back');
+  await goBack(page, 2);
   await inspectState(page, 'orders', 'Rented from');
-  await pressButton(page, 'Back');
+  await goBack(page);
   await pressButton(page, 'Money');
   await inspectState(page, 'money', title);
 });

@@ -1,19 +1,24 @@
 import type { Page, Route } from '@playwright/test';
 import { PAGE_SIZE } from '@quadside/core/common';
-import { renderPicture } from '../../../dev/server/seed/pictures';
 import { insertCampus, insertMember } from '../../support/accounts';
 import { publishListing } from '../../support/listings';
 import { insertListingCopies } from '../../support/search';
 import {
   chooseOption,
+  dismissBanner,
   fillField,
   findButton,
   findText,
+  goBack,
+  openFromMe,
   openTab,
   pressButton,
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { inspectScreen } from '../support/inspectScreen';
+import { inspectScreen, inspectState } from '../support/inspectScreen';
+import { restartOffline, waitForStoredText } from '../support/network';
+import { uploadIconPhoto } from '../support/photos';
+import { expectTransientText } from '../support/transientText';
 
 const LONG_TITLE =
   'Restored walnut upright piano with matching bench, metronome and six music books';
@@ -24,11 +29,6 @@ const ON_CAMPUS = {
 const LONG_FEED_CARD_COUNT = 2000;
 const MAX_MOUNTED_TILE_COUNT = 60;
 
-async function uploadIconPhoto(member, icon: string) {
-  const picture = await renderPicture({ icons: [icon], backgroundIndex: 0 });
-  return (await member.uploadPhoto('public', picture.full)).id;
-}
-
 const findTiles = (page: Page) => page.getByTestId('listing-tile');
 
 test('search tour: feeds, search, filters, favourites and saved searches', async ({
@@ -38,13 +38,11 @@ test('search tour: feeds, search, filters, favourites and saved searches', async
   const seller = await stack.signInMember('seller');
   const page = await openApp(await stack.signInMember('buyer'), ON_CAMPUS);
   const searchBox = page.getByRole('searchbox');
-  await expect(findText(page, '<1 km')).toBeVisible();
-  await inspectScreen(page, 'search-marketplace');
+  await inspectState(page, 'search-marketplace', '<1 km');
 
   await searchBox.fill('calculas');
   await searchBox.press('Enter');
-  await expect(findText(page, 'Showing results for calculus')).toBeVisible();
-  await inspectScreen(page, 'search-typo');
+  await inspectState(page, 'search-typo', 'Showing results for calculus');
 
   await searchBox.fill('wooden');
   await pressButton(page, 'Filters');
@@ -62,11 +60,9 @@ test('search tour: feeds, search, filters, favourites and saved searches', async
 
   await searchBox.fill('walnut piano');
   await pressButton(page, 'Remove Up to $25');
-  await expect(findText(page, 'No matches yet')).toBeVisible();
-  await inspectScreen(page, 'search-no-results');
+  await inspectState(page, 'search-no-results', 'No matches yet');
   await pressButton(page, 'Save search');
   await expect(findButton(page, 'Saved')).toBeVisible();
-  await expect(findText(page, 'Search saved')).toBeHidden();
 
   const heldRoutes: Route[] = [];
   await page.route(/\/feed\?type=rental&sort=relevance$/, (route) => heldRoutes.push(route));
@@ -75,8 +71,7 @@ test('search tour: feeds, search, filters, favourites and saved searches', async
   await inspectScreen(page, 'search-loading');
   await heldRoutes[0].continue();
   await page.unrouteAll();
-  await expect(findText(page, 'Three-person tent')).toBeVisible();
-  await inspectScreen(page, 'search-rentals');
+  await inspectState(page, 'search-rentals', 'Three-person tent');
   await pressButton(page, 'Dates');
   await pressButton(page, 'Next month');
   await pressButton(page, /^\w+ 10 \w+ \d{4}$/);
@@ -85,27 +80,25 @@ test('search tour: feeds, search, filters, favourites and saved searches', async
   await pressButton(page, 'Show rentals');
   await expect(findButton(page, /^Remove \w+ 10 – \w+ 12/)).toBeVisible();
 
-  await openTab(page, 'Me');
-  await pressButton(page, 'Favourites');
-  await expect(findText(page, 'Teapot and four cups')).toBeVisible();
-  await inspectScreen(page, 'search-favourites');
-  await pressButton(page, 'Back');
+  await openFromMe(page, 'Favourites');
+  await inspectState(page, 'search-favourites', 'Teapot and four cups');
+  await goBack(page);
 
-  await publishListing(seller, {
-    title: LONG_TITLE,
-    unitPriceCents: 1_000_000,
-    photoIds: [await uploadIconPhoto(seller, 'musical-keyboard')],
+  await expectTransientText(page, '1 new match for “walnut piano”', async () => {
+    await publishListing(seller, {
+      title: LONG_TITLE,
+      unitPriceCents: 1_000_000,
+      photoIds: await uploadIconPhoto(seller, 'musical-keyboard'),
+    });
+    await stack.runSweeps();
   });
-  await stack.advanceClock(0);
-  await expect(findText(page, '1 new match for “walnut piano”')).toBeVisible();
-  await expect(findButton(page, 'Dismiss')).toBeHidden();
+  await dismissBanner(page);
   await pressButton(page, 'Saved searches');
   await expect(findButton(page, /walnut piano.*1 new/)).toBeVisible();
   await inspectScreen(page, 'search-saved-searches');
   await pressButton(page, /walnut piano.*1 new/);
-  await expect(findText(page, '$10,500 with fee')).toBeVisible();
-  await inspectScreen(page, 'search-saved-search');
-  await pressButton(page, 'Back');
+  await inspectState(page, 'search-saved-search', '$10,500 with fee');
+  await goBack(page);
   await expect(findButton(page, 'walnut piano For sale')).toBeVisible();
 });
 
@@ -135,11 +128,10 @@ test('search tour: a feed that is empty, then very long, then offline', async ({
   const member = await insertMember(stack.context, campus.id);
   const page = await openApp(member);
   await expect(findText(page, 'Nothing here yet — be the first to list')).toBeVisible();
-  await inspectScreen(page, 'search-empty');
 
   const { id } = await publishListing(member, {
     title: 'Book 1',
-    photoIds: [await uploadIconPhoto(member, 'books')],
+    photoIds: await uploadIconPhoto(member, 'books'),
   });
   const olderListings = Array.from({ length: LONG_FEED_CARD_COUNT - 1 }, (_value, index) => ({
     title: `Book ${index + 2}`,
@@ -156,15 +148,12 @@ test('search tour: a feed that is empty, then very long, then offline', async ({
   await page.getByRole('button', { name: lastTitle }).click();
   await expect(findButton(page, 'Back')).toBeVisible();
   expect(await findTiles(page).count()).toBeLessThan(MAX_MOUNTED_TILE_COUNT);
-  await pressButton(page, 'Back');
+  await goBack(page);
   await expect(page.getByRole('button', { name: lastTitle })).toBeInViewport();
   expect(await findTiles(page).count()).toBeLessThan(MAX_MOUNTED_TILE_COUNT);
 
-  // The page itself must still load, so the API is cut off first and the network afterwards.
-  await page.route(`${stack.addresses.api.url}/**`, (route) => route.abort());
-  await page.reload();
+  await waitForStoredText(page, 'Book 1');
+  await restartOffline(page, stack);
   await expect(findText(page, /^Book 1$/)).toBeVisible();
-  await page.context().setOffline(true);
-  await expect(findText(page, /^Offline/)).toBeVisible();
-  await inspectScreen(page, 'search-offline');
+  await inspectState(page, 'search-offline', /^Offline/);
 });
