@@ -69,7 +69,7 @@ export function getMeetupStart(meetup: Meetup, timeZone: string) {
 }
 
 /** Returns the message that explains why `startsAt` cannot be proposed at `now`, if any. */
-export function findMeetupTimeProblem(startsAt: Date, now: Date): string | undefined {
+export function findMeetupTimeError(startsAt: Date, now: Date): string | undefined {
   const leadTimeMs = startsAt.getTime() - now.getTime();
   if (leadTimeMs <= 0) return 'That time has passed. Choose a later one.';
   if (leadTimeMs > MEETUP_MAX_DAYS_AHEAD * DAY_MS)

@@ -23,7 +23,7 @@ function doRangesOverlap(first: DateRange, second: DateRange): boolean {
 }
 
 /** Returns the user-facing reason why `range` cannot be booked, or undefined if it can. */
-export function findBookingProblem(range: DateRange, rules: BookingRules): string | undefined {
+export function findBookingError(range: DateRange, rules: BookingRules): string | undefined {
   const { startDate, endDate } = range;
   if (endDate < startDate) return "The last day can't be before the first day.";
   if (startDate < rules.today) return 'That first day has already passed. Choose a later one.';

@@ -3,7 +3,7 @@ import {
   computeOrderAmounts,
   computePickupDeadline,
   computeSplitFunds,
-  findBookingProblem,
+  findBookingError,
   getNextStatus,
   listAllowedActions,
   OPEN_ORDER_STATUSES,
@@ -75,7 +75,7 @@ describe('the order table', () => {
   });
 });
 
-describe('findBookingProblem', () => {
+describe('findBookingError', () => {
   const rules = {
     today: '2027-03-01',
     minDays: 2,
@@ -89,7 +89,7 @@ describe('findBookingProblem', () => {
     ['2027-03-08', '2027-03-12'],
     ['2027-05-30', '2027-06-01'],
   ])('accepts %s to %s', (startDate, endDate) => {
-    expect(findBookingProblem({ startDate, endDate }, rules)).toBeUndefined();
+    expect(findBookingError({ startDate, endDate }, rules)).toBeUndefined();
   });
 
   it.each([
@@ -101,7 +101,7 @@ describe('findBookingProblem', () => {
     ['2027-03-04', '2027-03-05', 'taken'],
     ['2027-03-19', '2027-03-21', 'taken'],
   ])('refuses %s to %s with "%s"', (startDate, endDate, expectedText) => {
-    expect(findBookingProblem({ startDate, endDate }, rules)).toContain(expectedText);
+    expect(findBookingError({ startDate, endDate }, rules)).toContain(expectedText);
   });
 });
 

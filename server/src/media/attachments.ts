@@ -1,7 +1,8 @@
 import type { Photo, PhotoVisibility } from '@quadside/core/media';
-import { and, arrayContains, eq, inArray, or, type SQLWrapper } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, or, sql, type SQLWrapper } from 'drizzle-orm';
 import type { SessionUser } from '../accounts/sessions';
 import type { Context } from '../context';
+import { definePreparedQuery } from '../platform/database';
 import { createFieldError } from '../platform/errors';
 import { photoAttachments, photos } from './tables';
 
@@ -52,6 +53,20 @@ export async function getUploadedPhotos(
   });
 }
 
+const getAttachQuery = definePreparedQuery((db) =>
+  db
+    .insert(photoAttachments)
+    .values({
+      recordId: sql.placeholder('recordId'),
+      // unnest() makes this statement insert one row for each id.
+      photoId: sql`unnest(${sql.placeholder('photoIds')}::uuid[])`,
+      viewerIds: sql.placeholder('viewerIds'),
+      isVisibleToModerators: sql.placeholder('isVisibleToModerators'),
+    })
+    .onConflictDoNothing()
+    .prepare('attach_photos'),
+);
+
 /** Records that `recordId` shows `attachedPhotos`. */
 export async function attachPhotos(
   { db }: Context,
@@ -60,13 +75,8 @@ export async function attachPhotos(
   { viewerIds = [], isVisibleToModerators = false }: PhotoAudience = {},
 ): Promise<void> {
   if (attachedPhotos.length === 0) return;
-  const rows = attachedPhotos.map((photo) => ({
-    recordId,
-    photoId: photo.id,
-    viewerIds,
-    isVisibleToModerators,
-  }));
-  await db.insert(photoAttachments).values(rows).onConflictDoNothing();
+  const photoIds = attachedPhotos.map((photo) => photo.id);
+  await getAttachQuery(db).execute({ recordId, photoIds, viewerIds, isVisibleToModerators });
 }
 
 /** Removes the attachments of `recordIds`. The next sweep deletes photos that have none left. */

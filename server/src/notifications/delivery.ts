@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { definePreparedQuery, getFirstRow } from '../platform/database';
 import type { EmailContent } from '../platform/emailTemplate';
 import { enqueueEmail } from '../platform/mail';
+import { definePreparedInsert } from '../platform/preparedInsert';
 import { toNotification } from './activity';
 import { notifications, notificationSettings } from './tables';
 
@@ -69,6 +70,31 @@ async function emailRecipient(
   await enqueueEmail(db, recipient.address, { ...content, unsubscribeUrl });
 }
 
+const insertNotification = definePreparedInsert(notifications, [
+  'userId',
+  'authorId',
+  'kind',
+  'title',
+  'body',
+  'target',
+  'isRead',
+  'createdAt',
+]);
+
+async function saveNotification(
+  { db, clock }: Context,
+  fields: Omit<NewNotification, 'skipEmail'>,
+) {
+  const values = { ...fields, isRead: false, createdAt: clock.now() };
+  if (fields.collapseKey === undefined) return insertNotification(db, values);
+  const rows = await db
+    .insert(notifications)
+    .values(values)
+    .onConflictDoUpdate({ target: [notifications.userId, notifications.collapseKey], set: values })
+    .returning();
+  return getFirstRow(rows);
+}
+
 /** Adds a notification to the activity list, emits it to the user's devices and emails it. */
 export async function notifyUser(
   context: Context,
@@ -78,14 +104,9 @@ export async function notifyUser(
   const recipient = await findRecipient(context, userId, kind);
   if (!recipient) return;
 
-  const values = { ...fields, isRead: false, createdAt: context.clock.now() };
-  const rows = await context.db
-    .insert(notifications)
-    .values(values)
-    .onConflictDoUpdate({ target: [notifications.userId, notifications.collapseKey], set: values })
-    .returning();
+  const row = await saveNotification(context, fields);
   context.realtime.emit(`user:${userId}`, 'notification.new', {
-    notification: toNotification(getFirstRow(rows)),
+    notification: toNotification(row),
     isSilent: recipient.push === false,
   });
   if (!skipEmail)

@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
-/** A configuration problem. Entry points print its message without a stack trace. */
+/** A configuration error. Entry points print its message without a stack trace. */
 export class SetupError extends Error {}
 
 const commaListSchema = z.string().transform((text) =>

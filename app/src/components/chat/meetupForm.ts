@@ -1,5 +1,5 @@
 import {
-  findMeetupTimeProblem,
+  findMeetupTimeError,
   getMeetupStart,
   type MeetupPlan,
   meetupProposalSchema,
@@ -27,7 +27,7 @@ export function createMeetupFormSchema(timeZone: string) {
     })
     .transform(({ date, time, spot }, context) => {
       const startsAt = getZonedInstant(date, timeZone, time.hour, time.minute);
-      const message = findMeetupTimeProblem(startsAt, getServerTime());
+      const message = findMeetupTimeError(startsAt, getServerTime());
       if (message) context.addIssue({ code: 'custom', path: ['time'], message });
       return { startsAt: startsAt.toISOString(), spot };
     });

@@ -16,7 +16,7 @@ interface ChoiceFieldProps<Value extends string> extends ChoiceOptions<Value> {
 }
 
 /** A single choice, shown as wrapping chips or as rows. */
-export function ChoiceField<Value extends string>({
+function ChoiceField<Value extends string>({
   options,
   labels,
   isStacked,

@@ -19,7 +19,7 @@ import { Column } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends ScreenHeaderProps {
-  /** Says what being offline means on this screen, for example "Reconnect to pay". */
+  /** Says what being offline means on this screen, for example "Reconnect to check out". */
   offlineDetail?: string;
   /** Usually one `ScrollBody` or `PagedList`. */
   children: ReactNode;

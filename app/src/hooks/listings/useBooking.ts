@@ -1,6 +1,6 @@
 import { type CalendarDate, type DateRange } from '@quadside/core/common';
 import { containsDate, type ListingDetail, MAX_RENTAL_DAYS } from '@quadside/core/listings';
-import { findBookingProblem } from '@quadside/core/orders';
+import { findBookingError } from '@quadside/core/orders';
 import { useState } from 'react';
 import { useAvailability } from './useListing';
 import { useRentalWindow } from './useRentalWindow';
@@ -22,7 +22,7 @@ export function useBooking(listingId: string, listing: ListingDetail | undefined
     maxDays,
     range,
     setRange,
-    problem: range ? findBookingProblem(range, rules) : undefined,
+    errorMessage: range ? findBookingError(range, rules) : undefined,
     isDateTaken: (date: CalendarDate) =>
       blockedDates.includes(date) || bookedRanges.some((booked) => containsDate(booked, date)),
   };

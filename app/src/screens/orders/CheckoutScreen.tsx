@@ -25,7 +25,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
   }, [isPaid, navigation, orderId]);
 
   return (
-    <Screen title="Checkout" offlineDetail="Reconnect to pay">
+    <Screen title="Checkout" offlineDetail="Reconnect to check out">
       <QueryView query={orderQuery} skeleton={SKELETON}>
         {(order) => (isPaid ? SKELETON : <UnpaidCheckout key={order.id} order={order} />)}
       </QueryView>

@@ -1,5 +1,5 @@
 import {
-  findMeetupTimeProblem,
+  findMeetupTimeError,
   type Meetup,
   MEETUP_PURPOSE_LABELS,
   type MeetupAnswer,
@@ -92,8 +92,8 @@ async function insertProposal(
   const { user, membership, handover } = scope;
   const startsAt = new Date(proposal.startsAt);
   const createdAt = transaction.clock.now();
-  const timeProblem = findMeetupTimeProblem(startsAt, createdAt);
-  if (timeProblem) throw createFieldError({ startsAt: timeProblem });
+  const errorMessage = findMeetupTimeError(startsAt, createdAt);
+  if (errorMessage) throw createFieldError({ startsAt: errorMessage });
   const isSpotAllowed =
     membership.isVisible ||
     (await listSuggestedSpots(transaction, user, handover)).includes(proposal.spot);

@@ -4,7 +4,7 @@ import {
   type CheckoutInput,
   computeOrderAmounts,
   DATES_TAKEN_MESSAGE,
-  findBookingProblem,
+  findBookingError,
   findRentalRange,
   type OrderAmounts,
 } from '@quadside/core/orders';
@@ -39,7 +39,7 @@ async function assertBookable(
   range: DateRange,
 ): Promise<void> {
   const { bookings, isOverdue } = await getListingAvailability(context, listing.id, user.timeZone);
-  const problem = findBookingProblem(range, {
+  const errorMessage = findBookingError(range, {
     today: getCalendarDate(context.clock.now(), user.timeZone),
     minDays: listing.minDays ?? 1,
     maxDays: listing.maxDays ?? MAX_RENTAL_DAYS,
@@ -47,8 +47,8 @@ async function assertBookable(
     // Holds are left to the `orders_no_overlap` constraint, because one may be the renter's own.
     bookedRanges: bookings.filter((booking) => !booking.isHold),
   });
-  if (problem === DATES_TAKEN_MESSAGE) throw createDatesTakenError();
-  if (problem) throw createFieldError({ startDate: problem });
+  if (errorMessage === DATES_TAKEN_MESSAGE) throw createDatesTakenError();
+  if (errorMessage) throw createFieldError({ startDate: errorMessage });
   if (isOverdue) {
     throw createConflictError(
       'rental_overdue',

@@ -19,7 +19,7 @@ interface RentalActionsProps {
 export function RentalActions({ listing, booking, canOrder }: RentalActionsProps) {
   const checkout = useStartCheckout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { range, problem } = booking;
+  const { range, errorMessage } = booking;
 
   function requestRental() {
     setIsSheetOpen(!range);
@@ -30,9 +30,9 @@ export function RentalActions({ listing, booking, canOrder }: RentalActionsProps
       );
   }
 
-  const summary = problem ? (
+  const summary = errorMessage ? (
     <Text role="alert" variant="smallLabel" color="warning" align="center">
-      {problem}
+      {errorMessage}
     </Text>
   ) : (
     range && <RentalTotal listing={listing} range={range} />
@@ -46,7 +46,7 @@ export function RentalActions({ listing, booking, canOrder }: RentalActionsProps
         <Button
           grow
           label="Request rental"
-          disabled={!canOrder || problem !== undefined}
+          disabled={!canOrder || errorMessage !== undefined}
           isLoading={checkout.isPending}
           onPress={requestRental}
         />
@@ -60,7 +60,7 @@ export function RentalActions({ listing, booking, canOrder }: RentalActionsProps
             {summary}
             <Button
               label="Continue"
-              disabled={!canOrder || !range || problem !== undefined}
+              disabled={!canOrder || !range || errorMessage !== undefined}
               onPress={requestRental}
             />
           </>
