@@ -17,6 +17,8 @@ const ESBUILD_PACKAGES = [
 const ESBUILD_TRANSFORMER = '<rootDir>/test/app/esbuildTransformer.js';
 
 export default {
+  // Jest's default would use only one of two cores.
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,

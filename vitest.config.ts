@@ -7,6 +7,8 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.ts',
     // Each file has its own database and server, so files can share the loaded modules.
     isolate: false,
+    // More servers at once could exceed PostgreSQL's default limit of 100 connections.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000, interval: 25 } },

@@ -36,6 +36,7 @@ await runEntryPoint(async () => {
   }
 
   await createDatabaseIfMissing();
+  console.log('Starting Quadside. The first run also seeds the database and draws its pictures.');
   const bundlerAddress = await reserveAddress(8081);
   const inboxPort = await getPort({ port: 1080, host: LOOPBACK });
   const smtpPort = await getPort({ port: 1025, host: LOOPBACK });

@@ -8,7 +8,7 @@ import { randomUUID } from 'node:crypto';
 import rentals from './listingsForRent.json' with { type: 'json' };
 import sales from './listingsForSale.json' with { type: 'json' };
 import type { MemberKey } from './members';
-import { uploadPicture } from './pictures';
+import { prerenderPictures, uploadPicture } from './pictures';
 import { backdateContext, type Seed } from './seed';
 
 /** An entry of the JSON files. Its other fields are those of `listingInputSchema`. */
@@ -23,6 +23,10 @@ function getAgeHours(type: ListingType, index: number): number {
   return 1 + index + index ** 2 * (type === 'sale' ? 0.2 : 3);
 }
 
+function listPictures({ pictures }: Pick<SeedListing, 'pictures'>, index: number) {
+  return pictures.map((icons) => ({ icons, backgroundIndex: index }));
+}
+
 async function buildListingRow(
   { context, campus, members }: Seed,
   type: ListingType,
@@ -32,8 +36,8 @@ async function buildListingRow(
   const id = randomUUID();
   const owner = members[ownerKey as MemberKey];
   const photos = [];
-  for (const icons of pictures)
-    photos.push(await uploadPicture(context, owner, { icons, backgroundIndex: index }));
+  for (const picture of listPictures({ pictures }, index))
+    photos.push(await uploadPicture(context, owner, picture));
   await attachPhotos(context, id, photos);
 
   const input = listingInputSchema.parse({
@@ -58,6 +62,7 @@ async function buildListingRow(
 }
 
 export async function seedListings(seed: Seed): Promise<void> {
+  await prerenderPictures([...sales.flatMap(listPictures), ...rentals.flatMap(listPictures)]);
   const rows = [];
   for (const [index, sale] of sales.entries())
     rows.push(await buildListingRow(seed, 'sale', sale, index));

@@ -63,6 +63,11 @@ export async function renderPicture(picture: Picture): Promise<EncodedPhoto> {
   return encoded;
 }
 
+/** Fills the cache in parallel. The seed's own uploads run one at a time, in its transaction. */
+export async function prerenderPictures(pictures: Picture[]): Promise<void> {
+  await Promise.all(pictures.map(renderPicture));
+}
+
 /** Stores `picture` as an upload of `owner`. The caller attaches it to a record. */
 export async function uploadPicture(
   context: Context,
