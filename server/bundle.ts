@@ -8,7 +8,6 @@ export async function bundleServer(entryPoints: string[], outputDirectory: strin
     outdir: outputDirectory,
     bundle: true,
     splitting: true,
-    sourcemap: true,
     format: 'esm',
     platform: 'node',
     target: 'node20',

@@ -43,6 +43,13 @@ function assertSupportedImage({ format, compression, width, height }: Metadata):
   }
 }
 
+function downscaleImage(input: Buffer, maxEdgePx: number) {
+  return sharp(input, { autoOrient: true, failOn: 'error' }).resize(maxEdgePx, maxEdgePx, {
+    fit: 'inside',
+    withoutEnlargement: true,
+  });
+}
+
 /** Rotates `input` upright, downscales it and re-encodes it, which drops all metadata. */
 export async function encodePhoto(input: Buffer): Promise<EncodedPhoto> {
   // Reading metadata parses only the header, so an oversized image is refused before decoding.
@@ -50,24 +57,22 @@ export async function encodePhoto(input: Buffer): Promise<EncodedPhoto> {
     await sharp(input, { limitInputPixels: false }).metadata().catch(throwUnreadableError),
   );
 
-  const { data: pixels, info } = await sharp(input, { autoOrient: true, failOn: 'error' })
-    .resize(PHOTO_MAX_EDGE_PX, PHOTO_MAX_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
+  const { data: full, info } = await downscaleImage(input, PHOTO_MAX_EDGE_PX)
     .flatten({ background: 'white' })
-    .raw()
+    // Optimised coding would buffer the whole image, for a file that is only slightly smaller.
+    .jpeg({ quality: 82, optimiseCoding: false })
     .toBuffer({ resolveWithObject: true })
     .catch(throwUnreadableError);
-  const { width, height, channels } = info;
-  const resizePixels = (edge: number) =>
-    sharp(pixels, { raw: { width, height, channels } }).resize(edge, edge, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    });
+  const { width, height } = info;
 
-  const [full, thumbnail, preview] = await Promise.all([
-    resizePixels(PHOTO_MAX_EDGE_PX).jpeg({ quality: 82 }).toBuffer(),
-    resizePixels(THUMBNAIL_EDGE_PX).webp({ quality: 65, effort: 2 }).toBuffer(),
-    resizePixels(THUMBHASH_EDGE_PX).ensureAlpha().raw().toBuffer({ resolveWithObject: true }),
-  ]);
+  // A JPEG decodes directly to a smaller size, so these two never hold all of its pixels.
+  const thumbnail = await downscaleImage(full, THUMBNAIL_EDGE_PX)
+    .webp({ quality: 65, effort: 2 })
+    .toBuffer();
+  const preview = await downscaleImage(full, THUMBHASH_EDGE_PX)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   const hash = rgbaToThumbHash(preview.info.width, preview.info.height, preview.data);
   return { width, height, thumbhash: Buffer.from(hash).toString('base64'), full, thumbnail };
 }
