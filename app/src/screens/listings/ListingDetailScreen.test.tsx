@@ -75,7 +75,7 @@ describe('opened from a card', () => {
     expect(screen.getByText('$42 with fee')).toBeOnTheScreen();
   });
 
-  it('drops the card when the listing is gone', async () => {
+  it('drops the card when the listing is not found', async () => {
     getListing.mockRejectedValue(
       new RequestError(404, { code: 'not_found', message: "This listing isn't available." }),
     );

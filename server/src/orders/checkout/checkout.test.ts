@@ -189,7 +189,7 @@ describe('a payment whose outcome is unknown', () => {
     expect((await readOrder(trade)).status).toBe('paid');
   });
 
-  it('is refunded in full if the item has gone to the next buyer', async () => {
+  it('is refunded in full if the next buyer has ordered the item', async () => {
     const trade = await createUnreportedCharge();
     server.clock.advanceBy(16 * MINUTE_MS);
     payments.scriptFault('cancelIntent', 'fail');
