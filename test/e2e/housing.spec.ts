@@ -50,10 +50,11 @@ test('a posted place appears on another live map, gets a message, and is taken',
     await pin.click();
     await pressButton(viewer, 'View details');
     await expect(findText(viewer, 'Second floor, with a lake view.')).toBeVisible();
-    const labels = await viewer
-      .getByRole('button')
-      .evaluateAll((buttons) => buttons.map((button) => button.ariaLabel));
-    expect(labels).toEqual(['Back', 'Open photo 1 of 1', 'Message']);
+    const listButtonLabels = () =>
+      viewer
+        .getByRole('button')
+        .evaluateAll((buttons) => buttons.map((button) => button.ariaLabel));
+    await expect.poll(listButtonLabels).toEqual(['Back', 'Open photo 1 of 1', 'Message']);
   });
 
   await test.step('the viewer messages the poster', async () => {

@@ -4,7 +4,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { Toggle, useToast } from '../ui';
 
 export function AlertToggle({ search }: { search: SavedSearch }) {
-  const { mutate, isPending, variables } = useSetSavedSearchAlert();
+  const { mutateAsync, isPending, variables } = useSetSavedSearchAlert();
   const isOnline = useIsOnline();
   const { showError } = useToast();
   return (
@@ -12,7 +12,7 @@ export function AlertToggle({ search }: { search: SavedSearch }) {
       label={`Alerts for ${formatSearchName(search.criteria)}`}
       value={isPending ? variables.hasAlert : search.hasAlert}
       disabled={!isOnline}
-      onChange={(hasAlert) => mutate({ id: search.id, hasAlert }, { onError: showError })}
+      onChange={(hasAlert) => mutateAsync({ id: search.id, hasAlert }).catch(showError)}
     />
   );
 }

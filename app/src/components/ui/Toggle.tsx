@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { MIN_TOUCH_SIZE, useTheme } from '../../theme';
 
@@ -5,18 +6,29 @@ interface ToggleProps {
   /** The accessible label. */
   label: string;
   value: boolean;
-  onChange(value: boolean): void;
+  /** If it returns a promise, the switch shows the new value until that promise resolves. */
+  onChange(value: boolean): void | Promise<unknown>;
   disabled?: boolean;
 }
 
 export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
   const { colors } = useTheme();
+  // A native switch springs back unless its `value` changes in the render that follows the tap.
+  const [displayedValue, setDisplayedValue] = useOptimistic(value);
+
+  function handleValueChange(nextValue: boolean) {
+    startTransition(async () => {
+      setDisplayedValue(nextValue);
+      await onChange(nextValue);
+    });
+  }
+
   return (
     <View style={styles.touchArea}>
       <Switch
         aria-label={label}
-        value={value}
-        onValueChange={onChange}
+        value={displayedValue}
+        onValueChange={handleValueChange}
         disabled={disabled}
         trackColor={{ false: colors.outline, true: colors.brandFill }}
         ios_backgroundColor={colors.outline}

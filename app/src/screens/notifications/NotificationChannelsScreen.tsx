@@ -82,10 +82,9 @@ function ChannelSection({ title, channel, settings }: ChannelSectionProps) {
                 label={`${title}: ${NOTIFICATION_KIND_LABELS[kind]}`}
                 value={settings[kind][channel]}
                 onChange={(isEnabled) =>
-                  updateChannels.mutate(
-                    { kind, channels: { ...settings[kind], [channel]: isEnabled } },
-                    { onError: showError },
-                  )
+                  updateChannels
+                    .mutateAsync({ kind, channels: { ...settings[kind], [channel]: isEnabled } })
+                    .catch(showError)
                 }
               />
             }
