@@ -11,7 +11,9 @@ import { notifications } from './tables';
 
 const RETENTION_MS = NOTIFICATION_RETENTION_DAYS * DAY_MS;
 
-export function toNotification(row: typeof notifications.$inferSelect): Notification {
+export function toNotification(
+  row: Pick<typeof notifications.$inferSelect, keyof Notification>,
+): Notification {
   const { id, kind, title, body, target, isRead } = row;
   return { id, kind, title, body, target, isRead, createdAt: row.createdAt.toISOString() };
 }

@@ -5,12 +5,13 @@ import {
   type NotificationTarget,
 } from '@quadside/core/notifications';
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { definePreparedQuery, getFirstRow } from '../platform/database';
 import type { EmailContent } from '../platform/emailTemplate';
 import { enqueueEmail } from '../platform/mail';
-import { definePreparedInsert } from '../platform/preparedInsert';
+import { insertRow } from '../platform/rowWrites';
 import { toNotification } from './activity';
 import { notifications, notificationSettings } from './tables';
 
@@ -70,23 +71,16 @@ async function emailRecipient(
   await enqueueEmail(db, recipient.address, { ...content, unsubscribeUrl });
 }
 
-const insertNotification = definePreparedInsert(notifications, [
-  'userId',
-  'authorId',
-  'kind',
-  'title',
-  'body',
-  'target',
-  'isRead',
-  'createdAt',
-]);
-
 async function saveNotification(
   { db, clock }: Context,
   fields: Omit<NewNotification, 'skipEmail'>,
 ) {
-  const values = { ...fields, isRead: false, createdAt: clock.now() };
-  if (fields.collapseKey === undefined) return insertNotification(db, values);
+  const values = { isRead: false, createdAt: clock.now(), ...fields };
+  if (fields.collapseKey === undefined) {
+    const row = { id: randomUUID(), ...values };
+    await insertRow(db, notifications, row);
+    return row;
+  }
   const rows = await db
     .insert(notifications)
     .values(values)

@@ -128,7 +128,8 @@ export const orderEvents = pgTable(
   (table) => [index().on(table.orderId, table.sequence)],
 );
 
-export type OrderEventRow = typeof orderEvents.$inferSelect;
+/** `sequence` is only a sort key, which the database assigns. */
+export type OrderEventRow = Omit<typeof orderEvents.$inferSelect, 'sequence'>;
 
 export const disputes = pgTable(
   'disputes',

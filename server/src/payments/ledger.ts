@@ -3,21 +3,10 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { type OrderRow, orders } from '../orders/tables';
 import { getFirstRow } from '../platform/database';
-import { definePreparedInsert } from '../platform/preparedInsert';
+import { insertRow } from '../platform/rowWrites';
 import { acquireAdvisoryLock } from '../platform/transactions';
 import { ledgerEntries } from './tables';
 import { createTransfer } from './transfers';
-
-const insertLedgerEntry = definePreparedInsert(ledgerEntries, [
-  'orderId',
-  'chargedCents',
-  'heldCents',
-  'refundedCents',
-  'sellerCents',
-  'feeCents',
-  'debtRepaidCents',
-  'createdAt',
-]);
 
 /** Returns what refunds after payout have taken from `sellerId`, less what they have repaid. */
 export async function getSellerDebtCents({ db }: Context, sellerId: string): Promise<number> {
@@ -58,11 +47,11 @@ export async function recordFundsChange(
     order.sellerId,
     change.sellerCents,
   );
-  await insertLedgerEntry(transaction.db, {
-    ...change,
-    debtRepaidCents,
+  await insertRow(transaction.db, ledgerEntries, {
     orderId: order.id,
     createdAt: transaction.clock.now(),
+    debtRepaidCents,
+    ...change,
   });
 
   const payoutCents = change.sellerCents - debtRepaidCents;

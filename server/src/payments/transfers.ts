@@ -8,7 +8,7 @@ import { campuses } from '../campuses/tables';
 import type { Context } from '../context';
 import { emitOrderUpdate } from '../orders/orderRow';
 import { type OrderRow, orders } from '../orders/tables';
-import { defineJob, enqueueJob } from '../platform/jobs';
+import { defineJob, enqueueJob, enqueueJobs } from '../platform/jobs';
 import type { Payments, Transfer } from './payments';
 import { attemptProcessorCall } from './processorCalls';
 import { transfers } from './tables';
@@ -108,5 +108,5 @@ export async function enqueueDueTransfers({ db, clock }: Context): Promise<void>
     .set({ nextAttemptAt: addMilliseconds(now, FIRST_RETRY_DELAY_MS) })
     .where(inArray(transfers.id, dueIds))
     .returning({ transferId: transfers.id });
-  for (const payload of payloads) await enqueueJob(db, sendTransferJob, payload);
+  await enqueueJobs(db, sendTransferJob, payloads);
 }

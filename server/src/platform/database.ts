@@ -8,6 +8,8 @@ import type { Logger } from './logger';
 export type Database = Omit<NodePgDatabase, 'transaction'> & { $client: pg.Pool | pg.PoolClient };
 
 const CONNECTION_TIMEOUT_MS = 20_000;
+// A new connection has to prepare and plan its statements again.
+const IDLE_TIMEOUT_MS = 120_000;
 const RELEASE_DELAY_MS = 500;
 const DEADLOCK_DETECTED = '40P01';
 
@@ -34,6 +36,9 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    // A connection sends each query at once, without waiting for the results of earlier ones.
+    pipeline: true,
   });
   // A dropped connection emits `error`, which terminates the process unless it has a listener.
   const logError = (error: Error) => logger.warn({ err: error }, 'PostgreSQL connection error');
@@ -45,6 +50,15 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
 
 export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
   return drizzle({ client, casing: 'snake_case' });
+}
+
+const databaseByClient = new WeakMap<pg.PoolClient, Database>();
+
+/** Returns the same object for each use of `client`, so that its prepared queries are reused. */
+export function getClientDatabase(client: pg.PoolClient): Database {
+  const db = databaseByClient.get(client) ?? createDatabase(client);
+  databaseByClient.set(client, db);
+  return db;
 }
 
 export function isDeadlockError(error: unknown): boolean {
@@ -71,5 +85,16 @@ export function definePreparedQuery<Query>(
       queryByDatabase.set(db, query);
     }
     return query;
+  };
+}
+
+/** Like `definePreparedQuery`, for a statement that has one variant for each `key`. */
+export function createStatementCache<Statement>() {
+  const getStatementsByKey = definePreparedQuery(() => new Map<string, Statement>());
+  return function getStatement(db: Database, key: string, prepare: () => Statement): Statement {
+    const statementsByKey = getStatementsByKey(db);
+    const statement = statementsByKey.get(key) ?? prepare();
+    statementsByKey.set(key, statement);
+    return statement;
   };
 }

@@ -15,7 +15,9 @@ import type { Logger } from './logger';
 export type JobHandlers = Map<string, (payload: unknown) => Promise<void>>;
 
 const CONCURRENT_JOB_COUNT = 5;
+const FETCH_BATCH_SIZE = 20;
 const WORKER_POOL_SIZE = 3;
+const FIRST_FETCH_TIMEOUT_MS = 5_000;
 const HEARTBEAT_INTERVAL_MS = 5_000;
 const HEARTBEAT_TIMEOUT = '30 seconds';
 
@@ -55,7 +57,10 @@ function startWorkerPool(
   // Batched results are retried during a database outage. An unbatched one crashes the process.
   const worker = {
     concurrentJobs: CONCURRENT_JOB_COUNT,
-    completeJobBatchDelay: 5,
+    // A plan that was cached while the queue was empty would scan a backlog once for each job.
+    preparedStatements: false,
+    localQueue: { size: FETCH_BATCH_SIZE },
+    completeJobBatchDelay: 25,
     failJobBatchDelay: 5,
   };
   const workerPool = runTaskList(
@@ -64,11 +69,15 @@ function startWorkerPool(
     pool,
   );
   // A pool whose first fetch fails caches that failure and never runs a job.
-  events.once(
-    'worker:getJob:error',
+  const firstFetchTimer = setTimeout(
     () => void Promise.resolve(workerPool.gracefulShutdown()).catch(logError),
+    FIRST_FETCH_TIMEOUT_MS,
   );
-  void workerPool.promise.catch(logError).finally(onExit);
+  events.once('localQueue:getJobs:complete', () => clearTimeout(firstFetchTimer));
+  void workerPool.promise.catch(logError).finally(() => {
+    clearTimeout(firstFetchTimer);
+    onExit();
+  });
   return workerPool;
 }
 

@@ -17,15 +17,24 @@ export function defineJob<Payload>(
   return { name, payload, priority };
 }
 
-/** Enqueues a job. When `db` is a transaction, the job runs only if that transaction commits. */
-export async function enqueueJob<Payload>(
+/** Enqueues one job for each payload. When `db` is a transaction, they run only if it commits. */
+export async function enqueueJobs<Payload>(
+  db: Database,
+  jobType: JobType<Payload>,
+  payloads: NoInfer<Payload>[],
+): Promise<void> {
+  if (payloads.length === 0) return;
+  await db.$client.query({
+    name: 'enqueue_jobs',
+    text: 'select enqueue_jobs($1, $2, $3)',
+    values: [jobType.name, JSON.stringify(payloads), jobType.priority],
+  });
+}
+
+export function enqueueJob<Payload>(
   db: Database,
   jobType: JobType<Payload>,
   payload: NoInfer<Payload>,
 ): Promise<void> {
-  await db.$client.query({
-    name: 'add_job',
-    text: 'select 1 from graphile_worker.add_job($1, $2, priority => $3)',
-    values: [jobType.name, JSON.stringify(payload), jobType.priority],
-  });
+  return enqueueJobs(db, jobType, [payload]);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import nodemailer from 'nodemailer';
+import { encode, wrap } from 'nodemailer/lib/base64';
 import { z } from 'zod';
 import type { Database } from './database';
 import {
@@ -8,19 +9,32 @@ import {
   renderEmailHtml,
   renderEmailText,
 } from './emailTemplate';
-import { defineJob, enqueueJob } from './jobs';
+import { defineJob, enqueueJobs } from './jobs';
 import type { Settings } from './settings';
 
 const SMTP_TIMEOUT_MS = 30_000;
 
 const emailSchema = z.object({ id: z.uuid(), to: z.string(), content: emailContentSchema });
 
+type Email = z.infer<typeof emailSchema>;
+
 // Emails share the job workers with refunds and payouts, which a mail backlog must not delay.
 export const sendEmailJob = defineJob('send_email', emailSchema, { priority: 1 });
 
-/** Enqueues an email. The job retries with exponential back-off while the SMTP server is down. */
+/** Each email's job retries with exponential back-off while the SMTP server is down. */
+export function enqueueEmails(db: Database, emails: Omit<Email, 'id'>[]): Promise<void> {
+  const payloads = emails.map((email) => ({ id: randomUUID(), ...email }));
+  return enqueueJobs(db, sendEmailJob, payloads);
+}
+
 export function enqueueEmail(db: Database, to: string, content: EmailContent): Promise<void> {
-  return enqueueJob(db, sendEmailJob, { id: randomUUID(), to, content });
+  return enqueueEmails(db, [{ to, content }]);
+}
+
+/** nodemailer would encode each part through a stream pipeline, at a third of an email's CPU time. */
+function encodePart(contentType: string, text: string): { raw: string } {
+  const headers = `Content-Type: ${contentType}; charset=utf-8\r\nContent-Transfer-Encoding: base64`;
+  return { raw: `${headers}\r\n\r\n${wrap(encode(text.replace(/\r?\n/g, '\r\n')))}` };
 }
 
 export function createMailer(settings: Settings) {
@@ -31,7 +45,7 @@ export function createMailer(settings: Settings) {
   const transport = nodemailer.createTransport(smtpUrl.href);
   const senderDomain = settings.mailFrom.split('@')[1];
 
-  async function sendEmail({ id, to, content }: z.infer<typeof emailSchema>): Promise<void> {
+  async function sendEmail({ id, to, content }: Email): Promise<void> {
     await transport.sendMail({
       // A retry reuses the Message-ID, so mail clients discard a duplicate delivery.
       messageId: `<${id}@${senderDomain}>`,
@@ -39,10 +53,8 @@ export function createMailer(settings: Settings) {
       to: { name: '', address: to },
       replyTo: settings.contactEmail,
       subject: content.subject,
-      // Encoding is native for base64, and several times faster than for quoted-printable.
-      textEncoding: 'base64',
-      text: renderEmailText(content, settings.contactEmail),
-      html: renderEmailHtml(content, settings.contactEmail),
+      text: encodePart('text/plain', renderEmailText(content, settings.contactEmail)),
+      html: encodePart('text/html', renderEmailHtml(content, settings.contactEmail)),
       headers: content.unsubscribeUrl
         ? {
             'List-Unsubscribe': `<${content.unsubscribeUrl}>`,

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
-import { createDatabase, type Database, isDeadlockError } from './database';
+import { type Database, getClientDatabase, isDeadlockError } from './database';
 
 type Operation<Result> = (transaction: Database) => Promise<Result>;
 
@@ -11,9 +11,6 @@ const SAVEPOINT = {
   commit: 'release savepoint nested',
   rollback: 'rollback to savepoint nested; release savepoint nested',
 };
-
-// drizzle's own transaction() creates a new object each time, so definePreparedQuery would miss.
-const databaseByClient = new WeakMap<pg.PoolClient, Database>();
 
 async function runAtomically<Result>(
   db: Database,
@@ -55,10 +52,9 @@ export async function runDatabaseTransaction<Result>(
   if (!(db.$client instanceof pg.Pool)) return runAtomically(db, SAVEPOINT, operation);
 
   const client = await db.$client.connect();
-  const transaction = databaseByClient.get(client) ?? createDatabase(client);
-  databaseByClient.set(client, transaction);
   try {
-    return await runWithDeadlockRetry(transaction, operation);
+    // drizzle's own transaction() creates a new object each time, so definePreparedQuery would miss.
+    return await runWithDeadlockRetry(getClientDatabase(client), operation);
   } finally {
     client.release();
   }

@@ -22,7 +22,7 @@ import { isActiveUser, isPostVisibleTo } from '../accounts/visibility';
 import { campuses } from '../campuses/tables';
 import type { Context } from '../context';
 import { isListingActive } from '../listings/conditions';
-import { listingCardColumns } from '../listings/listingCard';
+import { listingCard } from '../listings/listingCard';
 import { listings } from '../listings/tables';
 import { notifyUser } from '../notifications/delivery';
 import { getFirstRow } from '../platform/database';
@@ -52,14 +52,15 @@ export async function listRequestMatches(
   requestId: string,
 ): Promise<ListingCard[]> {
   await getOwnRequest(context, user, requestId);
-  return context.db
-    .select(listingCardColumns)
+  const rows = await context.db
+    .select({ card: listingCard })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.ownerId))
     .innerJoin(requests, isMatch)
     .where(eq(requests.id, requestId))
     .orderBy(desc(listings.publishedAt))
     .limit(MAX_LISTED_MATCH_COUNT);
+  return rows.map((row) => row.card);
 }
 
 /** Selects the matches that meet `condition` and that their request's owner has not been told of. */

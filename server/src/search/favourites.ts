@@ -6,7 +6,7 @@ import { users } from '../accounts/tables';
 import { isPostVisibleTo } from '../accounts/visibility';
 import type { Context } from '../context';
 import { isListingPublished } from '../listings/conditions';
-import { listingCardColumns } from '../listings/listingCard';
+import { listingCard } from '../listings/listingCard';
 import { listings } from '../listings/tables';
 import { buildBeforeCursorCondition, buildPage } from '../platform/cursor';
 import { createConflictError, createNotFoundError } from '../platform/errors';
@@ -25,7 +25,7 @@ export async function listFavourites(
   cursor: string | undefined,
 ): Promise<Page<ListingCard>> {
   const rows = await db
-    .select({ card: listingCardColumns, addedAt: favourites.createdAt })
+    .select({ card: listingCard, addedAt: favourites.createdAt })
     .from(favourites)
     .innerJoin(listings, eq(listings.id, favourites.listingId))
     .innerJoin(users, eq(users.id, listings.ownerId))

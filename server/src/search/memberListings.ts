@@ -6,7 +6,7 @@ import { users } from '../accounts/tables';
 import { isPostVisibleTo, isUserVisibleTo } from '../accounts/visibility';
 import type { Context } from '../context';
 import { isListingActive } from '../listings/conditions';
-import { listingCardColumns } from '../listings/listingCard';
+import { listingCard } from '../listings/listingCard';
 import { listings } from '../listings/tables';
 import { buildBeforeCursorCondition, buildPage } from '../platform/cursor';
 import { createNotFoundError } from '../platform/errors';
@@ -21,7 +21,7 @@ export async function listMemberListings(
   if (visibleCount === 0) throw createNotFoundError('member');
 
   const rows = await db
-    .select({ card: listingCardColumns, publishedAt: listings.publishedAt })
+    .select({ card: listingCard, publishedAt: listings.publishedAt })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.ownerId))
     .where(

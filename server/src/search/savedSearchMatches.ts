@@ -5,7 +5,7 @@ import type { SessionUser } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { isPostVisibleTo } from '../accounts/visibility';
 import type { Context } from '../context';
-import { listingCardColumns } from '../listings/listingCard';
+import { listingCard } from '../listings/listingCard';
 import { listings } from '../listings/tables';
 import { buildFilters, passesFilters } from './filters';
 import { listingSearchVector } from './listingVectors';
@@ -19,10 +19,10 @@ export function listMatches(
   user: Pick<SessionUser, 'id' | 'campusId' | 'timeZone'>,
   criteria: SearchCriteria,
   condition: SQL | undefined,
-): Promise<(ListingCard & { ownerId: string })[]> {
+): Promise<{ card: ListingCard; ownerId: string }[]> {
   const filters = buildFilters(criteria, clock, user.timeZone);
   return db
-    .select({ ...listingCardColumns, ownerId: listings.ownerId })
+    .select({ card: listingCard, ownerId: listings.ownerId })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.ownerId))
     .where(

@@ -24,7 +24,7 @@ export async function listSavedSearches(
   const searches: SavedSearch[] = [];
   for (const { id, criteria, hasAlert, viewedAt } of rows) {
     const matches = await listMatches(context, user, criteria, gt(listings.publishedAt, viewedAt));
-    const newestMatchPhoto = matches[0]?.coverPhoto ?? null;
+    const newestMatchPhoto = matches[0]?.card.coverPhoto ?? null;
     searches.push({ id, criteria, hasAlert, newMatchCount: matches.length, newestMatchPhoto });
   }
   return searches;

@@ -7,7 +7,7 @@ import type { SessionUser } from '../../accounts/sessions';
 import { users } from '../../accounts/tables';
 import type { Context } from '../../context';
 import { isListingPublished } from '../../listings/conditions';
-import { listingCardColumns } from '../../listings/listingCard';
+import { listingCard } from '../../listings/listingCard';
 import { listings } from '../../listings/tables';
 import type { OrderRow } from '../../orders/tables';
 import { buildBeforeCursorCondition, buildPage, decodeCursor } from '../../platform/cursor';
@@ -21,11 +21,12 @@ const cursorSchema = z.tuple([sequenceSchema]);
 /** Returns the cards of those `listingIds` that are still published. */
 async function listPublishedCards({ db }: Context, listingIds: string[]): Promise<ListingCard[]> {
   if (listingIds.length === 0) return [];
-  return db
-    .select(listingCardColumns)
+  const rows = await db
+    .select({ card: listingCard })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.ownerId))
     .where(and(inArray(listings.id, listingIds), isListingPublished));
+  return rows.map((row) => row.card);
 }
 
 async function queryMessages(

@@ -4,7 +4,7 @@ import type { SessionUser } from '../../accounts/sessions';
 import { users } from '../../accounts/tables';
 import { type Context, runTransaction } from '../../context';
 import { isListingActive } from '../../listings/conditions';
-import { listingCardColumns } from '../../listings/listingCard';
+import { listingCard } from '../../listings/listingCard';
 import { listings } from '../../listings/tables';
 import { attachPhotos, getUploadedPhotos } from '../../media/attachments';
 import { createConflictError } from '../../platform/errors';
@@ -24,14 +24,13 @@ async function getAttachableListing(
       "You can attach a listing only when you answer someone's request.",
     );
   }
-  const [listing] = await db
-    .select(listingCardColumns)
+  const [row] = await db
+    .select({ card: listingCard })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.ownerId))
     .where(and(eq(listings.id, listingId), eq(listings.ownerId, userId), isListingActive));
-  if (!listing)
-    throw createConflictError('listing_unavailable', 'Choose one of your active listings.');
-  return listing;
+  if (!row) throw createConflictError('listing_unavailable', 'Choose one of your active listings.');
+  return row.card;
 }
 
 async function resolveContent(

@@ -16,6 +16,7 @@ import { attachPhotos } from '../../media/attachments';
 import { assertPaymentsAvailable } from '../../payments/processorCalls';
 import { definePreparedQuery } from '../../platform/database';
 import { createConflictError, createNotFoundError } from '../../platform/errors';
+import { selectAsJson } from '../../platform/jsonRow';
 import { buyers } from '../reads/loadOrder';
 import { getOrder } from '../reads/partyOrder';
 import { orders } from '../tables';
@@ -31,22 +32,24 @@ import {
 const getListingLockQuery = definePreparedQuery((db) =>
   db
     .select({
-      id: listings.id,
-      ownerId: listings.ownerId,
-      type: listings.type,
-      status: listings.status,
-      unitPriceCents: sql<number>`${listings.unitPriceCents}`,
-      depositCents: listings.depositCents,
-      minDays: listings.minDays,
-      maxDays: listings.maxDays,
-      canOwnerBePaid: users.payoutsEnabled,
-      snapshot: {
-        title: listings.title,
-        description: listings.description,
-        photos: listings.photos,
-        meetSpot: sql<MeetSpot>`json_build_object(
+      listing: selectAsJson({
+        id: listings.id,
+        ownerId: listings.ownerId,
+        type: listings.type,
+        status: listings.status,
+        unitPriceCents: sql<number>`${listings.unitPriceCents}`,
+        depositCents: listings.depositCents,
+        minDays: listings.minDays,
+        maxDays: listings.maxDays,
+        canOwnerBePaid: users.payoutsEnabled,
+        snapshot: selectAsJson({
+          title: listings.title,
+          description: listings.description,
+          photos: listings.photos,
+          meetSpot: sql<MeetSpot>`json_build_object(
           'lat', ${listings.meetLat}, 'lng', ${listings.meetLng}, 'label', ${listings.meetLabel})`,
-      },
+        }),
+      }),
     })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.ownerId))
@@ -111,8 +114,9 @@ const getHoldInsertQuery = definePreparedQuery((db) =>
 );
 
 async function lockListing({ db }: Context, user: SessionUser, listingId: string) {
-  const [listing] = await getListingLockQuery(db).execute({ listingId, buyerId: user.id });
-  if (!listing) throw createNotFoundError('listing');
+  const [row] = await getListingLockQuery(db).execute({ listingId, buyerId: user.id });
+  if (!row) throw createNotFoundError('listing');
+  const { listing } = row;
   if (listing.ownerId === user.id)
     throw createConflictError('own_listing', 'This is your own listing.');
   if (listing.status !== 'active') throw createListingUnavailableError();
@@ -161,8 +165,6 @@ async function createHold(transaction: Context, user: SessionUser, input: Checko
 
   const createdAt = transaction.clock.now();
   const [order] = await getHoldInsertQuery(transaction.db).execute({
-    ...listing.snapshot,
-    ...quote,
     campusId: user.campusId,
     listingId: listing.id,
     buyerId: user.id,
@@ -170,6 +172,8 @@ async function createHold(transaction: Context, user: SessionUser, input: Checko
     kind: listing.type,
     createdAt,
     deadlineAt: computeHoldDeadline(createdAt),
+    ...listing.snapshot,
+    ...quote,
   });
   if (!order) {
     throw listing.type === 'rental'

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { SessionUser } from '../../accounts/sessions';
 import type { Context } from '../../context';
 import { notifyUser } from '../../notifications/delivery';
-import { defineJob, enqueueJob } from '../../platform/jobs';
+import { defineJob, enqueueJobs } from '../../platform/jobs';
 import { isPastDeadline } from '../lifecycle/orderState';
 import { type LoadedOrder, loadOrder } from '../reads/loadOrder';
 import { toPartyOrder } from '../reads/partyOrder';
@@ -67,5 +67,5 @@ export async function enqueueDuePaymentChecks({ db, clock }: Context): Promise<v
     .set({ paymentCheckAt: addMilliseconds(now, RETRY_DELAY_MS) })
     .where(inArray(orders.id, dueIds))
     .returning({ orderId: orders.id });
-  for (const payload of payloads) await enqueueJob(db, paymentCheckJob, payload);
+  await enqueueJobs(db, paymentCheckJob, payloads);
 }

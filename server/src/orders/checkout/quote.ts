@@ -66,7 +66,7 @@ export async function buildQuote(
   if (listing.type === 'sale') {
     const agreedCents = await findAgreedPriceCents(context, listing.id, user.id);
     const amounts = computeOrderAmounts({ unitPriceCents: agreedCents ?? listing.unitPriceCents });
-    return { ...amounts, startDate: null, endDate: null };
+    return { startDate: null, endDate: null, ...amounts };
   }
 
   const range = findRentalRange(input);

@@ -11,7 +11,7 @@ const INTENT_RESOLVED = { isPaymentProcessing: false, paymentCheckAt: null, decl
 
 /** Marks the order paid or, if the item can no longer be sold to this buyer, refunds the charge. */
 async function recordCharge(transaction: Context, order: LoadedOrder, { card }: PaymentIntent) {
-  const changes = { ...INTENT_RESOLVED, card: card && { brand: card.brand, last4: card.last4 } };
+  const changes = { card: card && { brand: card.brand, last4: card.last4 }, ...INTENT_RESOLVED };
   const isHeld = order.status === 'pending_payment';
   if (isHeld && order.isPurchasable)
     return applyTransition(transaction, order, { action: 'pay', actor: 'system', changes });

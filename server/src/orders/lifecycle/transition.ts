@@ -1,6 +1,7 @@
 import type { ListingStatus } from '@quadside/core/listings';
 import { getNextStatus } from '@quadside/core/orders';
 import { and, eq, notInArray, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { users } from '../../accounts/tables';
 import { updateUserAndTier } from '../../accounts/trustTier';
 import type { Context } from '../../context';
@@ -8,13 +9,13 @@ import { listings } from '../../listings/tables';
 import { detachPhotos } from '../../media/attachments';
 import { recordFundsChange } from '../../payments/ledger';
 import { definePreparedQuery } from '../../platform/database';
-import { definePreparedInsert } from '../../platform/preparedInsert';
+import { insertRow, updateRow } from '../../platform/rowWrites';
 import { notifyParties } from '../messages/notifyParties';
 import { findNextReminderTime } from '../messages/reminderSchedule';
 import { emitOrderUpdate } from '../orderRow';
 import { type LoadedOrder, loadOrder } from '../reads/loadOrder';
 import { emailReceipts } from '../receipts/receipts';
-import { disputes, orderEvents, orders } from '../tables';
+import { disputes, type OrderEventRow, orderEvents, orders } from '../tables';
 import { computeEffects, type Effects, type OrderChanges, type TransitionRequest } from './effects';
 import { assertActionAllowed, getFunds, getOpenDispute, getOrderState } from './orderState';
 
@@ -31,24 +32,13 @@ const getListingUpdateQuery = definePreparedQuery((db) =>
     .prepare('update_sale_listing_status'),
 );
 
-const insertOrderEvent = definePreparedInsert(orderEvents, [
-  'orderId',
-  'action',
-  'actor',
-  'fromStatus',
-  'toStatus',
-  'conditionPhotos',
-  'receipt',
-  'createdAt',
-]);
-
 /** Writes `changes` to a locked order and tells both parties' devices. */
 export async function updateOrder(
   transaction: Context,
   order: LoadedOrder,
   changes: OrderChanges,
 ): Promise<LoadedOrder> {
-  await transaction.db.update(orders).set(changes).where(eq(orders.id, order.id));
+  await updateRow(transaction.db, orders, order.id, changes);
   emitOrderUpdate(transaction, order);
   return { ...order, ...changes };
 }
@@ -106,20 +96,22 @@ export async function applyTransition(
   const effects = computeEffects(order, request, now);
   const { receipt, saleListingStatus } = effects;
   const status = getNextStatus(state, action);
-  const changes: OrderChanges = { ...effects.changes, ...request.changes, status };
+  const changes: OrderChanges = { status, ...effects.changes, ...request.changes };
   if (changes.deadlineAt !== undefined)
     changes.reminderAt = findNextReminderTime({ ...order, ...changes }, now);
   const changedOrder = await updateOrder(transaction, order, changes);
-  const event = await insertOrderEvent(transaction.db, {
+  const event: OrderEventRow = {
+    id: randomUUID(),
     orderId: order.id,
     action,
     actor,
     fromStatus: order.status,
     toStatus: status,
-    conditionPhotos,
-    receipt,
+    conditionPhotos: conditionPhotos ?? null,
+    receipt: receipt ?? null,
     createdAt: now,
-  });
+  };
+  await insertRow(transaction.db, orderEvents, event);
 
   await updateDisputes(transaction, order, effects, request.decisionNote);
   if (saleListingStatus && order.kind === 'sale')

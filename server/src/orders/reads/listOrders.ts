@@ -38,8 +38,8 @@ export async function listOrders(
     .limit(PAGE_SIZE + 1);
   return buildPage(
     rows,
-    (row) => ({ ...toOrderBase(row), role: getOrderRole(row, user.id) }),
-    (row) => [row.createdAt, row.id],
+    ({ order }) => ({ role: getOrderRole(order, user.id), ...toOrderBase(order) }),
+    ({ order }) => [order.createdAt, order.id],
   );
 }
 
@@ -52,6 +52,6 @@ export async function listOrderRecords(
     .where(and(isParty(user.id), isNotNull(orders.paidAt)))
     .orderBy(orders.createdAt);
   const records: OrderRecord[] = [];
-  for (const row of rows) records.push(toOrderRecord(await loadHistory(context, row)));
+  for (const { order } of rows) records.push(toOrderRecord(await loadHistory(context, order)));
   return records;
 }

@@ -39,19 +39,20 @@ export interface LoadedOrder extends JoinedOrder {
 
 export const buyers = alias(users, 'buyers');
 
-/** Selects `JoinedOrder` rows. The seller is joined as `users`. */
+/** Selects each `JoinedOrder` as `order`. The seller is joined as `users`. */
 export function selectJoinedOrders(db: Database, now: Date | Placeholder) {
-  return db
-    .select({
-      ...getTableColumns(orders),
-      buyer: selectAsJson({ ...getMemberSummaryColumns(buyers), email: buyers.email }),
-      seller: selectAsJson({ ...getMemberSummaryColumns(users), email: users.email }),
-      timeZone: campuses.timeZone,
-      currency: campuses.currency,
-      isOverdue: isOverdue(sql`(${now}::timestamptz at time zone ${campuses.timeZone})::date`),
-      isPurchasable: sql<boolean>`(${listings.status} = 'active'
+  const order = selectAsJson({
+    ...getTableColumns(orders),
+    buyer: selectAsJson({ ...getMemberSummaryColumns(buyers), email: buyers.email }),
+    seller: selectAsJson({ ...getMemberSummaryColumns(users), email: users.email }),
+    timeZone: campuses.timeZone,
+    currency: campuses.currency,
+    isOverdue: isOverdue(sql`(${now}::timestamptz at time zone ${campuses.timeZone})::date`),
+    isPurchasable: sql<boolean>`(${listings.status} = 'active'
         and ${isActiveUser(buyers)} and ${isUserVisibleTo(buyers)})`,
-    })
+  });
+  return db
+    .select({ order })
     .from(orders)
     .innerJoin(listings, eq(listings.id, orders.listingId))
     .innerJoin(buyers, eq(buyers.id, orders.buyerId))
@@ -74,13 +75,18 @@ const getLockQuery = definePreparedQuery((db) =>
     .prepare('lock_order'),
 );
 
-export async function loadHistory({ db }: Context, order: JoinedOrder): Promise<LoadedOrder> {
-  if (order.status === 'pending_payment') return { ...order, events: [], disputes: [] };
-  const events = await db
+const getEventsQuery = definePreparedQuery((db) =>
+  db
     .select()
     .from(orderEvents)
-    .where(eq(orderEvents.orderId, order.id))
-    .orderBy(orderEvents.sequence);
+    .where(eq(orderEvents.orderId, sql.placeholder('orderId')))
+    .orderBy(orderEvents.sequence)
+    .prepare('list_order_events'),
+);
+
+export async function loadHistory({ db }: Context, order: JoinedOrder): Promise<LoadedOrder> {
+  if (order.status === 'pending_payment') return { events: [], disputes: [], ...order };
+  const events = await getEventsQuery(db).execute({ orderId: order.id });
   const orderDisputes = events.some((event) => event.toStatus === 'disputed')
     ? await db
         .select()
@@ -88,13 +94,13 @@ export async function loadHistory({ db }: Context, order: JoinedOrder): Promise<
         .where(eq(disputes.orderId, order.id))
         .orderBy(disputes.openedAt)
     : [];
-  return { ...order, events, disputes: orderDisputes };
+  return { events, disputes: orderDisputes, ...order };
 }
 
 async function runOrderQuery(context: Context, getQuery: typeof getOrderQuery, orderId: string) {
-  const [order] = await getQuery(context.db).execute({ orderId, now: context.clock.now() });
-  if (!order) throw createNotFoundError('order');
-  return loadHistory(context, order);
+  const [row] = await getQuery(context.db).execute({ orderId, now: context.clock.now() });
+  if (!row) throw createNotFoundError('order');
+  return loadHistory(context, row.order);
 }
 
 /** Reads an order. It applies no access rule. */

@@ -49,7 +49,6 @@ function listConditionReports(events: OrderEventRow[]): ConditionReport[] {
 
 export function toOrderRecord(order: LoadedOrder): OrderRecord {
   return {
-    ...toOrderBase(order),
     description: order.description,
     meetSpot: order.meetSpot,
     paidAt: toTimestamp(order.paidAt),
@@ -71,5 +70,6 @@ export function toOrderRecord(order: LoadedOrder): OrderRecord {
       openedAt: openedAt.toISOString(),
     })),
     conditionReports: listConditionReports(order.events),
+    ...toOrderBase(order),
   };
 }

@@ -39,7 +39,6 @@ export async function toPartyOrder(
   const isSettled = record.funds.heldCents < record.funds.chargedCents;
   const awaitsPickup = order.status === 'paid';
   return {
-    ...record,
     role,
     actions: user.suspended ? [] : listAllowedActions(state, role),
     pickupCode: role === 'seller' && awaitsPickup ? order.pickupCode : null,
@@ -55,6 +54,7 @@ export async function toPartyOrder(
     receipts: order.events.flatMap(({ id, receipt, createdAt }) =>
       receipt ? { id, kind: receipt.kind, createdAt: createdAt.toISOString() } : [],
     ),
+    ...record,
   };
 }
 

@@ -2,7 +2,7 @@ import { ORDER_ROLES, type Receipt } from '@quadside/core/orders';
 import type { SessionUser } from '../../accounts/sessions';
 import type { Context } from '../../context';
 import { createNotFoundError } from '../../platform/errors';
-import { enqueueEmail } from '../../platform/mail';
+import { enqueueEmails } from '../../platform/mail';
 import { formatOrderNumber, getOrderRole } from '../orderRow';
 import { type LoadedOrder, loadOrder } from '../reads/loadOrder';
 import type { OrderEventRow } from '../tables';
@@ -16,11 +16,11 @@ export async function emailReceipts(
   { receipt, createdAt }: OrderEventRow,
 ): Promise<void> {
   if (!receipt) return;
-  for (const role of ORDER_ROLES) {
-    const { email } = order[role];
-    if (email !== null)
-      await enqueueEmail(db, email, buildReceiptContent(order, { ...receipt, createdAt }, role));
-  }
+  const emails = ORDER_ROLES.flatMap((role) => {
+    const to = order[role].email;
+    return to ? { to, content: buildReceiptContent(order, { createdAt, ...receipt }, role) } : [];
+  });
+  await enqueueEmails(db, emails);
 }
 
 export async function getReceipt(

@@ -8,7 +8,7 @@ import { isPostVisibleTo } from '../../accounts/visibility';
 import { getCampus } from '../../campuses/campuses';
 import type { Context } from '../../context';
 import { isListingActive } from '../../listings/conditions';
-import { listingCardColumns } from '../../listings/listingCard';
+import { listingCard } from '../../listings/listingCard';
 import { listings } from '../../listings/tables';
 import { enqueueOptionalEmail } from '../../notifications/delivery';
 import type { EmailContent } from '../../platform/emailTemplate';
@@ -77,7 +77,7 @@ async function sendAlertEmail(transaction: Context, userId: string): Promise<voi
     .as(db.delete(pendingAlertEmails).where(eq(pendingAlertEmails.userId, userId)).returning());
   const alerts = await db
     .with(claimed)
-    .select({ kind: claimed.kind, card: listingCardColumns })
+    .select({ kind: claimed.kind, card: listingCard })
     .from(claimed)
     .innerJoin(listings, eq(listings.id, claimed.listingId))
     .innerJoin(users, eq(users.id, listings.ownerId))

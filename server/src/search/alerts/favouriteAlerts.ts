@@ -6,7 +6,7 @@ import { isPostVisibleTo } from '../../accounts/visibility';
 import { campuses } from '../../campuses/tables';
 import type { Context } from '../../context';
 import { isListingActive } from '../../listings/conditions';
-import { listingCardColumns } from '../../listings/listingCard';
+import { listingCard } from '../../listings/listingCard';
 import { listings } from '../../listings/tables';
 import { favourites, type ListingEventRow } from '../tables';
 import { formatCardPrice } from './alertEmails';
@@ -24,7 +24,7 @@ export async function alertFavouriteOwners(
       userId: recipients.id,
       authorId: listings.ownerId,
       currency: campuses.currency,
-      card: listingCardColumns,
+      card: listingCard,
     })
     .from(favourites)
     .innerJoin(recipients, eq(recipients.id, favourites.userId))

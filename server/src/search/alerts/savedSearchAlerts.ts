@@ -53,7 +53,7 @@ export async function alertSavedSearchOwners(
     const [newest, ...others] = matches;
     if (!newest) continue;
 
-    const summary = `${newest.title} · ${formatCardPrice(newest, currency)}`;
+    const summary = `${newest.card.title} · ${formatCardPrice(newest.card, currency)}`;
     const notification = {
       userId: user.id,
       authorId: newest.ownerId,
@@ -62,6 +62,7 @@ export async function alertSavedSearchOwners(
       target: { type: 'savedSearch', id: search.id },
       collapseKey: `savedSearch:${search.id}`,
     } as const;
-    await sendAlert(context, notification, 'published', matches);
+    const cards = matches.map((match) => match.card);
+    await sendAlert(context, notification, 'published', cards);
   }
 }

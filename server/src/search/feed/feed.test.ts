@@ -1,4 +1,4 @@
-import { addCalendarDays } from '@quadside/core/common';
+import { addCalendarDays, PAGE_SIZE } from '@quadside/core/common';
 import { searchEndpoints, SORT_ORDERS } from '@quadside/core/search';
 import { afterAll, describe, expect, it } from 'vitest';
 import { insertBlock } from '../../../../test/support/accounts';
@@ -227,5 +227,26 @@ describe("a member's listings", () => {
     await market.publish('Desk');
     await insertBlock(server.context, market.seller, market.buyer);
     await expect(listSellerTitles(market)).rejects.toMatchObject({ status: 404 });
+  });
+});
+
+describe('when the best matches fill a page exactly', () => {
+  async function createFullPage() {
+    const market = await createMarket(server);
+    const { id } = await market.publish('Desk');
+    await insertListingCopies(server.context, id, Array(PAGE_SIZE - 1).fill({}));
+    return market;
+  }
+
+  it('ends the list if nothing else matches', async () => {
+    const market = await createFullPage();
+    expect(await market.search({ text: 'desk' })).toMatchObject({ nextCursor: null });
+  });
+
+  it('starts the next page with the weaker matches', async () => {
+    const market = await createFullPage();
+    await market.publish('Lamp', { description: 'Fits a desk.' });
+    const { nextCursor } = await market.search({ text: 'desk' });
+    expect(await market.searchTitles({ text: 'desk', cursor: nextCursor })).toEqual(['Lamp']);
   });
 });

@@ -1,41 +1,61 @@
+import { PAGE_SIZE } from '@quadside/core/common';
 import type { FeedQuery } from '@quadside/core/search';
 import type { SessionUser } from '../../accounts/sessions';
 import type { Context } from '../../context';
 import { encodeCursor } from '../../platform/cursor';
 import { getFirstRow } from '../../platform/database';
+import { runPipelinedRead } from '../../platform/pipelinedReads';
 import { buildFilters } from '../filters';
 import { buildTextQuery } from '../textQuery';
 import { FEED_ORDERS, type FeedCursor, parseFeedCursor } from './feedOrder';
-import { getFeedStatement, RELEVANCE_TIERS } from './feedStatements';
+import { getFeedStatement, listTiers } from './feedStatements';
 import { correctSpelling } from './spelling';
 import { getViewerValues } from './viewer';
 
+/** Reads tier after tier from the cursor, until the page is full and one more card exists. */
 async function queryFeedPage(
   { db, clock }: Context,
   user: SessionUser,
   query: FeedQuery,
-  [cursorTier, sortValue, cursorId, correctedText]: FeedCursor,
+  [cursorTierIndex, cursorSortValue, cursorId, correctedText]: FeedCursor,
 ): Promise<{ json: string; isEmpty: boolean }> {
+  const { sort } = query;
   const text = correctedText ?? query.text;
   const filters = buildFilters(query, clock, user.timeZone);
-  const { startValue } = FEED_ORDERS[query.sort];
-  const values: Record<string, unknown> = Object.assign(
-    { cursorTier, cursorId },
+  const sharedValues: Record<string, unknown> = Object.assign(
+    { cursorId },
     getViewerValues(user),
     text ? buildTextQuery(text) : {},
     ...filters.map((filter) => filter.values),
   );
-  for (const tier of RELEVANCE_TIERS.keys())
-    values[`sortValue${tier}`] = tier === cursorTier ? sortValue : startValue;
 
-  const statement = getFeedStatement(db, { sort: query.sort, hasText: Boolean(text), filters });
-  const page = getFirstRow(await statement.execute(values));
-  const nextCursor = page.hasNextPage
-    ? encodeCursor([page.lastTier, page.lastSortValue, page.lastId, correctedText])
-    : null;
+  const cardTexts: string[] = [];
+  let cardCount = 0;
+  let lastSortKey: unknown[] = [];
+  let nextCursor: string | null = null;
+  for (const [tierIndex, tier] of listTiers(sort, text).entries()) {
+    if (tierIndex < cursorTierIndex) continue;
+    const sortValue =
+      tierIndex === cursorTierIndex ? cursorSortValue : FEED_ORDERS[sort].startValue;
+    const values = { sortValue, maxCardCount: PAGE_SIZE - cardCount, ...sharedValues };
+    const result = getFirstRow(
+      await runPipelinedRead(db, (connection) =>
+        getFeedStatement(connection, { tier, sort, filters }).execute(values),
+      ),
+    );
+    if (result.cardCount > 0) {
+      cardTexts.push(result.cardsText);
+      cardCount += result.cardCount;
+      lastSortKey = [tierIndex, result.lastSortValue, result.lastId];
+    }
+    if (result.hasMoreCards) {
+      nextCursor = encodeCursor([...lastSortKey, correctedText]);
+      break;
+    }
+  }
   return {
-    json: `{"items":${page.cardsJson},"nextCursor":${JSON.stringify(nextCursor)},"correctedText":${JSON.stringify(correctedText)}}`,
-    isEmpty: page.cardsJson === '[]',
+    json: `{"items":[${cardTexts.join()}],"nextCursor":${JSON.stringify(nextCursor)},"correctedText":${JSON.stringify(correctedText)}}`,
+    isEmpty: cardCount === 0,
   };
 }
 
@@ -54,9 +74,9 @@ export async function searchListings(
 
   const correctedText = await correctSpelling(context, user, query.text);
   if (correctedText === undefined) return page.json;
-  const [tier, sortValue, id] = cursor;
+  const [tierIndex, sortValue, id] = cursor;
   const correctedPage = await queryFeedPage(context, user, query, [
-    tier,
+    tierIndex,
     sortValue,
     id,
     correctedText,

@@ -19,7 +19,7 @@ export interface FeedOrder {
 
 /** The sort key of a page's last listing, and the corrected text that later pages must keep. */
 export type FeedCursor = [
-  tier: number,
+  tierIndex: number,
   sortValue: string | number,
   id: string,
   correctedText: string | null,

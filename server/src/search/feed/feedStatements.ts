@@ -1,67 +1,63 @@
-import { PAGE_SIZE } from '@quadside/core/common';
 import type { SortOrder } from '@quadside/core/search';
-import { type SQL, sql } from 'drizzle-orm';
-import { type Database, definePreparedQuery } from '../../platform/database';
+import { sql } from 'drizzle-orm';
+import { createStatementCache, type Database } from '../../platform/database';
 import type { Filter } from '../filters';
 import { listingSearchVector, listingTitleVector } from '../listingVectors';
 import { toTsquery } from '../textQuery';
 import { FEED_ORDERS } from './feedOrder';
-import { buildBrowseSql, buildSearchSql, toLiteral } from './feedSql';
+import { buildBrowseSql, buildSearchSql } from './feedSql';
 
-// SQL arrays start at index 1.
-const LAST_INDEX = toLiteral(PAGE_SIZE);
-
-const wholeWords = toTsquery(sql.placeholder('wholeWords'));
 const prefixes = toTsquery(sql.placeholder('prefixes'));
-const matchesAnywhere = sql`${listingSearchVector} @@ ${prefixes}`;
+const titleHasWords = sql`${listingTitleVector} @@ ${toTsquery(sql.placeholder('wholeWords'))}`;
+const titleHasPrefixes = sql`${listingTitleVector} @@ ${prefixes}`;
+const listingHasPrefixes = sql`${listingSearchVector} @@ ${prefixes}`;
 
-/** Best first. Listings of the same tier are ordered newest first. */
-export const RELEVANCE_TIERS = [
-  sql`${listingTitleVector} @@ ${wholeWords}`,
-  sql`${listingTitleVector} @@ ${prefixes}`,
-  matchesAnywhere,
-];
+const MATCH_CONDITION_BY_TIER = {
+  browse: undefined,
+  words: titleHasWords,
+  prefixes: sql`${titleHasPrefixes} and not (${titleHasWords})`,
+  details: sql`${listingHasPrefixes} and not (${titleHasPrefixes})`,
+  anywhere: listingHasPrefixes,
+};
+
+/** A feed lists one tier after another, each in the feed's sort order. */
+type Tier = keyof typeof MATCH_CONDITION_BY_TIER;
+
+export function listTiers(sort: SortOrder, text: string | undefined): Tier[] {
+  if (!text) return ['browse'];
+  return sort === 'relevance' ? ['words', 'prefixes', 'details'] : ['anywhere'];
+}
 
 /** The parts of a request that determine its SQL. */
 interface QueryShape {
+  tier: Tier;
   sort: SortOrder;
-  hasText: boolean;
   filters: Filter[];
 }
 
-function buildFeedSql({ sort, hasText, filters }: QueryShape): SQL {
+/** The statement returns one row, with up to `maxCardCount` cards as comma-separated JSON text. */
+function prepareStatement(db: Database, { tier, sort, filters }: QueryShape, name: string) {
   const order = FEED_ORDERS[sort];
-  if (!hasText) return buildBrowseSql(filters, order);
-  return buildSearchSql(filters, order, sort === 'relevance' ? RELEVANCE_TIERS : [matchesAnywhere]);
-}
-
-/** The statement returns one row, with the whole page as JSON text. */
-function prepareStatement(db: Database, shape: QueryShape, name: string) {
+  const isMatch = MATCH_CONDITION_BY_TIER[tier];
+  const page = isMatch ? buildSearchSql(filters, order, isMatch) : buildBrowseSql(filters, order);
+  const cardCount = sql<number>`least(count(*), ${sql.placeholder('maxCardCount')})::integer`;
   // A price range can select any share of the listings. An unnamed statement is planned for each.
-  const hasPriceRange = shape.filters.some((filter) => filter.name === 'price');
+  const hasPriceRange = filters.some((filter) => filter.name === 'price');
   return db
     .select({
-      cardsJson: sql<string>`coalesce(to_json((array_agg(card))[:${LAST_INDEX}])::text, '[]')`,
-      hasNextPage: sql<boolean>`count(*) > ${LAST_INDEX}`,
-      lastTier: sql`(array_agg(tier))[${LAST_INDEX}]`,
-      lastSortValue: sql`(array_agg(sort_key))[${LAST_INDEX}]`.mapWith(
-        FEED_ORDERS[shape.sort].column,
-      ),
-      lastId: sql`(array_agg(id))[${LAST_INDEX}]`,
+      cardCount,
+      cardsText: sql<string>`array_to_string((array_agg(card))[:${cardCount}], ',')`,
+      hasMoreCards: sql<boolean>`count(*) > ${cardCount}`,
+      lastSortValue: sql`(array_agg(sort_key))[${cardCount}]`.mapWith(order.column),
+      lastId: sql`(array_agg(id))[${cardCount}]`,
     })
-    .from(sql`(${buildFeedSql(shape)}) as page`)
+    .from(sql`(${page}) as page`)
     .prepare(hasPriceRange ? '' : name);
 }
 
-const getStatementsByName = definePreparedQuery(
-  () => new Map<string, ReturnType<typeof prepareStatement>>(),
-);
+const getStatement = createStatementCache<ReturnType<typeof prepareStatement>>();
 
 export function getFeedStatement(db: Database, shape: QueryShape) {
-  const filterNames = shape.filters.map((filter) => filter.name);
-  const name = [shape.hasText ? 'search' : 'browse', shape.sort, ...filterNames].join('_');
-  const statementsByName = getStatementsByName(db);
-  const statement = statementsByName.get(name) ?? prepareStatement(db, shape, name);
-  statementsByName.set(name, statement);
-  return statement;
+  const name = [shape.tier, shape.sort, ...shape.filters.map((filter) => filter.name)].join('_');
+  return getStatement(db, name, () => prepareStatement(db, shape, name));
 }
