@@ -2,7 +2,7 @@ import type { Payments } from './payments/payments';
 import type { Clock } from './platform/clock';
 import type { Database } from './platform/database';
 import type { Logger } from './platform/logger';
-import { createBufferedRealtime, type Realtime } from './platform/realtime';
+import { createRealtime, type Realtime, type SocketCommand } from './platform/realtime';
 import type { Settings } from './platform/settings';
 import { runDatabaseTransaction } from './platform/transactions';
 
@@ -25,10 +25,11 @@ export async function runTransaction<Result>(
   context: Context,
   operation: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {
-  const { result, realtime } = await runDatabaseTransaction(context.db, async (db) => {
-    const realtime = createBufferedRealtime(context.realtime);
-    return { result: await operation({ ...context, db, realtime }), realtime };
+  const { result, commands } = await runDatabaseTransaction(context.db, async (db) => {
+    const commands: SocketCommand[] = [];
+    const realtime = createRealtime((newCommands) => commands.push(...newCommands));
+    return { result: await operation({ ...context, db, realtime }), commands };
   });
-  realtime.flush();
+  if (commands.length > 0) context.realtime.sendCommands(commands);
   return result;
 }

@@ -7,7 +7,7 @@ import { type JobHandlers, startJobWorker } from './platform/jobWorker';
 import { createLogger, type Logger } from './platform/logger';
 import { createMailer, sendEmailJob } from './platform/mail';
 import { migrateDatabase } from './platform/migrations';
-import { createRealtime } from './platform/realtime';
+import { connectRealtime } from './platform/realtime';
 import type { Settings } from './platform/settings';
 import { runSweeps, startSweepScheduler, type Sweep } from './platform/sweepScheduler';
 import type { Registry } from './registry';
@@ -51,7 +51,7 @@ export async function startServer(options: ServerOptions) {
     db: createDatabase(pool),
     clock,
     logger,
-    realtime: createRealtime(io, memberCache.clear),
+    realtime: connectRealtime(io, memberCache.clear),
     payments,
   };
   const app = await createHttpServer(context);

@@ -2,13 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS, idSchema, MINUTE_MS } from '@quadside/core/common';
 import type { TransferKind } from '@quadside/core/payments';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, lte, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { campuses } from '../campuses/tables';
 import type { Context } from '../context';
 import { emitOrderUpdate } from '../orders/orderRow';
 import { type OrderRow, orders } from '../orders/tables';
+import { definePreparedQuery } from '../platform/database';
 import { defineJob, enqueueJob, enqueueJobs } from '../platform/jobs';
+import { selectAsJson } from '../platform/jsonRow';
+import { insertRow } from '../platform/rowWrites';
 import type { Payments, Transfer } from './payments';
 import { attemptProcessorCall } from './processorCalls';
 import { transfers } from './tables';
@@ -26,6 +29,33 @@ interface PendingTransfer {
   currency: string;
 }
 
+const isPendingTransfer = and(eq(transfers.id, sql.placeholder('transferId')), isPending);
+
+const getPendingTransferQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      transfer: selectAsJson(getTableColumns(transfers)),
+      order: selectAsJson(getTableColumns(orders)),
+      currency: campuses.currency,
+    })
+    .from(transfers)
+    .innerJoin(orders, eq(orders.id, transfers.orderId))
+    .innerJoin(campuses, eq(campuses.id, orders.campusId))
+    .where(isPendingTransfer)
+    .prepare('find_pending_transfer'),
+);
+
+const getCompletionQuery = definePreparedQuery((db) =>
+  db
+    .update(transfers)
+    .set({
+      completedAt: sql`${sql.placeholder('now')}`,
+      processorTransferId: sql`${sql.placeholder('processorTransferId')}`,
+    })
+    .where(isPendingTransfer)
+    .prepare('complete_transfer'),
+);
+
 /** Records a transfer and queues its first attempt. If that job is lost, the sweep queues another. */
 export async function createTransfer(
   { db, clock }: Context,
@@ -35,7 +65,7 @@ export async function createTransfer(
 ): Promise<void> {
   const transferId = randomUUID();
   const createdAt = clock.now();
-  await db.insert(transfers).values({
+  await insertRow(db, transfers, {
     id: transferId,
     orderId: order.id,
     recipientId: kind === 'refund' ? order.buyerId : order.sellerId,
@@ -66,23 +96,15 @@ async function requestTransfer(
 /** Makes one attempt. A failure schedules the next, with exponential back-off. */
 export async function sendTransfer(context: Context, transferId: string): Promise<void> {
   const { db, clock } = context;
-  const isTarget = and(eq(transfers.id, transferId), isPending);
-  const [pending] = await db
-    .select({ transfer: transfers, order: orders, currency: campuses.currency })
-    .from(transfers)
-    .innerJoin(orders, eq(orders.id, transfers.orderId))
-    .innerJoin(campuses, eq(campuses.id, orders.campusId))
-    .where(isTarget);
+  const [pending] = await getPendingTransferQuery(db).execute({ transferId });
   if (!pending) return;
 
   const outcome = await attemptProcessorCall(context, (payments) =>
     requestTransfer(payments, pending),
   );
   if (outcome.isKnown) {
-    await db
-      .update(transfers)
-      .set({ completedAt: clock.now(), processorTransferId: outcome.result.id })
-      .where(isTarget);
+    const processorTransferId = outcome.result.id;
+    await getCompletionQuery(db).execute({ transferId, processorTransferId, now: clock.now() });
     emitOrderUpdate(context, pending.order);
     return;
   }
@@ -92,7 +114,7 @@ export async function sendTransfer(context: Context, transferId: string): Promis
   await db
     .update(transfers)
     .set({ failureCount: failureCount + 1, nextAttemptAt: addMilliseconds(clock.now(), delayMs) })
-    .where(isTarget);
+    .where(and(eq(transfers.id, transferId), isPending));
 }
 
 /** Queues the transfers that are due. Postponing them keeps other processes from queueing them too. */

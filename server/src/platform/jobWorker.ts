@@ -14,12 +14,21 @@ import type { Logger } from './logger';
 
 export type JobHandlers = Map<string, (payload: unknown) => Promise<void>>;
 
-const CONCURRENT_JOB_COUNT = 5;
-const FETCH_BATCH_SIZE = 20;
 const WORKER_POOL_SIZE = 3;
 const FIRST_FETCH_TIMEOUT_MS = 5_000;
 const HEARTBEAT_INTERVAL_MS = 5_000;
 const HEARTBEAT_TIMEOUT = '30 seconds';
+
+const WORKER_OPTIONS = {
+  concurrentJobs: 5,
+  pollInterval: 500,
+  localQueue: { size: 20, refetchDelay: { durationMs: 50, threshold: 10 } },
+  // Batched results are retried during a database outage. An unbatched one crashes the process.
+  completeJobBatchDelay: 25,
+  failJobBatchDelay: 25,
+  // A plan that was cached while the queue was empty is slow on a backlog.
+  preparedStatements: false,
+};
 
 export function createWorkerLogger(logger: Logger): WorkerLogger {
   return new WorkerLogger(() => (level, message) => {
@@ -54,17 +63,13 @@ function startWorkerPool(
 ): WorkerPool {
   const logError = (error: unknown) => logger.error({ err: error }, 'Job worker pool exited');
   const events: WorkerEvents = new EventEmitter();
-  // Batched results are retried during a database outage. An unbatched one crashes the process.
-  const worker = {
-    concurrentJobs: CONCURRENT_JOB_COUNT,
-    // A plan that was cached while the queue was empty would scan a backlog once for each job.
-    preparedStatements: false,
-    localQueue: { size: FETCH_BATCH_SIZE },
-    completeJobBatchDelay: 25,
-    failJobBatchDelay: 5,
-  };
   const workerPool = runTaskList(
-    { events, noHandleSignals: true, logger: createWorkerLogger(logger), preset: { worker } },
+    {
+      events,
+      noHandleSignals: true,
+      logger: createWorkerLogger(logger),
+      preset: { worker: WORKER_OPTIONS },
+    },
     taskList,
     pool,
   );

@@ -4,6 +4,10 @@ import type { Server } from 'socket.io';
 /** Every socket joins the rooms of its user, its session and, for a member, its campus. */
 export type Room = `${'user' | 'session' | 'campus'}:${string}`;
 
+export type SocketCommand =
+  | { type: 'emit'; rooms: Room | Room[]; name: ServerEventName; payload: unknown }
+  | { type: 'disconnect'; room: Room };
+
 /** Reaches connected sockets on every server process. */
 export interface Realtime {
   emit<Name extends ServerEventName>(
@@ -13,29 +17,36 @@ export interface Realtime {
   ): void;
   /** Call it whenever access is revoked. Sockets and reads must then authenticate again. */
   disconnect(room: Room): void;
+  /** Runs `commands` in order. They reach the other processes as one message. */
+  sendCommands(commands: SocketCommand[]): void;
 }
 
-const REVOCATION_EVENT = 'access.revoked';
+const COMMANDS_EVENT = 'commands';
 
-/** `onRevocation` runs on every server process after each `disconnect`. */
-export function createRealtime(io: Server, onRevocation: () => void): Realtime {
-  io.on(REVOCATION_EVENT, onRevocation);
+export function createRealtime(sendCommands: Realtime['sendCommands']): Realtime {
   return {
-    emit: (rooms, name, payload) => io.to(rooms).emit<string>(name, payload),
-    disconnect(room) {
-      onRevocation();
-      io.serverSideEmit(REVOCATION_EVENT);
-      io.in(room).disconnectSockets(true);
-    },
+    emit: (rooms, name, payload) => sendCommands([{ type: 'emit', rooms, name, payload }]),
+    disconnect: (room) => sendCommands([{ type: 'disconnect', room }]),
+    sendCommands,
   };
 }
 
-/** Returns a `Realtime` that holds its calls until `flush` forwards them to `target`. */
-export function createBufferedRealtime(target: Realtime): Realtime & { flush(): void } {
-  const calls: (() => void)[] = [];
-  return {
-    emit: (rooms, name, payload) => calls.push(() => target.emit(rooms, name, payload)),
-    disconnect: (room) => calls.push(() => target.disconnect(room)),
-    flush: () => calls.forEach((call) => call()),
-  };
+/** `onRevocation` runs on every server process at each `disconnect`. */
+export function connectRealtime(io: Server, onRevocation: () => void): Realtime {
+  function runLocally(commands: SocketCommand[]): void {
+    for (const command of commands) {
+      if (command.type === 'emit') {
+        io.local.to(command.rooms).emit<string>(command.name, command.payload);
+      } else {
+        onRevocation();
+        io.local.in(command.room).disconnectSockets(true);
+      }
+    }
+  }
+
+  io.on(COMMANDS_EVENT, runLocally);
+  return createRealtime((commands) => {
+    runLocally(commands);
+    io.serverSideEmit(COMMANDS_EVENT, commands);
+  });
 }

@@ -11,7 +11,7 @@ import Fastify, {
   LogController,
 } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Context } from '../context';
 import { createNotFoundError, createRateLimitError } from '../platform/errors';
 import { parseInput, toApiError } from './errorMapping';
@@ -50,11 +50,14 @@ export async function createHttpServer({
     value: parseInput(schema, input),
   }));
   // Parsing strips every property that the response schema does not declare.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiledSchema: z.ZodType | undefined;
+    return (data) => {
+      // Compiling takes memory, so it waits for the route's first response.
+      compiledSchema ??= z.compile(schema);
+      return JSON.stringify(compiledSchema.parse(data));
+    };
+  });
   app.setErrorHandler((error, _request, reply) => sendError(reply, error));
   app.setNotFoundHandler((_request, reply) => sendError(reply, createNotFoundError('page')));
   app.addHook('onRequest', (_request, reply, done) => {

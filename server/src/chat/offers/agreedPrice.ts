@@ -38,7 +38,7 @@ function buildAgreedOfferQuery(
     .as('agreed_offer');
 }
 
-/** Scalar subquery form of `findAgreedPriceCents`. It accepts values, columns and placeholders. */
+/** Selects the checkout price that an accepted offer gives `buyerId`, or null. */
 export function selectAgreedPriceCents(
   ...parameters: Parameters<typeof buildAgreedOfferQuery>
 ): SQL<number | null> {
@@ -64,13 +64,4 @@ export async function findAgreedPrice(
   const [offer] = await getAgreedOfferQuery(db).execute({ listingId, buyerId, now: clock.now() });
   if (!offer?.expiresAt) return null;
   return { amountCents: offer.amountCents, expiresAt: offer.expiresAt.toISOString() };
-}
-
-/** Returns the checkout price that an accepted offer gives `buyerId`, if there is one. */
-export async function findAgreedPriceCents(
-  context: Context,
-  listingId: string,
-  buyerId: string,
-): Promise<number | undefined> {
-  return (await findAgreedPrice(context, listingId, buyerId))?.amountCents;
 }

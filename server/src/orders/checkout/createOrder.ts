@@ -9,13 +9,14 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { SessionUser } from '../../accounts/sessions';
 import { users } from '../../accounts/tables';
 import { isActiveUser, isPostVisibleTo } from '../../accounts/visibility';
+import { selectAgreedPriceCents } from '../../chat/offers/agreedPrice';
 import { type Context, runTransaction } from '../../context';
 import { isListingPublished } from '../../listings/conditions';
 import { listings } from '../../listings/tables';
 import { attachPhotos } from '../../media/attachments';
 import { assertPaymentsAvailable } from '../../payments/processorCalls';
 import { definePreparedQuery } from '../../platform/database';
-import { createConflictError, createNotFoundError } from '../../platform/errors';
+import { ApiError, createConflictError, createNotFoundError } from '../../platform/errors';
 import { selectAsJson } from '../../platform/jsonRow';
 import { buyers } from '../reads/loadOrder';
 import { getOrder } from '../reads/partyOrder';
@@ -41,6 +42,7 @@ const getListingLockQuery = definePreparedQuery((db) =>
         depositCents: listings.depositCents,
         minDays: listings.minDays,
         maxDays: listings.maxDays,
+        agreedPriceCents: selectAgreedPriceCents(listings.id, buyers.id, sql.placeholder('now')),
         canOwnerBePaid: users.payoutsEnabled,
         snapshot: selectAsJson({
           title: listings.title,
@@ -113,8 +115,12 @@ const getHoldInsertQuery = definePreparedQuery((db) =>
     .prepare('insert_hold'),
 );
 
-async function lockListing({ db }: Context, user: SessionUser, listingId: string) {
-  const [row] = await getListingLockQuery(db).execute({ listingId, buyerId: user.id });
+async function lockListing({ db, clock }: Context, user: SessionUser, listingId: string) {
+  const [row] = await getListingLockQuery(db).execute({
+    listingId,
+    buyerId: user.id,
+    now: clock.now(),
+  });
   if (!row) throw createNotFoundError('listing');
   const { listing } = row;
   if (listing.ownerId === user.id)
@@ -184,14 +190,22 @@ async function createHold(transaction: Context, user: SessionUser, input: Checko
   return order.id;
 }
 
+function isOverlapError(error: unknown): boolean {
+  return error instanceof ApiError && ['item_held', 'dates_taken'].includes(error.code);
+}
+
 export async function createOrder(
   context: Context,
   user: SessionUser,
   input: CheckoutInput,
 ): Promise<Order> {
-  await endExpiredHolds(context, input.listingId);
-  const orderId = await runTransaction(context, (transaction) =>
-    createHold(transaction, user, input),
-  );
+  const attemptHold = () =>
+    runTransaction(context, (transaction) => createHold(transaction, user, input));
+  const orderId = await attemptHold().catch(async (error: unknown) => {
+    if (!isOverlapError(error)) throw error;
+    // The overlapping hold may have expired, and the next buyer should not wait for the sweep.
+    await endExpiredHolds(context, input.listingId);
+    return attemptHold();
+  });
   return getOrder(context, user, orderId);
 }

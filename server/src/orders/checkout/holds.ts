@@ -51,7 +51,6 @@ async function endHold(context: Context, order: LoadedOrder): Promise<LoadedOrde
   return cancelHold(context, order.id);
 }
 
-/** Runs before each checkout, so the next buyer never waits for the sweep. */
 export async function endExpiredHolds(context: Context, listingId: string): Promise<void> {
   const holds = await getExpiredHoldsQuery(context.db).execute({
     listingId,

@@ -9,7 +9,6 @@ import {
   type OrderAmounts,
 } from '@quadside/core/orders';
 import type { SessionUser } from '../../accounts/sessions';
-import { findAgreedPriceCents } from '../../chat/offers/agreedPrice';
 import type { Context } from '../../context';
 import { listBlockedDates } from '../../listings/blockedDates';
 import type { ListingRow } from '../../listings/tables';
@@ -22,6 +21,8 @@ export type Quote = OrderAmounts & Pick<OrderRow, 'startDate' | 'endDate'>;
 
 type QuotedListing = Pick<ListingRow, 'id' | 'type' | 'depositCents' | 'minDays' | 'maxDays'> & {
   unitPriceCents: number;
+  /** The price of the buyer's accepted offer. */
+  agreedPriceCents: number | null;
 };
 
 export function createListingUnavailableError(): ApiError {
@@ -64,9 +65,8 @@ export async function buildQuote(
   input: CheckoutInput,
 ): Promise<Quote> {
   if (listing.type === 'sale') {
-    const agreedCents = await findAgreedPriceCents(context, listing.id, user.id);
-    const amounts = computeOrderAmounts({ unitPriceCents: agreedCents ?? listing.unitPriceCents });
-    return { startDate: null, endDate: null, ...amounts };
+    const unitPriceCents = listing.agreedPriceCents ?? listing.unitPriceCents;
+    return { startDate: null, endDate: null, ...computeOrderAmounts({ unitPriceCents }) };
   }
 
   const range = findRentalRange(input);

@@ -94,12 +94,11 @@ export async function applyTransition(
   assertActionAllowed(state, actor, action);
 
   const effects = computeEffects(order, request, now);
-  const { receipt, saleListingStatus } = effects;
+  const { receipt } = effects;
   const status = getNextStatus(state, action);
   const changes: OrderChanges = { status, ...effects.changes, ...request.changes };
   if (changes.deadlineAt !== undefined)
     changes.reminderAt = findNextReminderTime({ ...order, ...changes }, now);
-  const changedOrder = await updateOrder(transaction, order, changes);
   const event: OrderEventRow = {
     id: randomUUID(),
     orderId: order.id,
@@ -111,11 +110,15 @@ export async function applyTransition(
     receipt: receipt ?? null,
     createdAt: now,
   };
-  await insertRow(transaction.db, orderEvents, event);
+  const listingStatus = order.kind === 'sale' ? effects.saleListingStatus : undefined;
+  // Each of these is one statement, so together they take one round trip.
+  const [changedOrder] = await Promise.all([
+    updateOrder(transaction, order, changes),
+    insertRow(transaction.db, orderEvents, event),
+    listingStatus && updateListingStatus(transaction, order.listingId, listingStatus),
+  ]);
 
   await updateDisputes(transaction, order, effects, request.decisionNote);
-  if (saleListingStatus && order.kind === 'sale')
-    await updateListingStatus(transaction, order.listingId, saleListingStatus);
   if (receipt) await recordFundsChange(transaction, order, getFunds(order), receipt.funds);
   if (status === 'completed' && !order.completedAt) await addCompletedTrades(transaction, order, 1);
   if (status === 'refunded' && order.completedAt) await addCompletedTrades(transaction, order, -1);
