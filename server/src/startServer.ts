@@ -83,8 +83,7 @@ export async function startServer(options: ServerOptions) {
     await app.close();
     await Promise.all([sweepScheduler.stop(), jobWorker.stop()]);
     await io.close();
-    mailer.close();
-    await Promise.all([pool.end(), adapterPool.end()]);
+    await Promise.all([mailer.close(), pool.end(), adapterPool.end()]);
   }
 
   return {

@@ -1,5 +1,6 @@
 import { OPEN_ORDER_STATUSES, type OrderStatus } from '@quadside/core/orders';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { getMemberSummaryColumns } from '../accounts/users';
 import { selectAgreedPriceCents } from '../chat/offers/agreedPrice';
@@ -7,17 +8,16 @@ import { isExpiredHold, isOverdue } from '../orders/availability';
 import { orders } from '../orders/tables';
 import { type Database, definePreparedQuery } from '../platform/database';
 import { selectAsJson } from '../platform/jsonRow';
-import { runPipelinedRead } from '../platform/pipelinedReads';
 import { isListingVisibleTo } from './conditions';
 import { listings } from './tables';
 
-type DetailLookup = {
+interface DetailLookup {
   listingId: string;
   viewerId: string;
   campusId: string;
   timeZone: string;
   now: Date;
-};
+}
 
 interface OpenOrder {
   id: string;
@@ -26,9 +26,15 @@ interface OpenOrder {
   isOverdue: boolean;
 }
 
-const viewer = { id: sql.placeholder('viewerId'), campusId: sql.placeholder('campusId') };
-const now = sql.placeholder('now');
-const today = sql`(${now}::timestamptz at time zone ${sql.placeholder('timeZone')})::date`;
+/** One row for each `DetailLookup` of a batch. */
+const lookups = sql`rows from (
+  json_to_recordset(${sql.placeholder('lookups')})
+    as ("listingId" uuid, "viewerId" uuid, "campusId" uuid, "timeZone" text, now timestamptz)
+) with ordinality as lookup`;
+
+const viewer = { id: sql`lookup."viewerId"`, campusId: sql`lookup."campusId"` };
+const now = sql`lookup.now`;
+const today = sql`(${now} at time zone lookup."timeZone")::date`;
 
 const openOrders = sql<OpenOrder[] | null>`(
   select json_agg(json_build_object(
@@ -61,25 +67,34 @@ const detailRow = selectAsJson({
   meetLat: listings.meetLat,
   meetLng: listings.meetLng,
   meetLabel: listings.meetLabel,
-  publishedAt: listings.publishedAt,
+  publishedAt: sql<string | null>`${listings.publishedAt}`,
   owner: selectAsJson(getMemberSummaryColumns(users)),
   agreedPriceCents: selectAgreedPriceCents(listings.id, viewer.id, now),
   openOrders,
 });
 
-const getDetailQuery = definePreparedQuery((db) =>
-  db
-    .select({ listing: detailRow })
-    .from(listings)
-    .innerJoin(users, eq(users.id, listings.ownerId))
-    .where(and(eq(listings.id, sql.placeholder('listingId')), isListingVisibleTo(viewer)))
-    .prepare('get_listing_detail'),
-);
+type DetailRow = typeof detailRow extends SQL<infer Row> ? Row : never;
 
-/** Returns the listing with its owner and its open orders, if the viewer may open it. */
-export async function findDetailRow(db: Database, lookup: DetailLookup) {
-  const [row] = await runPipelinedRead(db, (connection) =>
-    getDetailQuery(connection).execute(lookup),
+const visibleDetailRow = sql<DetailRow | null>`(
+  select ${detailRow}
+  from ${listings} join ${users} on ${eq(users.id, listings.ownerId)}
+  where ${and(eq(listings.id, sql`lookup."listingId"`), isListingVisibleTo(viewer))}
+)`;
+
+// Starting this statement costs more than running it, so simultaneous requests share one call.
+const getLoader = definePreparedQuery((db) => {
+  const statement = db
+    .select({ listing: visibleDetailRow })
+    .from(lookups)
+    .orderBy(sql`ordinality`)
+    .prepare('list_listing_details');
+  return new DataLoader(
+    (batch: readonly DetailLookup[]) => statement.execute({ lookups: JSON.stringify(batch) }),
+    { cache: false, batchScheduleFn: setImmediate },
   );
-  return row?.listing;
+});
+
+/** Returns the listing with its owner and its open orders, or null if the viewer may not open it. */
+export async function findDetailRow(db: Database, lookup: DetailLookup): Promise<DetailRow | null> {
+  return (await getLoader(db).load(lookup)).listing;
 }

@@ -42,6 +42,6 @@ export async function getListingDetail(
     category,
     condition,
     unitPriceCents,
-    publishedAt: publishedAt.toISOString(),
+    publishedAt: new Date(publishedAt).toISOString(),
   };
 }

@@ -8,7 +8,7 @@ import { orders } from './tables';
 type DateValue = CalendarDate | Placeholder | SQL;
 
 /** SQL condition on `orders`: a checkout whose hold has ended, but is not cancelled yet. */
-export function isExpiredHold(now: Date | Placeholder): SQL {
+export function isExpiredHold(now: Date | Placeholder | SQL): SQL {
   return sql`(${orders.status} = 'pending_payment' and ${orders.deadlineAt} <= ${now})`;
 }
 

@@ -26,7 +26,10 @@ export async function enqueueJobs<Payload>(
   if (payloads.length === 0) return;
   await db.$client.query({
     name: 'enqueue_jobs',
-    text: 'select enqueue_jobs($1, $2, $3)',
+    text: `select count(*) from graphile_worker.add_jobs(array(
+      select ($1, payload, null, null, null, null, $3, null)::graphile_worker.job_spec
+      from json_array_elements($2) as payload
+    ))`,
     values: [jobType.name, JSON.stringify(payloads), jobType.priority],
   });
 }

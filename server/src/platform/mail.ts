@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import nodemailer from 'nodemailer';
-import { encode, wrap } from 'nodemailer/lib/base64';
+import type { SendMailOptions } from 'nodemailer';
+import { Piscina } from 'piscina';
 import { z } from 'zod';
+import { SMTP_WORKER_PATH } from '../bundledPaths';
 import type { Database } from './database';
 import {
   type EmailContent,
@@ -13,6 +14,7 @@ import { defineJob, enqueueJobs } from './jobs';
 import type { Settings } from './settings';
 
 const SMTP_TIMEOUT_MS = 30_000;
+const SMTP_CONNECTION_COUNT = 5;
 
 const emailSchema = z.object({ id: z.uuid(), to: z.string(), content: emailContentSchema });
 
@@ -31,30 +33,34 @@ export function enqueueEmail(db: Database, to: string, content: EmailContent): P
   return enqueueEmails(db, [{ to, content }]);
 }
 
-/** nodemailer would encode each part through a stream pipeline, at a third of an email's CPU time. */
-function encodePart(contentType: string, text: string): { raw: string } {
-  const headers = `Content-Type: ${contentType}; charset=utf-8\r\nContent-Transfer-Encoding: base64`;
-  return { raw: `${headers}\r\n\r\n${wrap(encode(text.replace(/\r?\n/g, '\r\n')))}` };
-}
-
+/** Composing and sending an email costs as much CPU as a request, so it runs on its own thread. */
 export function createMailer(settings: Settings) {
   const smtpUrl = new URL(settings.smtpUrl);
   smtpUrl.searchParams.set('pool', 'true');
   smtpUrl.searchParams.set('connectionTimeout', String(SMTP_TIMEOUT_MS));
   smtpUrl.searchParams.set('socketTimeout', String(SMTP_TIMEOUT_MS));
-  const transport = nodemailer.createTransport(smtpUrl.href);
+  const thread = new Piscina<SendMailOptions, void>({
+    filename: SMTP_WORKER_PATH,
+    workerData: { smtpUrl: smtpUrl.href },
+    maxThreads: 1,
+    concurrentTasksPerWorker: SMTP_CONNECTION_COUNT,
+    // Waiting on atomics would block the thread, which has open SMTP connections to serve.
+    atomics: 'disabled',
+  });
   const senderDomain = settings.mailFrom.split('@')[1];
 
   async function sendEmail({ id, to, content }: Email): Promise<void> {
-    await transport.sendMail({
+    await thread.run({
       // A retry reuses the Message-ID, so mail clients discard a duplicate delivery.
       messageId: `<${id}@${senderDomain}>`,
       from: { name: 'Quadside', address: settings.mailFrom },
       to: { name: '', address: to },
       replyTo: settings.contactEmail,
       subject: content.subject,
-      text: encodePart('text/plain', renderEmailText(content, settings.contactEmail)),
-      html: encodePart('text/html', renderEmailHtml(content, settings.contactEmail)),
+      // Encoding is native for base64, and several times faster than for quoted-printable.
+      textEncoding: 'base64',
+      text: renderEmailText(content, settings.contactEmail),
+      html: renderEmailHtml(content, settings.contactEmail),
       headers: content.unsubscribeUrl
         ? {
             'List-Unsubscribe': `<${content.unsubscribeUrl}>`,
@@ -64,5 +70,5 @@ export function createMailer(settings: Settings) {
     });
   }
 
-  return { sendEmail, close: () => transport.close() };
+  return { sendEmail, close: () => thread.destroy() };
 }

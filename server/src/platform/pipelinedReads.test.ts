@@ -3,18 +3,19 @@ import { afterAll, expect, it } from 'vitest';
 import { createTemporaryDatabase } from '../../../dev/server/databases';
 import { createDatabase, createPool } from './database';
 import { createLogger } from './logger';
-import { runPipelinedRead } from './pipelinedReads';
+import { createPipelinedReader } from './pipelinedReads';
 
-const POOL_SIZE = 6;
+const POOL_SIZE = 10;
 const NUMBERS = Array.from({ length: 30 }, (_value, index) => index);
 
 const database = await createTemporaryDatabase();
 const pool = createPool(database.url, POOL_SIZE, createLogger('silent'));
 const db = createDatabase(pool);
+const runRead = createPipelinedReader();
 afterAll(() => pool.end().then(database.drop));
 
 async function readValue(expression) {
-  const { rows } = await runPipelinedRead(db, (connection) =>
+  const { rows } = await runRead(db, (connection) =>
     connection.execute(sql`select ${expression} as value`),
   );
   return rows[0].value;
@@ -25,9 +26,9 @@ it('gives each concurrent read its own result', async () => {
   expect(values).toEqual(NUMBERS);
 });
 
-it('uses a third of the pool for any number of reads', async () => {
+it('uses a fifth of the pool for any number of reads', async () => {
   const backendIds = await Promise.all(NUMBERS.map(() => readValue(sql`pg_backend_pid()`)));
-  expect(new Set(backendIds).size).toBe(POOL_SIZE / 3);
+  expect(new Set(backendIds).size).toBe(POOL_SIZE / 5);
 });
 
 it('returns its connections to the pool', async () => {

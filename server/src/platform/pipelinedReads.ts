@@ -2,7 +2,7 @@ import pg from 'pg';
 import { type Database, getClientDatabase } from './database';
 
 // The rest of the pool stays free for other work, however many reads are waiting.
-const POOL_SHARE = 1 / 3;
+const POOL_SHARE = 1 / 5;
 
 /** Holds a connection of the pool for as long as any read is using it. */
 interface Pipeline {
@@ -10,33 +10,10 @@ interface Pipeline {
   readCount: number;
 }
 
-const pipelinesByPool = new WeakMap<pg.Pool, Pipeline[]>();
+type Read<Result> = (connection: Database) => Promise<Result>;
 
-function getShortestPipeline(pool: pg.Pool): Pipeline {
-  let pipelines = pipelinesByPool.get(pool);
-  if (!pipelines) {
-    const length = Math.ceil(pool.options.max * POOL_SHARE);
-    pipelines = Array.from({ length }, () => ({ readCount: 0 }));
-    pipelinesByPool.set(pool, pipelines);
-  }
-  return pipelines.reduce((shortest, next) =>
-    next.readCount < shortest.readCount ? next : shortest,
-  );
-}
-
-/**
- * Runs `read` on a connection that it shares with concurrent reads. PostgreSQL then answers them
- * back to back, which costs less than waking one backend for each. A read waits for those before
- * it, so it must be short and take no lock. If `db` is a transaction, `read` runs in it.
- */
-export async function runPipelinedRead<Result>(
-  db: Database,
-  read: (connection: Database) => Promise<Result>,
-): Promise<Result> {
-  if (!(db.$client instanceof pg.Pool)) return read(db);
-
-  const pipeline = getShortestPipeline(db.$client);
-  pipeline.connection ??= db.$client.connect();
+async function runOnPipeline<Result>(pool: pg.Pool, pipeline: Pipeline, read: Read<Result>) {
+  pipeline.connection ??= pool.connect();
   pipeline.readCount++;
   let client: pg.PoolClient | undefined;
   try {
@@ -49,4 +26,27 @@ export async function runPipelinedRead<Result>(
       client?.release();
     }
   }
+}
+
+/**
+ * Returns a function whose concurrent reads share a few connections. PostgreSQL answers them back
+ * to back, which costs less than waking one backend for each. A read waits for those before it, so
+ * it must be short and take no lock. If `db` is a transaction, the read runs in it.
+ */
+export function createPipelinedReader() {
+  const pipelinesByPool = new WeakMap<pg.Pool, Pipeline[]>();
+
+  function getShortestPipeline(pool: pg.Pool): Pipeline {
+    const length = Math.ceil(pool.options.max * POOL_SHARE);
+    const pipelines = pipelinesByPool.get(pool) ?? Array.from({ length }, () => ({ readCount: 0 }));
+    pipelinesByPool.set(pool, pipelines);
+    return pipelines.reduce((shortest, next) =>
+      next.readCount < shortest.readCount ? next : shortest,
+    );
+  }
+
+  return function runRead<Result>(db: Database, read: Read<Result>): Promise<Result> {
+    if (!(db.$client instanceof pg.Pool)) return read(db);
+    return runOnPipeline(db.$client, getShortestPipeline(db.$client), read);
+  };
 }

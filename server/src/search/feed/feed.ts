@@ -4,13 +4,17 @@ import type { SessionUser } from '../../accounts/sessions';
 import type { Context } from '../../context';
 import { encodeCursor } from '../../platform/cursor';
 import { getFirstRow } from '../../platform/database';
-import { runPipelinedRead } from '../../platform/pipelinedReads';
+import { createPipelinedReader } from '../../platform/pipelinedReads';
 import { buildFilters } from '../filters';
 import { buildTextQuery } from '../textQuery';
 import { FEED_ORDERS, type FeedCursor, parseFeedCursor } from './feedOrder';
 import { getFeedStatement, listTiers } from './feedStatements';
 import { correctSpelling } from './spelling';
 import { getViewerValues } from './viewer';
+
+// Each has its own connections, so a slow text search does not delay browsing.
+const runBrowseRead = createPipelinedReader();
+const runSearchRead = createPipelinedReader();
 
 /** Reads tier after tier from the cursor, until the page is full and one more card exists. */
 async function queryFeedPage(
@@ -21,6 +25,7 @@ async function queryFeedPage(
 ): Promise<{ json: string; isEmpty: boolean }> {
   const { sort } = query;
   const text = correctedText ?? query.text;
+  const runRead = text ? runSearchRead : runBrowseRead;
   const filters = buildFilters(query, clock, user.timeZone);
   const sharedValues: Record<string, unknown> = Object.assign(
     { cursorId },
@@ -39,7 +44,7 @@ async function queryFeedPage(
       tierIndex === cursorTierIndex ? cursorSortValue : FEED_ORDERS[sort].startValue;
     const values = { sortValue, maxCardCount: PAGE_SIZE - cardCount, ...sharedValues };
     const result = getFirstRow(
-      await runPipelinedRead(db, (connection) =>
+      await runRead(db, (connection) =>
         getFeedStatement(connection, { tier, sort, filters }).execute(values),
       ),
     );
