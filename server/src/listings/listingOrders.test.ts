@@ -7,6 +7,7 @@ import { editListing, publishListing } from '../../../test/support/listings';
 import { createOrderDriver, readListingStatus, readOrder } from '../../../test/support/orders';
 import { createTestPayments } from '../../../test/support/testPayments';
 import { startTestServer } from '../../../test/support/testServer';
+import { getListingDetail } from './listingDetail';
 
 const { getListing, getAvailability, unpublishListing, deleteListing } = listingEndpoints;
 const HAS_ORDER = { status: 409, code: 'listing_has_order' };
@@ -86,6 +87,22 @@ describe('a listing with an order', () => {
 });
 
 describe('detail', () => {
+  it('answers each of several simultaneous requests for its own viewer', async () => {
+    const { buyer, listing, order } = await driver.createHeldSale();
+    const outsider = await server.createMember({ campusId: (await server.createCampus()).id });
+    const { timeZone } = server.campus;
+    const results = await Promise.allSettled(
+      [stranger, outsider, buyer].map((viewer) =>
+        getListingDetail(server.context, { ...viewer, timeZone }, listing.id),
+      ),
+    );
+    expect(results).toMatchObject([
+      { value: { viewerOrder: null } },
+      { reason: { status: 404 } },
+      { value: { viewerOrder: { id: order.id } } },
+    ]);
+  });
+
   it('tells other members about a checkout until its hold ends', async () => {
     const request = toRequest((await driver.createHeldSale()).listing);
     expect(await stranger.call(getListing, request)).toMatchObject({

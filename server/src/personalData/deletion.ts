@@ -44,6 +44,8 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
         `You still have an open order. ${DELETION_PRECONDITION}`,
       );
 
+    // This stronger lock waits for the member's inserts in progress, and blocks later ones.
+    await db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('update');
     // While the row has its `identityHash`, the next sign-in reopens it instead of creating another.
     if (!(await hasEnforcementRecord(transaction, user)))
       await db.update(users).set({ identityHash: null }).where(eq(users.id, userId));

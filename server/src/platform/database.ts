@@ -11,7 +11,11 @@ const CONNECTION_TIMEOUT_MS = 20_000;
 // A new connection has to prepare and plan its statements again.
 const IDLE_TIMEOUT_MS = 120_000;
 const RELEASE_DELAY_MS = 500;
-const DEADLOCK_DETECTED = '40P01';
+const SQL_STATES = {
+  deadlock: '40P01',
+  /** Raised by the `reject_deleted_author` trigger. */
+  deletedAuthor: 'QS001',
+};
 
 /**
  * The socket.io adapter does not release a client whose connection has closed. Each PostgreSQL
@@ -61,9 +65,9 @@ export function getClientDatabase(client: pg.PoolClient): Database {
   return db;
 }
 
-export function isDeadlockError(error: unknown): boolean {
+export function isDatabaseError(error: unknown, name: keyof typeof SQL_STATES): boolean {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  return cause instanceof pg.DatabaseError && cause.code === DEADLOCK_DETECTED;
+  return cause instanceof pg.DatabaseError && cause.code === SQL_STATES[name];
 }
 
 /** Returns the first row of a query that always yields one, such as `INSERT … RETURNING`. */

@@ -21,6 +21,10 @@ export function createNotFoundError(noun: string): ApiError {
   return new ApiError(404, 'not_found', `This ${noun} isn't available.`);
 }
 
+export function createUnauthenticatedError(): ApiError {
+  return new ApiError(401, 'unauthenticated', 'Sign in to continue.');
+}
+
 export function createForbiddenError(code: string, message: string): ApiError {
   return new ApiError(403, code, message);
 }

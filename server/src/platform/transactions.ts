@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
-import { type Database, getClientDatabase, isDeadlockError } from './database';
+import { type Database, getClientDatabase, isDatabaseError } from './database';
 
 type Operation<Result> = (transaction: Database) => Promise<Result>;
 
@@ -36,7 +36,7 @@ async function runWithDeadlockRetry<Result>(
     try {
       return await runAtomically(db, TRANSACTION, operation);
     } catch (error) {
-      if (!isDeadlockError(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      if (!isDatabaseError(error, 'deadlock') || attemptCount === MAX_ATTEMPT_COUNT) throw error;
     }
   }
 }

@@ -1,7 +1,11 @@
 import type { AccessLevel } from '@quadside/core/common';
 import { findSessionUser, type SessionUser } from '../accounts/sessions';
 import type { Context } from '../context';
-import { ApiError, createForbiddenError, createSuspendedError } from '../platform/errors';
+import {
+  createForbiddenError,
+  createSuspendedError,
+  createUnauthenticatedError,
+} from '../platform/errors';
 
 /** Returns the user of session `token`. Throws unless that user has `accessLevel`. */
 export async function authorizeToken(
@@ -10,7 +14,7 @@ export async function authorizeToken(
   accessLevel: Exclude<AccessLevel, 'public'>,
 ): Promise<SessionUser> {
   const user = typeof token === 'string' ? await findSessionUser(context, token) : undefined;
-  if (!user) throw new ApiError(401, 'unauthenticated', 'Sign in to continue.');
+  if (!user) throw createUnauthenticatedError();
   if (accessLevel === 'session') return user;
 
   if (user.suspended) throw createSuspendedError();

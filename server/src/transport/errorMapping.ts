@@ -1,5 +1,6 @@
 import type { z } from 'zod';
-import { ApiError, createFieldError } from '../platform/errors';
+import { isDatabaseError } from '../platform/database';
+import { ApiError, createFieldError, createUnauthenticatedError } from '../platform/errors';
 import type { Logger } from '../platform/logger';
 
 /** Parses `input` with `schema`. Throws a field error with the first message for each field. */
@@ -18,6 +19,7 @@ export function parseInput<Schema extends z.ZodType>(
 /** Maps any thrown value to the `ApiError` that the client receives, and logs unexpected ones. */
 export function toApiError(error: unknown, logger: Pick<Logger, 'error'>): ApiError {
   if (error instanceof ApiError) return error;
+  if (isDatabaseError(error, 'deletedAuthor')) return createUnauthenticatedError();
 
   // Fastify and its plugins set `statusCode` on the errors that a malformed request causes.
   const status = error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
