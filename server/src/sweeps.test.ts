@@ -33,7 +33,7 @@ it.each([
     createDueRow: (member) => publishHousing(member, { endDate: driver.getToday() }),
   },
   {
-    expectedTitle: 'Pickup at 12:30 pm',
+    expectedTitle: 'Pickup at 12:30\u00a0pm',
     delayMs: 0,
     async createDueRow(member, seller) {
       const thread = await openThread(member, { listingId: (await publishListing(seller)).id });

@@ -119,7 +119,7 @@ test('chat: from the first question to a meet-up on the order', async ({ stack, 
     await pressButton(seller, 'View order');
     for (const page of [buyer, seller]) {
       await expect(findText(page, 'Pickup at Music building lobby')).toBeVisible();
-      await expect(findText(page, /, 5:15 pm$/)).toBeVisible();
+      await expect(findText(page, /, 5:15\spm$/)).toBeVisible();
     }
   });
 });

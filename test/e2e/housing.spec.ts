@@ -9,6 +9,7 @@ import {
   pressButton,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { waitForStoredText } from './support/network';
 import { addPhotos } from './support/photos';
 
 test('a posted place appears on another live map, gets a message, and is taken', async ({
@@ -29,7 +30,7 @@ test('a posted place appears on another live map, gets a message, and is taken',
     await expect(findButton(viewer, 'Pin, $725 a month')).toBeHidden();
   });
 
-  await test.step('the poster corrects the address, moves the pin and publishes', async () => {
+  await test.step('the poster corrects the address and moves the pin', async () => {
     await openTab(poster, 'Housing');
     await pressButton(poster, 'Post');
     await fillField(poster, 'Address', '2-160 Stuert St');
@@ -42,6 +43,14 @@ test('a posted place appears on another live map, gets a message, and is taken',
     await chooseOption(poster, 'Summer');
     await addPhotos(poster, ['house']);
     await fillField(poster, 'Description', 'Second floor, with a lake view.');
+  });
+
+  await test.step('the form survives a restart, and is published', async () => {
+    await waitForStoredText(poster, 'lake view');
+    await poster.reload();
+    await openTab(poster, 'Housing');
+    await pressButton(poster, 'Post');
+    await expect(findButton(poster, 'Edit photo 1')).toBeVisible();
     await pressButton(poster, 'Publish');
     await expect(findText(poster, 'This is your post')).toBeVisible();
   });

@@ -39,6 +39,12 @@ test('requests: a request is answered with a listing, then closed', async ({ sta
     await goBack(owner);
   });
 
+  await test.step('the next request starts from an empty form', async () => {
+    await pressButton(owner, 'Post');
+    await expect(owner.getByRole('textbox', { name: 'What are you looking for?' })).toHaveValue('');
+    await goBack(owner);
+  });
+
   await test.step('the owner is told of a matching listing', async () => {
     await publishListing(responderAccount, { title: LISTING_TITLE, category: 'kitchen' });
     await stack.runSweeps();

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /** Entries that hold unsent input. Their keys include the user id, so no other user reads them. */
-const DRAFT_NAMES = ['chatOutbox', 'listingForm'] as const;
+const DRAFT_NAMES = ['chatOutbox', 'listingForm', 'openForm'] as const;
 
 type EntryName =
   (typeof DRAFT_NAMES)[number] | 'locationPromptDismissed' | 'pendingSignIn' | 'searchHistory';

@@ -49,13 +49,15 @@ describe('calendar dates', () => {
   });
 
   it.each([
-    ['2027-03-06T05:05Z', '12:05 am'],
-    ['2027-03-06T17:00Z', '12:00 pm'],
+    ['2027-03-06T05:05Z', '12:05\u00a0am'],
+    ['2027-03-06T17:00Z', '12:00\u00a0pm'],
   ])('formats the time of %s as %s', (timestamp, expected) => {
     expect(formatTime(new Date(timestamp), TIME_ZONE)).toBe(expected);
   });
 
   it('formats an instant in the campus time zone', () => {
-    expect(formatDateTime(new Date('2027-03-06T02:30Z'), TIME_ZONE)).toBe('Fri 5 March, 9:30 pm');
+    expect(formatDateTime(new Date('2027-03-06T02:30Z'), TIME_ZONE)).toBe(
+      'Fri 5 March, 9:30\u00a0pm',
+    );
   });
 });

@@ -121,9 +121,9 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   return `${start} – ${formatCalendarDate(endDate)}`;
 }
 
-/** Formats a time of day as "4:30 pm". */
+/** Formats a time of day as "4:30 pm", with a no-break space so that it stays on one line. */
 export function formatTimeOfDay({ hour, minute }: TimeOfDay): string {
-  return `${hour % 12 || 12}:${String(minute).padStart(2, '0')} ${hour < 12 ? 'am' : 'pm'}`;
+  return `${hour % 12 || 12}:${String(minute).padStart(2, '0')}\u00a0${hour < 12 ? 'am' : 'pm'}`;
 }
 
 /** Formats the time of `instant` in `timeZone` as "4:30 pm". */

@@ -12,6 +12,7 @@ import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useSaveHousing } from '../../hooks/housing/useHousingMutations';
 import { useIsUploadingPhotos } from '../../hooks/photos/usePhotoUpload';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormRecovery } from '../../hooks/useFormRecovery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import {
   applyServerErrors,
@@ -46,6 +47,7 @@ export function HousingEditor({ housing }: { housing?: Housing }) {
   });
   const { control, formState } = form;
   const markSaved = useDiscardGuard(formState.isDirty);
+  useFormRecovery(form);
   // An invalid field can be off screen, so the footer points to it.
   const errorCount = Object.keys(formState.errors).length;
 

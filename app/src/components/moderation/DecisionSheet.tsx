@@ -54,7 +54,6 @@ export function DecisionSheet({
           variant={wording.isDestructive ? 'danger' : 'primary'}
           label={wording.confirmLabel}
           offlineLabel="Reconnect to decide"
-
           isLoading={mutation.isPending}
           onPress={handleSubmit(({ reason }) => onSubmit(reason))}
         />

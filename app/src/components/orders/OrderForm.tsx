@@ -13,6 +13,7 @@ import {
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useIsUploadingPhotos } from '../../hooks/photos/usePhotoUpload';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormRecovery } from '../../hooks/useFormRecovery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { applyServerErrors, type FieldProps, FormTextField, SubmitButton } from '../form';
 import { PhotoField } from '../photos';
@@ -39,6 +40,8 @@ export function OrderForm<Values extends FieldValues, Input>({
   const navigation = useAppNavigation();
   const isUploading = useIsUploadingPhotos();
   const markSaved = useDiscardGuard(form.formState.isDirty);
+  // The form holds only the ids of its photos, which are not enough to show them again.
+  useFormRecovery(form, 'photoIds');
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   function sendInput(input: Input) {
@@ -61,7 +64,6 @@ export function OrderForm<Values extends FieldValues, Input>({
       error={mutation.error}
       label={isUploading ? 'Uploading photos' : submitLabel}
       isLoading={mutation.isPending || isUploading}
-
       onPress={() => form.handleSubmit(sendInput, scrollToPhotoError)()}
     />
   );

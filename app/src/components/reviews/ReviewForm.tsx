@@ -38,7 +38,6 @@ export function ReviewForm({ orderId }: { orderId: string }) {
             error={createReview.error}
             label="Send review"
             offlineLabel="Reconnect to send"
-
             isLoading={createReview.isPending}
             onPress={submitReview}
           />

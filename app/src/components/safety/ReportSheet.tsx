@@ -70,7 +70,6 @@ export function ReportSheet({ isOpen, target, memberName, onClose }: ReportSheet
           error={createReport.error}
           label="Send report"
           offlineLabel="Reconnect to send"
-
           isLoading={createReport.isPending}
           onPress={submitReport}
         />

@@ -52,7 +52,6 @@ export function DeleteAccountScreen() {
       error={deleteAccount.error}
       variant="danger"
       label="Delete my account"
-
       isLoading={deleteAccount.isPending}
       onPress={confirmDeletion}
     />

@@ -1,11 +1,10 @@
-import { useEffect } from 'react';
 import { ListingFormFlow } from '../../components/listings/form/ListingFormFlow';
 import { QueryFallback, Screen, ScrollBody } from '../../components/ui';
 import type { FormStep } from '../../hooks/listings/useFormSteps';
 import { useEditableListing } from '../../hooks/listings/useOwnListings';
 import { useFormStorage } from '../../hooks/listings/useUnfinishedForm';
+import { useRemoveOnLeave } from '../../hooks/useFormRecovery';
 import type { ScreenProps } from '../../navigation/types';
-import { useAppStore } from '../../redux/hooks';
 
 export function ListingFormScreen({ route: { params } }: ScreenProps<'ListingForm'>) {
   return 'listingId' in params ? (
@@ -17,15 +16,7 @@ export function ListingFormScreen({ route: { params } }: ScreenProps<'ListingFor
 
 function SavedListingForm({ listingId, step }: { listingId: string; step?: FormStep }) {
   const query = useEditableListing(listingId);
-  const store = useAppStore();
-  const formStorage = useFormStorage(listingId);
-
-  // Leaving the screen saves or discards the changes. They survive a restart or an expired session.
-  useEffect(() => {
-    return function discardChanges() {
-      if (store.getState().session.token !== null) void formStorage.remove();
-    };
-  }, [store, formStorage]);
+  useRemoveOnLeave(useFormStorage(listingId));
 
   if (query.data)
     return <ListingFormFlow type={query.data.type} listing={query.data} initialStep={step} />;

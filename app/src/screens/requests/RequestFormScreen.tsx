@@ -20,6 +20,7 @@ import { Banner, Card, Screen, ScrollBody, useToast } from '../../components/ui'
 import { useSaveRequest } from '../../hooks/requests/useRequests';
 import { useCampusFormat } from '../../hooks/useCampusFormat';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormRecovery } from '../../hooks/useFormRecovery';
 import type { ScreenProps } from '../../navigation/types';
 
 const formSchema = requestInputSchema.extend({
@@ -33,7 +34,7 @@ export function RequestFormScreen({ navigation, route }: ScreenProps<'RequestFor
   const saveRequest = useSaveRequest(requestId);
   const { getToday } = useCampusFormat();
   const { showSuccess } = useToast();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       title: request?.title ?? '',
@@ -42,7 +43,9 @@ export function RequestFormScreen({ navigation, route }: ScreenProps<'RequestFor
       wantedBy: request?.wantedBy ?? null,
     },
   });
+  const { control, handleSubmit, setError, formState } = form;
   const markSaved = useDiscardGuard(formState.isDirty);
+  useFormRecovery(form);
 
   function submitForm(input: RequestInput) {
     saveRequest.mutate(input, {
@@ -64,7 +67,6 @@ export function RequestFormScreen({ navigation, route }: ScreenProps<'RequestFor
             error={saveRequest.error}
             label={request ? 'Save changes' : 'Post request'}
             isLoading={saveRequest.isPending}
-
             onPress={handleSubmit(submitForm)}
           />
         }

@@ -16,7 +16,6 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
     <SubmitButton
       error={refusal ? null : error}
       label={error ? 'Try again' : 'Sign in with your school'}
-
       isLoading={isPending}
       onPress={continueSignIn}
     />

@@ -159,7 +159,8 @@ describe('reminders', () => {
     await Promise.all([server.runSweeps(), server.runSweeps()]);
   }
 
-  const countReminders = async (member) => (await listEmails(member, 'Pickup at 4:30 pm')).length;
+  const countReminders = async (member) =>
+    (await listEmails(member, 'Pickup at 4:30\u00a0pm')).length;
 
   it('reminds each member once, an hour before', async () => {
     const { buyer, seller } = await createAgreedMeetup();
