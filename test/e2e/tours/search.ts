@@ -145,6 +145,11 @@ test('search tour: a feed that is empty, then very long, then offline', async ({
   const lastTitle = `Book ${LONG_FEED_CARD_COUNT}`;
   expect(await scrollToTitle(page, lastTitle)).toBeLessThan(MAX_MOUNTED_TILE_COUNT);
   expect(feedRequestCount).toBe(LONG_FEED_CARD_COUNT / PAGE_SIZE);
+  // The list corrects its offset as it measures the last rows, which can unmount the last card.
+  await expect(async () => {
+    await scrollToTitle(page, lastTitle);
+    await page.getByRole('button', { name: lastTitle }).click({ trial: true, timeout: 2000 });
+  }).toPass();
   await page.getByRole('button', { name: lastTitle }).click();
   await expect(findButton(page, 'Back')).toBeVisible();
   expect(await findTiles(page).count()).toBeLessThan(MAX_MOUNTED_TILE_COUNT);

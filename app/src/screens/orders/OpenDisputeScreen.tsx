@@ -27,7 +27,8 @@ export function OpenDisputeScreen({ route }: ScreenProps<'OpenDispute'>) {
   const mutation = useOpenDispute(orderId);
   const form = useForm({
     resolver: zodResolver(disputeInputSchema),
-    defaultValues: { text: '', photoIds: [] },
+    // A field without a default would make the untouched form dirty.
+    defaultValues: { reason: undefined, text: '', photoIds: [] },
   });
 
   return (
