@@ -11,7 +11,7 @@ const NUMBERS = Array.from({ length: 30 }, (_value, index) => index);
 const database = await createTemporaryDatabase();
 const pool = createPool(database.url, POOL_SIZE, createLogger('silent'));
 const db = createDatabase(pool);
-const runRead = createPipelinedReader();
+const runRead = createPipelinedReader({ poolShare: 1 / 5 });
 afterAll(() => pool.end().then(database.drop));
 
 async function readValue(expression) {
@@ -26,7 +26,7 @@ it('gives each concurrent read its own result', async () => {
   expect(values).toEqual(NUMBERS);
 });
 
-it('uses a fifth of the pool for any number of reads', async () => {
+it('uses only its share of the pool for any number of reads', async () => {
   const backendIds = await Promise.all(NUMBERS.map(() => readValue(sql`pg_backend_pid()`)));
   expect(new Set(backendIds).size).toBe(POOL_SIZE / 5);
 });

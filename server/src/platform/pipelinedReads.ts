@@ -1,9 +1,6 @@
 import pg from 'pg';
 import { type Database, getClientDatabase } from './database';
 
-// The rest of the pool stays free for other work, however many reads are waiting.
-const POOL_SHARE = 1 / 5;
-
 /** Holds a connection of the pool for as long as any read is using it. */
 interface Pipeline {
   connection?: Promise<pg.PoolClient>;
@@ -29,15 +26,15 @@ async function runOnPipeline<Result>(pool: pg.Pool, pipeline: Pipeline, read: Re
 }
 
 /**
- * Returns a function whose concurrent reads share a few connections. PostgreSQL answers them back
- * to back, which costs less than waking one backend for each. A read waits for those before it, so
- * it must be short and take no lock. If `db` is a transaction, the read runs in it.
+ * Returns a function whose concurrent reads share `poolShare` of the pool's connections. PostgreSQL
+ * answers them back to back, which costs less than waking one backend for each. A read waits for
+ * those before it, so it must be short and take no lock. If `db` is a transaction, it runs there.
  */
-export function createPipelinedReader() {
+export function createPipelinedReader({ poolShare }: { poolShare: number }) {
   const pipelinesByPool = new WeakMap<pg.Pool, Pipeline[]>();
 
   function getShortestPipeline(pool: pg.Pool): Pipeline {
-    const length = Math.ceil(pool.options.max * POOL_SHARE);
+    const length = Math.ceil(pool.options.max * poolShare);
     const pipelines = pipelinesByPool.get(pool) ?? Array.from({ length }, () => ({ readCount: 0 }));
     pipelinesByPool.set(pool, pipelines);
     return pipelines.reduce((shortest, next) =>

@@ -15,7 +15,7 @@ const environmentSchema = z.object({
   DATABASE_URL: z
     .string('expected a URL like postgres://user:password@host:5432/quadside')
     .regex(/^postgres(ql)?:\/\//),
-  DATABASE_POOL_SIZE: z.coerce.number('expected an integer of 2 or more').int().min(2).default(10),
+  DATABASE_POOL_SIZE: z.coerce.number('expected an integer of 3 or more').int().min(3).default(10),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('expected a port from 1 to 65535').int().min(1).max(65535).default(4000),
   PUBLIC_URL: z.url({

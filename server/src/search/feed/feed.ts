@@ -13,8 +13,8 @@ import { correctSpelling } from './spelling';
 import { getViewerValues } from './viewer';
 
 // Each has its own connections, so a slow text search does not delay browsing.
-const runBrowseRead = createPipelinedReader();
-const runSearchRead = createPipelinedReader();
+const runBrowseRead = createPipelinedReader({ poolShare: 0.2 });
+const runSearchRead = createPipelinedReader({ poolShare: 0.3 });
 
 /** Reads tier after tier from the cursor, until the page is full and one more card exists. */
 async function queryFeedPage(
