@@ -5,13 +5,11 @@ import {
   type NotificationTarget,
 } from '@quadside/core/notifications';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
-import { definePreparedQuery, getFirstRow } from '../platform/database';
+import { type Database, definePreparedQuery } from '../platform/database';
 import type { EmailContent } from '../platform/emailTemplate';
 import { enqueueEmail } from '../platform/mail';
-import { insertRow } from '../platform/rowWrites';
 import { toNotification } from './activity';
 import { notifications, notificationSettings } from './tables';
 
@@ -29,12 +27,14 @@ export interface NewNotification {
   skipEmail?: boolean;
 }
 
-type Recipient = NonNullable<Awaited<ReturnType<typeof findRecipient>>>;
+type Recipient = Awaited<ReturnType<typeof selectRecipient>>[number];
 
-const getRecipientQuery = definePreparedQuery((db) =>
-  db
+const { placeholder } = sql;
+
+function selectRecipient(db: Database) {
+  return db
     .select({
-      address: users.email,
+      address: sql<string | null>`${users.email}`.as('address'),
       unsubscribeToken: users.unsubscribeToken,
       push: notificationSettings.push,
       email: notificationSettings.email,
@@ -44,17 +44,15 @@ const getRecipientQuery = definePreparedQuery((db) =>
       notificationSettings,
       and(
         eq(notificationSettings.userId, users.id),
-        eq(notificationSettings.kind, sql.placeholder('kind')),
+        eq(notificationSettings.kind, placeholder('kind')),
       ),
     )
-    .where(and(eq(users.id, sql.placeholder('userId')), isNull(users.deletedAt)))
-    .prepare('find_notification_recipient'),
-);
-
-async function findRecipient({ db }: Context, userId: string, kind: NotificationKind) {
-  const [recipient] = await getRecipientQuery(db).execute({ userId, kind });
-  return recipient;
+    .where(and(eq(users.id, placeholder('userId')), isNull(users.deletedAt)));
 }
+
+const getRecipientQuery = definePreparedQuery((db) =>
+  selectRecipient(db).prepare('find_notification_recipient'),
+);
 
 async function emailRecipient(
   { db, settings }: Context,
@@ -71,23 +69,28 @@ async function emailRecipient(
   await enqueueEmail(db, recipient.address, { ...content, unsubscribeUrl });
 }
 
-async function saveNotification(
-  { db, clock }: Context,
-  fields: Omit<NewNotification, 'skipEmail'>,
-) {
-  const values = { isRead: false, createdAt: clock.now(), ...fields };
-  if (fields.collapseKey === undefined) {
-    const row = { id: randomUUID(), ...values };
-    await insertRow(db, notifications, row);
-    return row;
-  }
-  const rows = await db
-    .insert(notifications)
-    .values(values)
-    .onConflictDoUpdate({ target: [notifications.userId, notifications.collapseKey], set: values })
-    .returning();
-  return getFirstRow(rows);
-}
+/** Returns the recipient and the saved notification's id, or no row for a deleted account. */
+const getSaveQuery = definePreparedQuery((db) => {
+  const recipient = db.$with('recipient').as(selectRecipient(db));
+  const saved = db.$with('saved', { id: notifications.id }).as(sql`
+    insert into ${notifications}
+      (user_id, collapse_key, author_id, kind, title, body, target, is_read, created_at)
+    select ${placeholder('userId')}, ${placeholder('collapseKey')}, ${placeholder('authorId')},
+      ${placeholder('kind')}, ${placeholder('title')}, ${placeholder('body')},
+      ${placeholder('target')}, ${placeholder('isRead')}, ${placeholder('createdAt')}
+    from recipient
+    on conflict (user_id, collapse_key) do update set
+      author_id = excluded.author_id, kind = excluded.kind, title = excluded.title,
+      body = excluded.body, target = excluded.target, is_read = excluded.is_read,
+      created_at = excluded.created_at
+    returning id`);
+  return db
+    .with(recipient, saved)
+    .select()
+    .from(recipient)
+    .crossJoin(saved)
+    .prepare('save_notification');
+});
 
 /** Adds a notification to the activity list, emits it to the user's devices and emails it. */
 export async function notifyUser(
@@ -95,12 +98,14 @@ export async function notifyUser(
   { skipEmail, ...fields }: NewNotification,
 ): Promise<void> {
   const { userId, kind, title, body } = fields;
-  const recipient = await findRecipient(context, userId, kind);
-  if (!recipient) return;
+  const createdAt = context.clock.now();
+  const values = { authorId: null, collapseKey: null, isRead: false, createdAt, ...fields };
+  const [row] = await getSaveQuery(context.db).execute(values);
+  if (!row) return;
 
-  const row = await saveNotification(context, fields);
+  const { recipient, saved } = row;
   context.realtime.emit(`user:${userId}`, 'notification.new', {
-    notification: toNotification(row),
+    notification: toNotification({ id: saved.id, ...values }),
     isSilent: recipient.push === false,
   });
   if (!skipEmail)
@@ -118,6 +123,6 @@ export async function enqueueOptionalEmail(
   kind: NotificationKind,
   content: EmailContent,
 ): Promise<void> {
-  const recipient = await findRecipient(context, userId, kind);
+  const [recipient] = await getRecipientQuery(context.db).execute({ userId, kind });
   if (recipient) await emailRecipient(context, recipient, kind, content);
 }

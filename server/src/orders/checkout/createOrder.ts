@@ -18,8 +18,8 @@ import { assertPaymentsAvailable } from '../../payments/processorCalls';
 import { definePreparedQuery } from '../../platform/database';
 import { ApiError, createConflictError, createNotFoundError } from '../../platform/errors';
 import { selectAsJson } from '../../platform/jsonRow';
-import { buyers } from '../reads/loadOrder';
-import { getOrder } from '../reads/partyOrder';
+import { buyers, loadOrder } from '../reads/loadOrder';
+import { toPartyOrder } from '../reads/partyOrder';
 import { orders } from '../tables';
 import { cancelHold, endExpiredHolds } from './holds';
 import {
@@ -167,7 +167,7 @@ async function createHold(transaction: Context, user: SessionUser, input: Checko
       throw createConflictError('seller_not_payable', "This member can't take payments right now.");
   }
   const resumedOrderId = await resolveExistingHolds(transaction, user.id, listing.id, quote);
-  if (resumedOrderId) return resumedOrderId;
+  if (resumedOrderId) return loadOrder(transaction, resumedOrderId);
 
   const createdAt = transaction.clock.now();
   const [order] = await getHoldInsertQuery(transaction.db).execute({
@@ -186,8 +186,11 @@ async function createHold(transaction: Context, user: SessionUser, input: Checko
       ? createDatesTakenError()
       : createConflictError('item_held', 'Someone is checking out. Try again in a few minutes.');
   }
-  await attachPhotos(transaction, order.id, listing.snapshot.photos);
-  return order.id;
+  const [hold] = await Promise.all([
+    loadOrder(transaction, order.id),
+    attachPhotos(transaction, order.id, listing.snapshot.photos),
+  ]);
+  return hold;
 }
 
 function isOverlapError(error: unknown): boolean {
@@ -201,11 +204,11 @@ export async function createOrder(
 ): Promise<Order> {
   const attemptHold = () =>
     runTransaction(context, (transaction) => createHold(transaction, user, input));
-  const orderId = await attemptHold().catch(async (error: unknown) => {
+  const hold = await attemptHold().catch(async (error: unknown) => {
     if (!isOverlapError(error)) throw error;
     // The overlapping hold may have expired, and the next buyer should not wait for the sweep.
     await endExpiredHolds(context, input.listingId);
     return attemptHold();
   });
-  return getOrder(context, user, orderId);
+  return toPartyOrder(context, user, hold);
 }
