@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
+import { memoize } from './memoize';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -33,16 +34,10 @@ export const timestampSchema = z.iso
   .datetime('Choose a date and time.')
   .regex(/^20/, 'Choose a date between 2000 and 2099.');
 
-const wallClockFormatByTimeZone = new Map<string, Intl.DateTimeFormat>();
-
-/**
- * Returns a date whose UTC fields are what clocks in `timeZone` read at `instantMs`, to the minute.
- * It uses only numeric fields, because Hermes does not support `timeZoneName: 'longOffset'`.
- */
-function getWallClock(instantMs: number, timeZone: string): Date {
-  let wallClockFormat = wallClockFormatByTimeZone.get(timeZone);
-  if (!wallClockFormat) {
-    wallClockFormat = new Intl.DateTimeFormat('en-US', {
+// Only numeric fields, because Hermes does not support `timeZoneName: 'longOffset'`.
+const getWallClockFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
       timeZone,
       hourCycle: 'h23',
       year: 'numeric',
@@ -50,14 +45,21 @@ function getWallClock(instantMs: number, timeZone: string): Date {
       day: 'numeric',
       hour: 'numeric',
       minute: 'numeric',
-    });
-    wallClockFormatByTimeZone.set(timeZone, wallClockFormat);
-  }
-  const [month = NaN, day, year = NaN, hour, minute] = wallClockFormat
-    .format(instantMs)
+    }),
+);
+
+// Intl is slow, and one request or screen converts the same minute many times.
+const getWallClockMs = memoize((epochMinute: number, timeZone: string) => {
+  const [month = NaN, day, year = NaN, hour, minute] = getWallClockFormat(timeZone)
+    .format(epochMinute * MINUTE_MS)
     .split(/\D+/)
     .map(Number);
-  return new Date(Date.UTC(year, month - 1, day, hour, minute));
+  return Date.UTC(year, month - 1, day, hour, minute);
+});
+
+/** Returns a date whose UTC fields are what clocks in `timeZone` read at `instantMs`, to the minute. */
+function getWallClock(instantMs: number, timeZone: string): Date {
+  return new Date(getWallClockMs(Math.floor(instantMs / MINUTE_MS), timeZone));
 }
 
 /** Returns the calendar date that `instant` falls on in `timeZone`. */
@@ -108,9 +110,13 @@ export function listDates(range: DateRange): CalendarDate[] {
   );
 }
 
+const formatWithPattern = memoize((date: CalendarDate, pattern: string) =>
+  format(parseISO(date), pattern),
+);
+
 /** Formats `date` with a date-fns `pattern`. The default gives "Fri 12 March". */
 export function formatCalendarDate(date: CalendarDate, pattern = 'EEE d MMMM'): string {
-  return format(parseISO(date), pattern);
+  return formatWithPattern(date, pattern);
 }
 
 /** Formats a range as "Fri 12 – Sun 14 March". */

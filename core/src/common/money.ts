@@ -1,15 +1,13 @@
 import { z } from 'zod';
+import { memoize } from './memoize';
 
-const formatterByCurrency = new Map<string, Intl.NumberFormat>();
+const getMoneyFormat = memoize(
+  (currency: string) => new Intl.NumberFormat('en-CA', { style: 'currency', currency }),
+);
 
 /** Formats `cents` with two decimals: "$81.50". */
 export function formatMoney(cents: number, currency: string): string {
-  let formatter = formatterByCurrency.get(currency);
-  if (!formatter) {
-    formatter = new Intl.NumberFormat('en-CA', { style: 'currency', currency });
-    formatterByCurrency.set(currency, formatter);
-  }
-  return formatter.format(cents / 100);
+  return getMoneyFormat(currency).format(cents / 100);
 }
 
 /** Formats `cents` without decimals when the amount is whole: "$40", "$10.50". */

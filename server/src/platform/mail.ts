@@ -43,6 +43,7 @@ export function createMailer(settings: Settings) {
     filename: SMTP_WORKER_PATH,
     workerData: { smtpUrl: smtpUrl.href },
     maxThreads: 1,
+    recordTiming: false,
     concurrentTasksPerWorker: SMTP_CONNECTION_COUNT,
     // Waiting on atomics would block the thread, which has open SMTP connections to serve.
     atomics: 'disabled',
