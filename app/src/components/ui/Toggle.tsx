@@ -7,7 +7,7 @@ interface ToggleProps {
   label: string;
   value: boolean;
   /** If it returns a promise, the switch shows the new value until that promise resolves. */
-  onChange(value: boolean): void | Promise<unknown>;
+  onChange(value: boolean): unknown;
   disabled?: boolean;
 }
 
