@@ -2,10 +2,14 @@ import { accountEndpoints } from '@quadside/core/accounts';
 import { campusEndpoints } from '@quadside/core/campuses';
 import { searchEndpoints } from '@quadside/core/search';
 import { notifyUser } from '@quadside/server/notifications/delivery';
+import { defineJob, enqueueJob } from '@quadside/server/platform/jobs';
+import { startJobWorker } from '@quadside/server/platform/jobWorker';
+import { createLogger } from '@quadside/server/platform/logger';
 import { parseSettings } from '@quadside/server/platform/settings';
 import { startServer } from '@quadside/server/startServer';
 import { healthEndpoints } from '@quadside/server/transport/healthRoutes';
-import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { z } from 'zod';
 import { insertCampus, insertMember } from '../support/accounts';
 import { createApiClient } from '../support/apiClient';
 import { getFreePort } from '../support/ports';
@@ -29,6 +33,27 @@ it('starts three servers at once on an unmigrated database', async () => {
       await createApiClient(context.settings.publicUrl).call(campusEndpoints.listCampuses),
     ).toEqual([]);
   }
+});
+
+it('runs jobs in a worker that started during a PostgreSQL outage', async () => {
+  const resources = await createTestResources();
+  onTestFinished(resources.release);
+  const server = await startInstance(resources);
+  onTestFinished(server.stop);
+  const proxy = await startDatabaseProxy(resources.databaseUrl);
+  onTestFinished(proxy.stop);
+  const job = defineJob('test_job', z.object({}));
+  const handleJob = vi.fn(async () => {});
+  const logLines = [];
+  const logger = createLogger('error', { write: (line) => logLines.push(line) });
+
+  await proxy.stop();
+  onTestFinished(startJobWorker(proxy.url, new Map([[job.name, handleJob]]), logger).stop);
+  await expect.poll(() => logLines.join()).toContain('fetching jobs');
+  await proxy.start();
+  await enqueueJob(server.context.db, job, {});
+
+  await expect.poll(() => handleJob, { timeout: 30_000 }).toHaveBeenCalled();
 });
 
 describe('a PostgreSQL outage', () => {
